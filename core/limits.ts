@@ -1,0 +1,17 @@
+/** The ranges that the project schema, the edits, the forms and the importers all enforce. */
+export const LIMITS = {
+  maxTaskCount: 20_000,
+  maxLinkCount: 100_000,
+  maxOutlineLevels: 50,
+  maxDurationDays: 10_000,
+  minYear: 1900,
+  maxYear: 2199,
+  maxImportBytes: 50 * 1024 * 1024,
+  maxTitleLength: 120,
+  maxTaskNameLength: 200,
+  maxAnnotationLength: 500,
+  minPriority: 1,
+  maxPriority: 5,
+  minFontSize: 9,
+  maxFontSize: 24,
+} as const;

@@ -1,0 +1,40 @@
+import type { DateRange, StoredViewState } from './project.types';
+import type { TaskStatus } from './schedule.types';
+
+export const ZOOM_LEVELS = ['day', 'week', 'month'] as const;
+export const SORT_KEYS = ['outline', 'start', 'end', 'priority', 'name', 'percentDone'] as const;
+
+export type ZoomLevel = (typeof ZOOM_LEVELS)[number];
+export type SortKey = (typeof SORT_KEYS)[number];
+
+/**
+ * The effect of a tap on a task: `single` replaces the selection, `multiple` toggles the task, and
+ * `link` makes the task a successor of the selected one.
+ */
+export type SelectionMode = 'single' | 'multiple' | 'link';
+
+export interface TaskFilter {
+  readonly nameQuery: string;
+  readonly resourceId: string | null;
+  readonly minPriority: number;
+  readonly maxPriority: number;
+  /** Empty matches every status. */
+  readonly statuses: readonly TaskStatus[];
+  readonly dateWindow: DateRange | null;
+}
+
+/** Editor state outside the undo history. */
+export interface ViewState extends StoredViewState {
+  readonly selectedTaskIds: ReadonlySet<string>;
+  readonly selectedAnnotationId: string | null;
+  readonly selectionMode: SelectionMode;
+  readonly filter: TaskFilter;
+  readonly sortKey: SortKey;
+}
+
+/** The days and rows inside the editor's viewport. All bounds are inclusive. */
+export interface VisibleRange {
+  readonly dates: DateRange;
+  readonly firstRowIndex: number;
+  readonly lastRowIndex: number;
+}
