@@ -1,0 +1,3 @@
+export function ImportExportScreen(): null {
+  return null;
+}

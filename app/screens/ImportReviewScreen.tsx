@@ -1,0 +1,3 @@
+export function ImportReviewScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NewProjectScreen(): null {
+  return null;
+}

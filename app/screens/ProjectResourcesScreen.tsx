@@ -1,0 +1,3 @@
+export function ProjectResourcesScreen(): null {
+  return null;
+}

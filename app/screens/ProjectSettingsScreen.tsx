@@ -1,0 +1,3 @@
+export function ProjectSettingsScreen(): null {
+  return null;
+}

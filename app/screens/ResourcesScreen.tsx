@@ -1,0 +1,3 @@
+export function ResourcesScreen(): null {
+  return null;
+}

@@ -1,0 +1,30 @@
+// Hermes has no Intl.PluralRules; without the polyfill, i18next selects only `one` and `other`.
+import 'intl-pluralrules';
+
+import { createInstance, type i18n } from 'i18next';
+
+import type { LanguageCode } from '@/types/settings.types';
+import { memoize } from '@/utils/memoize';
+
+import type { en } from './english';
+import { LANGUAGES } from './languages';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+/** Returns the i18next instance of `language`, initialized synchronously on first use. */
+export const getI18n = memoize((language: LanguageCode): i18n => {
+  const instance = createInstance();
+  void instance.init({
+    lng: language,
+    fallbackLng: false,
+    resources: { [language]: { translation: LANGUAGES[language].translation } },
+    initAsync: false,
+    // React renders strings as text, and the markup writers escape their own input.
+    interpolation: { escapeValue: false },
+  });
+  return instance;
+});

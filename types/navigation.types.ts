@@ -1,0 +1,48 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+import type { VisibleRange } from './view.types';
+
+export type TemplateId = 'renovation' | 'launch' | 'event';
+
+export type TabParamList = {
+  Library: undefined;
+  Resources: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Editor: { focusTaskId?: string } | undefined;
+  TaskEditor:
+    | { taskId: string }
+    | {
+        draftName: string;
+        type: 'task' | 'milestone';
+        afterTaskId: string | null;
+        linkToPrevious: boolean;
+      };
+  ProjectSettings: undefined;
+  NewProject: { templateId?: TemplateId } | undefined;
+  ProjectResources: undefined;
+  Overview: undefined;
+  ImportExport: {
+    tab: 'export' | 'import';
+    visibleRange: VisibleRange | null;
+    shouldPrint?: boolean;
+  };
+  ImportReview: { target: 'newProject' | 'openProject' };
+  RecentlyDeleted: undefined;
+  Help: undefined;
+  About: undefined;
+};
+
+export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
+
+export type ScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  RouteName
+>;

@@ -1,0 +1,14 @@
+/** Returns `compute` with its result cached for each distinct key. */
+export function memoize<Key extends string | number, Value>(
+  compute: (key: Key) => Value,
+): (key: Key) => Value {
+  const cache = new Map<Key, Value>();
+  return (key) => {
+    let value = cache.get(key);
+    if (value === undefined) {
+      value = compute(key);
+      cache.set(key, value);
+    }
+    return value;
+  };
+}
