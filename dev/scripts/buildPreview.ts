@@ -1,0 +1,5 @@
+// Exports the production build of the browser preview.
+import { runExpoCommand } from './expoCli';
+import { PREVIEW_DIRECTORY } from './outputDirectories';
+
+runExpoCommand(['export', 'dev', '--platform', 'web', '--output-dir', PREVIEW_DIRECTORY]);
