@@ -35,3 +35,11 @@ export interface HtmlPreviewProps {
   readonly html: string;
   readonly accessibilityLabel: string;
 }
+
+/** An invisible browser view that runs the page from `buildRasterPage`. */
+export interface RasterViewProps {
+  readonly html: string;
+  /** Receives each argument of `window.ReactNativeWebView.postMessage`. */
+  readonly onMessage: (message: string) => void;
+  readonly onFailure: (reason: string) => void;
+}

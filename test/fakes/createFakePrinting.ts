@@ -1,0 +1,23 @@
+import type { PageOrientation, PdfRequest, PrintingService } from '@/types/export.types';
+
+export interface FakePrinting extends PrintingService {
+  readonly pdfRequests: PdfRequest[];
+  readonly printJobs: { uri: string; orientation: PageOrientation }[];
+}
+
+export function createFakePrinting(): FakePrinting {
+  const pdfRequests: FakePrinting['pdfRequests'] = [];
+  const printJobs: FakePrinting['printJobs'] = [];
+  return {
+    pdfRequests,
+    printJobs,
+    renderPdf: (request) => {
+      pdfRequests.push(request);
+      return Promise.resolve(`file:///cache/Print/${pdfRequests.length}.pdf`);
+    },
+    printPdf: (uri, orientation) => {
+      printJobs.push({ uri, orientation });
+      return Promise.resolve();
+    },
+  };
+}
