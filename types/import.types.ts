@@ -1,11 +1,4 @@
-import type {
-  DateFormat,
-  DateRange,
-  EpochDay,
-  IdGenerator,
-  Project,
-  ProjectDocument,
-} from './project.types';
+import type { DateFormat, DateRange, EpochDay, IdGenerator, Project } from './project.types';
 
 /** What a table column can be mapped to. */
 export const IMPORT_FIELDS = [
@@ -158,6 +151,7 @@ export interface TaskImport {
 
 export type ImportResult =
   | TaskImport
-  | { readonly kind: 'projectDocuments'; readonly documents: readonly ProjectDocument[] }
+  /** The text of a Spanwise project file or backup, which needs no conversion. */
+  | { readonly kind: 'projectArchive'; readonly text: string }
   | { readonly kind: 'invalidEncoding' }
   | { readonly kind: 'refused'; readonly refusal: ImportRefusal };
