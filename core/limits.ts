@@ -4,6 +4,7 @@ export const LIMITS = {
   maxLinkCount: 100_000,
   maxOutlineLevels: 50,
   maxDurationDays: 10_000,
+  maxLagDays: 10_000,
   minYear: 1900,
   maxYear: 2199,
   maxImportBytes: 50 * 1024 * 1024,

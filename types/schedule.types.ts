@@ -1,4 +1,4 @@
-import type { EpochDay, Task } from './project.types';
+import type { DateRange, EpochDay, Link, Project, Task } from './project.types';
 
 export const TASK_STATUSES = ['notStarted', 'inProgress', 'done', 'overdue'] as const;
 export type TaskStatus = (typeof TASK_STATUSES)[number];
@@ -19,4 +19,81 @@ export interface ScheduledTask {
   readonly percentDone: number;
   readonly slackDays: number;
   readonly isCritical: boolean;
+}
+
+/** The number of working days between the first supported date and a date. */
+export type WorkdayIndex = number;
+
+/** Lookup tables between dates and working-day indices, for all supported years. */
+export interface WorkCalendar {
+  /** Indexed by calendar days since the first supported date. */
+  readonly workdayIndexByOffset: Int32Array;
+  /** The `EpochDay` of each `WorkdayIndex` below `workdayCount`. */
+  readonly workdays: Int32Array;
+  readonly workdayCount: number;
+}
+
+/** The task hierarchy. Each array is indexed like `Project.tasks`. */
+export interface Outline {
+  readonly taskCount: number;
+  readonly taskIndexById: ReadonlyMap<string, number>;
+  /** `NO_INDEX` for a top-level task. */
+  readonly parentIndices: Int32Array;
+  /** The index after the last descendant. */
+  readonly subtreeEnds: Int32Array;
+  readonly depths: Int32Array;
+  /** The position among the siblings, from 1. */
+  readonly siblingNumbers: Int32Array;
+}
+
+/** One linked list of link indices per task. Each list ends with `NO_INDEX`. */
+export interface LinkLists {
+  /** Indexed like `Project.tasks`. */
+  readonly first: Int32Array;
+  /** Indexed like `Project.links`. */
+  readonly next: Int32Array;
+}
+
+/** The links of a project, resolved to task indices. */
+export interface DependencyGraph {
+  readonly outline: Outline;
+  /** The task index of the predecessor of each link. */
+  readonly fromIndices: Int32Array;
+  /** The task index of the successor of each link. */
+  readonly toIndices: Int32Array;
+  readonly lags: Int32Array;
+  readonly outgoing: LinkLists;
+  /** The nodes in topological order. Incomplete if `hasLoop` is true. */
+  readonly nodeOrder: readonly number[];
+  readonly hasLoop: boolean;
+}
+
+/** A `WorkdayIndex` per task, indexed like `Project.tasks`. Parents hold rolled-up values. */
+export interface TaskTimes {
+  readonly starts: Float64Array;
+  /** Exclusive, and equal to the start for a milestone. Links and slack use this value. */
+  readonly finishes: Float64Array;
+  /** Inclusive, and equal to the start for a milestone. This is the displayed end. */
+  readonly ends: Float64Array;
+}
+
+/** Everything that is computed from one project snapshot. Read tasks with `getScheduledTask`. */
+export interface Schedule {
+  readonly project: Project;
+  readonly calendar: WorkCalendar;
+  readonly outline: Outline;
+  readonly graph: DependencyGraph;
+  readonly times: TaskTimes;
+  readonly slackByTask: Float64Array;
+  readonly percentDoneByTask: Uint8Array;
+  /** From the earliest start to the latest end. Both are `project.startDate` without tasks. */
+  readonly range: DateRange;
+  readonly percentDone: number;
+}
+
+export interface Predecessor {
+  readonly link: Link;
+  readonly task: Task;
+  /** Index of `task` in `Project.tasks`. */
+  readonly taskIndex: number;
 }

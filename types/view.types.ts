@@ -38,3 +38,24 @@ export interface VisibleRange {
   readonly firstRowIndex: number;
   readonly lastRowIndex: number;
 }
+
+export interface VisibleRow {
+  /** Index into `Project.tasks`. */
+  readonly taskIndex: number;
+  /** True for a parent whose descendants are hidden. */
+  readonly isCollapsed: boolean;
+  /** True for an ancestor that shows only as the heading of a match. It is not selectable. */
+  readonly isDimmed: boolean;
+}
+
+/** The rows of the editor after filtering, sorting and collapsing. */
+export interface VisibleRows {
+  readonly items: readonly VisibleRow[];
+  /**
+   * The index into `items` of each task. A task inside a collapsed group has the row of the group,
+   * and a task that the filter hides has `NO_INDEX`.
+   */
+  readonly rowIndexByTaskIndex: Int32Array;
+  /** The tasks that match the filter, including those inside collapsed groups. */
+  readonly matchCount: number;
+}
