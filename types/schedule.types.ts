@@ -97,3 +97,9 @@ export interface Predecessor {
   /** Index of `task` in `Project.tasks`. */
   readonly taskIndex: number;
 }
+
+export type StructureViolation =
+  'taskLimit' | 'linkLimit' | 'depthLimit' | 'milestoneParent' | 'loop';
+
+export type ProjectViolation =
+  StructureViolation | 'duplicateId' | 'outlineOrder' | 'unresolvedReference' | 'dateLimit';

@@ -1,0 +1,33 @@
+import { diffWorkingDays } from '@/core/calendar/workCalendar';
+import type { EpochDay, Project } from '@/types/project.types';
+import type { Schedule, ScheduledTask } from '@/types/schedule.types';
+
+export function hasBaseline(project: Project): boolean {
+  return project.tasks.some((task) => task.baselineEnd !== null);
+}
+
+/** Returns the latest baseline end of any task, or null without a baseline. */
+export function getBaselineEnd(project: Project): EpochDay | null {
+  let latestEnd: EpochDay | null = null;
+  for (const { baselineEnd } of project.tasks) {
+    if (baselineEnd !== null && (latestEnd === null || baselineEnd > latestEnd)) {
+      latestEnd = baselineEnd;
+    }
+  }
+  return latestEnd;
+}
+
+function diffEnds(schedule: Schedule, baselineEnd: EpochDay | null, end: EpochDay): number | null {
+  // The days after the ends are compared, because `baselineEnd` may since have become a day off.
+  return baselineEnd === null ? null : diffWorkingDays(schedule.calendar, baselineEnd + 1, end + 1);
+}
+
+/** Returns the working days from the baseline end to the end: positive if late, null if unset. */
+export function getVarianceDays(schedule: Schedule, { task, end }: ScheduledTask): number | null {
+  return diffEnds(schedule, task.baselineEnd, end);
+}
+
+/** Like `getVarianceDays`, for the end of the project. */
+export function getProjectVarianceDays(schedule: Schedule): number | null {
+  return diffEnds(schedule, getBaselineEnd(schedule.project), schedule.range.end);
+}

@@ -1,0 +1,120 @@
+import { toWorkdayIndex } from '@/core/calendar/workCalendar';
+import { NO_INDEX } from '@/core/outline/tree';
+import type { Task } from '@/types/project.types';
+import type {
+  DependencyGraph,
+  Outline,
+  TaskTimes,
+  WorkCalendar,
+  WorkdayIndex,
+} from '@/types/schedule.types';
+
+/** Returns the snapped start of each leaf and the earliest descendant start of each parent. */
+function readStarts(
+  tasks: readonly Task[],
+  calendar: WorkCalendar,
+  outline: Outline,
+): Float64Array {
+  const { taskCount, parentIndices, subtreeEnds } = outline;
+  const starts = new Float64Array(taskCount).fill(Infinity);
+  for (let taskIndex = taskCount - 1; taskIndex >= 0; taskIndex--) {
+    const isLeaf = subtreeEnds[taskIndex] === taskIndex + 1;
+    const start = isLeaf ? toWorkdayIndex(calendar, tasks[taskIndex].start) : starts[taskIndex];
+    const parentIndex = parentIndices[taskIndex];
+    starts[taskIndex] = start;
+    if (parentIndex !== NO_INDEX && start < starts[parentIndex]) starts[parentIndex] = start;
+  }
+  return starts;
+}
+
+/** Returns the latest of the `earliestStarts` of a task and its ancestors. */
+function getInheritedEarliestStart(
+  { parentIndices }: Outline,
+  earliestStarts: Float64Array,
+  taskIndex: number,
+): WorkdayIndex {
+  let earliestStart = -Infinity;
+  for (let index = taskIndex; index !== NO_INDEX; index = parentIndices[index]) {
+    earliestStart = Math.max(earliestStart, earliestStarts[index]);
+  }
+  return earliestStart;
+}
+
+/** Returns the span of the children of `parentIndex`, or of the whole project for `NO_INDEX`. */
+export function rollUpTimes(
+  { taskCount, subtreeEnds }: Outline,
+  { starts, finishes, ends }: TaskTimes,
+  parentIndex: number,
+): { start: WorkdayIndex; finish: WorkdayIndex; end: WorkdayIndex } {
+  const subtreeEnd = parentIndex === NO_INDEX ? taskCount : subtreeEnds[parentIndex];
+  let start = Infinity;
+  let finish = -Infinity;
+  let end = -Infinity;
+  for (let child = parentIndex + 1; child < subtreeEnd; child = subtreeEnds[child]) {
+    if (starts[child] < start) start = starts[child];
+    if (finishes[child] > finish) finish = finishes[child];
+    if (ends[child] > end) end = ends[child];
+  }
+  return { start, finish, end };
+}
+
+/**
+ * Snaps each start to a working day and pushes it past its predecessors, in one topological pass.
+ * A moved parent moves its children as a block, before their own links apply. The tasks in
+ * `pulledIndices`, which must each have a predecessor, also move earlier.
+ */
+export function cascadeTimes(
+  tasks: readonly Task[],
+  calendar: WorkCalendar,
+  graph: DependencyGraph,
+  pulledIndices?: ReadonlySet<number>,
+): TaskTimes {
+  const { outline, nodeOrder, outgoing, toIndices, lags } = graph;
+  const { taskCount, parentIndices, subtreeEnds } = outline;
+  const starts = readStarts(tasks, calendar, outline);
+  const finishes = new Float64Array(taskCount);
+  const ends = new Float64Array(taskCount);
+  const times = { starts, finishes, ends };
+  const earliestStarts = new Float64Array(taskCount).fill(-Infinity);
+  const blockOffsets = new Float64Array(taskCount);
+
+  function finishTask(taskIndex: number, start: number, finish: number, end: number): void {
+    starts[taskIndex] = start;
+    finishes[taskIndex] = finish;
+    ends[taskIndex] = end;
+    for (let link = outgoing.first[taskIndex]; link !== NO_INDEX; link = outgoing.next[link]) {
+      const successor = toIndices[link];
+      const earliestStart = finish + lags[link];
+      if (earliestStart > earliestStarts[successor]) earliestStarts[successor] = earliestStart;
+    }
+  }
+
+  function startTask(taskIndex: number): void {
+    const parentIndex = parentIndices[taskIndex];
+    const storedStart = starts[taskIndex];
+    let start = parentIndex === NO_INDEX ? storedStart : storedStart + blockOffsets[parentIndex];
+    if (pulledIndices?.has(taskIndex)) {
+      start = getInheritedEarliestStart(outline, earliestStarts, taskIndex);
+    } else if (earliestStarts[taskIndex] > start) {
+      start = earliestStarts[taskIndex];
+    }
+
+    if (subtreeEnds[taskIndex] > taskIndex + 1) {
+      blockOffsets[taskIndex] = start - storedStart;
+    } else {
+      const finish = start + tasks[taskIndex].durationDays;
+      finishTask(taskIndex, start, finish, finish > start ? finish - 1 : start);
+    }
+  }
+
+  for (let position = 0; position < nodeOrder.length; position++) {
+    const node = nodeOrder[position];
+    if (node < taskCount) {
+      startTask(node);
+    } else {
+      const { start, finish, end } = rollUpTimes(outline, times, node - taskCount);
+      finishTask(node - taskCount, start, finish, end);
+    }
+  }
+  return times;
+}

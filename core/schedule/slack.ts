@@ -1,0 +1,43 @@
+import { NO_INDEX } from '@/core/outline/tree';
+import type { DependencyGraph, TaskTimes, WorkdayIndex } from '@/types/schedule.types';
+
+/**
+ * Returns the working days that each task can slip without moving `projectFinish`. A parent moves
+ * as a block, so it has the least slack of its children.
+ */
+export function computeSlack(
+  { outline, nodeOrder, outgoing, toIndices, lags }: DependencyGraph,
+  { starts, finishes }: TaskTimes,
+  projectFinish: WorkdayIndex,
+): Float64Array {
+  const { taskCount, parentIndices, subtreeEnds } = outline;
+  const slacks = new Float64Array(taskCount).fill(Infinity);
+  const latestParentFinishes = new Float64Array(taskCount);
+
+  function getLatestFinish(taskIndex: number, parentIndex: number): WorkdayIndex {
+    let latestFinish = parentIndex === NO_INDEX ? projectFinish : latestParentFinishes[parentIndex];
+    for (let link = outgoing.first[taskIndex]; link !== NO_INDEX; link = outgoing.next[link]) {
+      const successor = toIndices[link];
+      const limit = starts[successor] + slacks[successor] - lags[link];
+      if (limit < latestFinish) latestFinish = limit;
+    }
+    return latestFinish;
+  }
+
+  for (let position = nodeOrder.length - 1; position >= 0; position--) {
+    const node = nodeOrder[position];
+    const taskIndex = node < taskCount ? node : node - taskCount;
+    const parentIndex = parentIndices[taskIndex];
+    if (node >= taskCount) {
+      latestParentFinishes[taskIndex] = getLatestFinish(taskIndex, parentIndex);
+      continue;
+    }
+    const isLeaf = subtreeEnds[taskIndex] === taskIndex + 1;
+    const slack = isLeaf
+      ? getLatestFinish(taskIndex, parentIndex) - finishes[taskIndex]
+      : slacks[taskIndex];
+    slacks[taskIndex] = slack;
+    if (parentIndex !== NO_INDEX && slack < slacks[parentIndex]) slacks[parentIndex] = slack;
+  }
+  return slacks;
+}
