@@ -1,0 +1,99 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+
+import { parseProjectArchive } from '@/core/formats/backupFile';
+import { JSON_FILE_TYPE } from '@/core/formats/versionedJson';
+import { LIMITS } from '@/core/limits';
+import { createBackupJob, createRestoreJob, type RestoreResult } from '@/core/storage/backupJobs';
+import type { ImportedProject } from '@/types/library.types';
+import { joinDetails } from '@/utils/joinDetails';
+
+import { useLibraryActions } from './useLibraryActions';
+import { useLibraryStore } from './useLibraryStore';
+import { useOverlay } from './useOverlay';
+import { useRunJob } from './useRunJob';
+import { useServices } from './useServices';
+import { useShareFile } from './useShareFile';
+
+const MAX_MEGABYTES = LIMITS.maxImportBytes / 1024 ** 2;
+
+/** Each action shows its own progress and reports its result in a toast. */
+interface BackupActions {
+  readonly shareBackup: () => Promise<void>;
+  /** Asks for a file and restores it. */
+  readonly restoreBackup: () => Promise<void>;
+  /** Adds the projects of a backup or a project file to the Library. */
+  readonly restoreText: (text: string) => Promise<readonly ImportedProject[]>;
+}
+
+function describeRestore(
+  { importedProjects, unreadableCount }: RestoreResult,
+  t: TFunction,
+): string {
+  const restoredCount = importedProjects.filter(({ outcome }) => outcome !== 'unchanged').length;
+  if (restoredCount === 0 && unreadableCount === 0) return t('storage.nothingToRestore');
+  return joinDetails([
+    restoredCount > 0 && t('storage.restoredCount', { count: restoredCount }),
+    unreadableCount > 0 && t('storage.omittedCount', { count: unreadableCount }),
+  ]);
+}
+
+export function useBackup(): BackupActions {
+  const { t } = useTranslation();
+  const { showToast } = useOverlay();
+  const { filePicker } = useServices();
+  const library = useLibraryStore();
+  const { importDocument } = useLibraryActions();
+  const runJob = useRunJob();
+  const shareFile = useShareFile();
+
+  async function shareBackup(): Promise<void> {
+    const job = createBackupJob(library.listIds(), library.readDocument);
+    const backup = await runJob(job, t('storage.backingUp'));
+    if (backup?.status === 'empty') {
+      showToast({ message: t('storage.nothingToBackUp') });
+    } else if (backup?.status === 'tooLarge') {
+      showToast({ message: t('storage.backupTooLarge', { megabytes: MAX_MEGABYTES }) });
+    } else if (backup) {
+      const { bytes, unreadableCount } = backup;
+      if (unreadableCount > 0) {
+        showToast({ message: t('storage.omittedCount', { count: unreadableCount }) });
+      }
+      await shareFile({ ...JSON_FILE_TYPE, title: t('storage.backupFileTitle'), content: bytes });
+    }
+  }
+
+  async function restoreText(text: string): Promise<readonly ImportedProject[]> {
+    const archive = parseProjectArchive(text);
+    if (!archive.ok) {
+      const isNewer = archive.cause === 'newerVersion';
+      showToast({ message: isNewer ? t('storage.newerVersion') : t('storage.invalidFile') });
+      return [];
+    }
+    const job = createRestoreJob(archive.value, importDocument);
+    const result = await runJob(job, t('storage.restoring'));
+    if (result === null) return [];
+    // The toast of a failed save must not be replaced by a report of success.
+    if (library.retrySaves()) showToast({ message: describeRestore(result, t) });
+    return result.importedProjects;
+  }
+
+  async function restoreBackup(): Promise<void> {
+    const file = await filePicker.pickFile();
+    if (file === null) return;
+    if (file.byteCount > LIMITS.maxImportBytes) {
+      showToast({ message: t('storage.fileTooLarge', { megabytes: MAX_MEGABYTES }) });
+    } else {
+      await restoreText(legacyHookDecode(await file.readBytes(), 'utf-8'));
+    }
+  }
+
+  return {
+    shareBackup: () =>
+      shareBackup().catch(() => showToast({ message: t('storage.libraryUnreadable') })),
+    restoreBackup: () =>
+      restoreBackup().catch(() => showToast({ message: t('storage.readFailed') })),
+    restoreText,
+  };
+}

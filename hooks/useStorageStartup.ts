@@ -1,0 +1,37 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { LibraryStore } from '@/contexts/stores/libraryStore';
+import { tryOperation } from '@/core/storage/tryOperation';
+import { runJobAsync } from '@/utils/runJobAsync';
+
+import { useOverlay } from './useOverlay';
+import { useServices } from './useServices';
+import { useSettingsStore } from './useSettingsStore';
+
+/** At launch: deletes the previous run's exports, loads the Library and reports read failures. */
+export function useStorageStartup(library: LibraryStore): void {
+  const { t } = useTranslation();
+  const { showToast } = useOverlay();
+  const { exportCache } = useServices();
+  const settingsStore = useSettingsStore();
+
+  const startStorage = useEffectEvent((signal: AbortSignal) => {
+    function loadLibrary(): void {
+      runJobAsync(library.loadEntries(), { signal, onProgress: () => {} }).catch(() => {
+        const action = { label: t('common.retry'), onPress: loadLibrary };
+        showToast({ message: t('storage.libraryUnreadable'), action });
+      });
+    }
+
+    tryOperation(exportCache.deleteAllFiles);
+    if (settingsStore.hasLoadFailed) showToast({ message: t('storage.settingsUnreadable') });
+    loadLibrary();
+  });
+
+  useEffect(() => {
+    const controller = new AbortController();
+    startStorage(controller.signal);
+    return () => controller.abort();
+  }, []);
+}
