@@ -1,0 +1,33 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { Services } from '@/types/services.types';
+
+import { clipboardService } from './clipboard.service';
+import { exportCacheService } from './exportCache.service';
+import { filePickerService } from './filePicker.service';
+import { fileStorageService } from './fileStorage.service';
+import { hapticsService } from './haptics.service';
+import { HtmlPreview } from './htmlPreview.service';
+import { imageEncoderService } from './imageEncoder.service';
+import { localizationService } from './localization.service';
+import { printingService } from './printing.service';
+import { sharingService } from './sharing.service';
+import { ShortcutListener } from './shortcutListener.service';
+import { systemUiService } from './systemUi.service';
+
+export const deviceServices: Services = {
+  fileStorage: fileStorageService,
+  exportCache: exportCacheService,
+  sharing: sharingService,
+  printing: printingService,
+  imageEncoder: imageEncoderService,
+  clipboard: clipboardService,
+  filePicker: filePickerService,
+  haptics: hapticsService,
+  localization: localizationService,
+  systemUi: systemUiService,
+  clock: { getTimestamp: () => Date.now() },
+  createId: randomUUID,
+  HtmlPreview,
+  ShortcutListener,
+};
