@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { z } from 'zod';
@@ -49,9 +50,8 @@ async function handleRequest(request: IncomingMessage, response: ServerResponse)
 }
 
 /** Starts the loopback endpoint that turns the preview's `PdfRequest` into a PDF file. */
-export function startPdfServer(): Server {
-  return createServer((request, response) => void handleRequest(request, response)).listen(
-    PDF_SERVER_PORT,
-    '127.0.0.1',
-  );
+export async function startPdfServer(): Promise<Server> {
+  const server = createServer((request, response) => void handleRequest(request, response));
+  await once(server.listen(PDF_SERVER_PORT, '127.0.0.1'), 'listening');
+  return server;
 }

@@ -1,0 +1,57 @@
+import { hasChildren } from '@/core/outline/tree';
+import { getTaskRange } from '@/core/schedule/scheduledTask';
+import type { BarKind, ChartScene, Rect, TimeScale } from '@/types/chart.types';
+import type { DateRange } from '@/types/project.types';
+import type { Schedule } from '@/types/schedule.types';
+
+import { BAR_HEIGHT, MILESTONE_SIZE, MIN_BAR_WIDTH, ROW_HEIGHT, SUMMARY_HEIGHT } from './metrics';
+import { convertDayToX } from './timeScale';
+
+/** Both bounds are inclusive. The range is empty if `lastRowIndex` is below `firstRowIndex`. */
+export interface RowRange {
+  readonly firstRowIndex: number;
+  readonly lastRowIndex: number;
+}
+
+const HEIGHT_BY_KIND: Record<BarKind, number> = {
+  task: BAR_HEIGHT,
+  milestone: MILESTONE_SIZE,
+  summary: SUMMARY_HEIGHT,
+};
+
+export function getBarKind({ outline, project }: Schedule, taskIndex: number): BarKind {
+  return hasChildren(outline, taskIndex) ? 'summary' : project.tasks[taskIndex].type;
+}
+
+/** Returns the bounds of a bar over `dates` in row `rowIndex`, in chart coordinates. */
+export function computeBarRect(
+  scale: TimeScale,
+  kind: BarKind,
+  dates: DateRange,
+  rowIndex: number,
+): Rect {
+  const x = convertDayToX(scale, dates.start);
+  const height = HEIGHT_BY_KIND[kind];
+  const y = rowIndex * ROW_HEIGHT + (ROW_HEIGHT - height) / 2;
+  if (kind === 'milestone') {
+    return { x: x + (scale.dayWidth - MILESTONE_SIZE) / 2, y, width: MILESTONE_SIZE, height };
+  }
+  const width = Math.max((dates.end - dates.start + 1) * scale.dayWidth, MIN_BAR_WIDTH);
+  return { x, y, width, height };
+}
+
+/** Returns the bounds of the bar, diamond or bracket of a row, in chart coordinates. */
+export function getBarRect(scene: ChartScene, rowIndex: number): Rect {
+  const { schedule, rows } = scene;
+  const { taskIndex } = rows.items[rowIndex];
+  const kind = getBarKind(schedule, taskIndex);
+  return computeBarRect(scene, kind, getTaskRange(schedule, taskIndex), rowIndex);
+}
+
+export function getRowsInWindow({ rows }: ChartScene, window: Rect): RowRange {
+  const endRowIndex = Math.ceil((window.y + window.height) / ROW_HEIGHT);
+  return {
+    firstRowIndex: Math.max(Math.floor(window.y / ROW_HEIGHT), 0),
+    lastRowIndex: Math.min(endRowIndex, rows.items.length) - 1,
+  };
+}

@@ -1,0 +1,99 @@
+import { clamp } from '@/core/math';
+import type { BarLabel, ChartScene, Point, Rect, RowLayout } from '@/types/chart.types';
+
+import { routeArrow } from './arrowRoute';
+import { listOutgoingLinks } from './linkLookup';
+import { getDeadlineRect } from './markers';
+import { ROW_HEIGHT } from './metrics';
+import { formatPoint, roundCoordinate } from './paths';
+import { doRectsOverlap } from './rect';
+import { formatBarLabel } from './taskFields';
+import { estimateTextWidth, getLineHeight, truncateText } from './text';
+
+const LABEL_GAP = 8;
+const MAX_LABEL_WIDTH = 260;
+/** A label skips an arrow bend up to this far from its bar. Otherwise it sits above the arrow. */
+const MAX_BEND_DISTANCE = 80;
+
+function getRightLabelText(scene: ChartScene, { scheduledTask, appearance }: RowLayout): string {
+  const { leftLabelField, rightLabelField } = scene.schedule.project;
+  const text = formatBarLabel(rightLabelField, scheduledTask, scene);
+  if (text !== '' || rightLabelField === 'none' || appearance.kind === 'task') return text;
+  const fallbackField = appearance.kind === 'summary' ? 'percentDone' : 'start';
+  return fallbackField === leftLabelField
+    ? ''
+    : formatBarLabel(fallbackField, scheduledTask, scene);
+}
+
+function createLabel(
+  { colors }: ChartScene,
+  { scheduledTask: { task }, appearance, bar }: RowLayout,
+  side: 'left' | 'right',
+  fullText: string,
+): BarLabel {
+  const { fontFamily, fontSize } = task;
+  const font = { fontFamily, fontSize, isBold: appearance.kind !== 'task' };
+  const text = truncateText(fullText, MAX_LABEL_WIDTH, font);
+  const width = Math.ceil(estimateTextWidth(text, font));
+  const height = getLineHeight(fontSize);
+  return {
+    id: `${task.id}:${side}`,
+    text,
+    x: side === 'left' ? bar.x - LABEL_GAP - width : bar.x + bar.width + LABEL_GAP,
+    y: bar.y + (bar.height - height) / 2,
+    width,
+    height,
+    alignment: side === 'left' ? 'right' : 'left',
+    color: appearance.isDimmed ? colors.foregroundDisabled : colors.foregroundSubtle,
+    ...font,
+  };
+}
+
+/** Moves a right label clear of the arrows that leave its bar and of its deadline marker. */
+function avoidObstacles(scene: ChartScene, row: RowLayout, label: BarLabel): BarLabel {
+  let { x, y } = label;
+  for (const linkIndex of listOutgoingLinks(scene, row.rowIndex)) {
+    const bend = routeArrow(scene, linkIndex)[1];
+    if (bend.x <= label.x + MAX_BEND_DISTANCE) x = Math.max(x, bend.x + LABEL_GAP);
+    else y = Math.max(bend.y - label.height - 1, bend.y - ROW_HEIGHT / 2 - label.fontSize / 4);
+  }
+  const movedLabel = { ...label, x, y };
+  const deadline = getDeadlineRect(scene, row);
+  return deadline && doRectsOverlap(deadline, movedLabel)
+    ? { ...movedLabel, x: deadline.x + deadline.width + LABEL_GAP / 2 }
+    : movedLabel;
+}
+
+/** Returns the labels of a row. `row.bar` and the result are in chart coordinates. */
+export function computeBarLabels(scene: ChartScene, row: RowLayout): BarLabel[] {
+  const leftText = formatBarLabel(scene.schedule.project.leftLabelField, row.scheduledTask, scene);
+  const rightText = getRightLabelText(scene, row);
+  const labels: BarLabel[] = [];
+  if (leftText !== '') labels.push(createLabel(scene, row, 'left', leftText));
+  if (rightText !== '') {
+    labels.push(avoidObstacles(scene, row, createLabel(scene, row, 'right', rightText)));
+  }
+  return labels;
+}
+
+/**
+ * Returns path commands from the current point `start` to `endY`, with a gap behind each of
+ * `labels`, which must be in row order.
+ */
+export function traceVerticalAroundLabels(
+  start: Point,
+  endY: number,
+  labels: readonly Rect[],
+): string {
+  const top = Math.min(start.y, endY);
+  const bottom = Math.max(start.y, endY);
+  const gapEdges = labels
+    .filter(({ x, width }) => start.x >= x - 1 && start.x <= x + width)
+    .filter(({ y, height }) => y < bottom && y + height > top)
+    .flatMap(({ y, height }) => [clamp(y, top, bottom), clamp(y + height, top, bottom)]);
+  if (endY < start.y) gapEdges.reverse();
+  const commands = gapEdges.map((y, index) =>
+    index % 2 === 0 ? `V${roundCoordinate(y)}` : `M${formatPoint(start.x, y)}`,
+  );
+  return `${commands.join('')}V${roundCoordinate(endY)}`;
+}
