@@ -16,3 +16,5 @@ export const LIMITS = {
   minFontSize: 9,
   maxFontSize: 24,
 } as const;
+
+export const HEX_COLOR_PATTERN = /^#[0-9a-fA-F]{6}$/;
