@@ -40,6 +40,7 @@ const LIGHT_COLOR_VALUES = {
   inverseAction: '#8AB6FF',
   inverseWarning: '#FFC59E',
   scrim: 'rgba(15, 14, 42, 0.4)',
+  swatchBorder: 'rgba(15, 14, 42, 0.14)',
 };
 
 export type ColorName = keyof typeof LIGHT_COLOR_VALUES;
@@ -79,6 +80,7 @@ export const DARK_COLORS: ThemeColors = {
   inverseAction: '#8AB6FF',
   inverseWarning: '#FFC59E',
   scrim: 'rgba(0, 0, 0, 0.6)',
+  swatchBorder: 'rgba(255, 255, 255, 0.14)',
 };
 
 export interface Theme {

@@ -25,7 +25,7 @@ export function getTopSheetId(state: OverlayState): number | null {
   return state.sheets.findLast((sheet) => !sheet.isClosing)?.id ?? null;
 }
 
-export function createOverlayStore(): OverlayStore {
+export function createOverlayStore(dismissKeyboard: () => void): OverlayStore {
   const { getState, setState, subscribe } = createStore<OverlayState>({
     sheets: [],
     toast: null,
@@ -39,6 +39,7 @@ export function createOverlayStore(): OverlayStore {
 
   function addSheet(content: SheetContent): number {
     const id = nextId++;
+    dismissKeyboard();
     updateState({ sheets: [...getState().sheets, { id, content, isClosing: false }] });
     return id;
   }

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { SIZES, SPACING } from '@/constants/theme';
+import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
+import { useWindowClass } from '@/hooks/useWindowClass';
+
+import { ContentColumn } from './ContentColumn';
+
+interface TabScreenProps {
+  readonly title: string;
+  readonly subtitle?: string;
+  /** Controls opposite the title. */
+  readonly action?: ReactNode;
+  /** Aligns the header with content that spans a tablet's width. */
+  readonly isFullWidth?: boolean;
+  /** A `ScrollBody` or a list: the frame itself does not scroll. */
+  readonly children: ReactNode;
+}
+
+export function TabScreen({
+  title,
+  subtitle,
+  action,
+  isFullWidth,
+  children,
+}: TabScreenProps): ReactNode {
+  const styles = useThemedStyles(createStyles);
+  const { top, left, right } = useSafeAreaInsets();
+  const { isShort } = useWindowClass();
+  return (
+    <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      <ContentColumn style={[styles.header, isFullWidth && styles.fullWidth]}>
+        <View style={styles.text}>
+          <Text role="heading" variant="pageTitle" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+            {title}
+          </Text>
+          {subtitle && !isShort ? (
+            <Text variant="secondary" color="foregroundSubtle">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {action}
+      </ContentColumn>
+      <View style={styles.body}>{children}</View>
+    </View>
+  );
+}
+
+const createStyles = defineStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: SPACING.sm },
+  fullWidth: { maxWidth: '100%' },
+  text: { flex: 1, minHeight: SIZES.touchTarget, justifyContent: 'center' },
+  body: { flex: 1 },
+}));

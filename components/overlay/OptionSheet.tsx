@@ -1,0 +1,98 @@
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { ContentColumn } from '@/components/layout/ContentColumn';
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { SearchField } from '@/components/ui/SearchField';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import { createTextMatcher } from '@/core/outline/searchText';
+import { useCloseSheet } from '@/hooks/useCloseSheet';
+
+import { OptionRow, type Option } from './OptionRow';
+import { Sheet } from './Sheet';
+
+const MAX_OPTION_COUNT_WITHOUT_SEARCH = 15;
+const INITIAL_ROW_COUNT = 24;
+/** In viewport heights. */
+const RENDER_WINDOW_SIZE = 5;
+
+interface OptionSheetProps<Value> {
+  readonly title: string;
+  readonly subtitle?: string;
+  readonly options: readonly Option<Value>[];
+  readonly selectedValue?: Value;
+  /** Called after the sheet starts to close. */
+  readonly onSelect: (value: Value) => void;
+  readonly emptyMessage?: string;
+}
+
+export function OptionSheet<Value>(props: OptionSheetProps<Value>): ReactNode {
+  const { title, subtitle, options, selectedValue, onSelect, emptyMessage } = props;
+  const { t } = useTranslation();
+  const closeSheet = useCloseSheet();
+  const [query, setQuery] = useState('');
+  const matchingOptions = filterOptions(options, useDeferredValue(query));
+  const hasSearch = options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH;
+
+  function selectValue(value: Value): void {
+    closeSheet();
+    onSelect(value);
+  }
+
+  return (
+    <Sheet title={title} subtitle={subtitle} isScrollable={false} isFullHeight={hasSearch}>
+      <ContentColumn style={styles.body}>
+        {hasSearch && (
+          <SearchField label={t('common.search')} value={query} onChangeText={setQuery} />
+        )}
+        <Card role="radiogroup" style={styles.card}>
+          <FlatList
+            data={matchingOptions}
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            initialNumToRender={INITIAL_ROW_COUNT}
+            windowSize={RENDER_WINDOW_SIZE}
+            ItemSeparatorComponent={Divider}
+            ListEmptyComponent={
+              <Text variant="secondary" color="foregroundSubtle" isCentered style={styles.empty}>
+                {(options.length === 0 && emptyMessage) || t('ui.noResults')}
+              </Text>
+            }
+            renderItem={({ item }) => (
+              <OptionRow
+                option={item}
+                isSelected={item.value === selectedValue}
+                onPress={() => selectValue(item.value)}
+              />
+            )}
+          />
+        </Card>
+      </ContentColumn>
+    </Sheet>
+  );
+}
+
+function filterOptions<Value>(
+  options: readonly Option<Value>[],
+  query: string,
+): readonly Option<Value>[] {
+  const matchesQuery = createTextMatcher(query);
+  return options.filter(
+    ({ label, description = '' }) => matchesQuery(label) || matchesQuery(description),
+  );
+}
+
+const styles = StyleSheet.create({
+  body: {
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: SPACING.md,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.lg,
+  },
+  card: { flexShrink: 1 },
+  empty: { padding: SPACING.xl },
+});

@@ -1,0 +1,85 @@
+import { useEffect, type ReactNode } from 'react';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { ANIMATION_DURATION_MS, FONTS, SHADOWS, SIZES, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useOverlayStore } from '@/hooks/useOverlayStore';
+import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
+import type { ToastEntry } from '@/types/overlay.types';
+
+const DISPLAY_DURATION_MS = 4000;
+const DISPLAY_DURATION_WITH_ACTION_MS = 8000;
+const SLIDE_DISTANCE = 12;
+const TIMING = { duration: ANIMATION_DURATION_MS };
+
+export function Toast({ toast }: { readonly toast: ToastEntry }): ReactNode {
+  const { id, message, action } = toast;
+  const { removeToast } = useOverlayStore();
+  const styles = useThemedStyles(createStyles);
+  const visibility = useSharedValue(0);
+  const motionStyle = useAnimatedStyle(() => ({
+    opacity: visibility.get(),
+    transform: [{ translateY: (1 - visibility.get()) * SLIDE_DISTANCE }],
+  }));
+  const duration = action ? DISPLAY_DURATION_WITH_ACTION_MS : DISPLAY_DURATION_MS;
+
+  useAnnouncement(message);
+
+  useEffect(() => {
+    visibility.set(withTiming(1, TIMING));
+    const fadeTimeout = setTimeout(() => visibility.set(withTiming(0, TIMING)), duration);
+    const removalTimeout = setTimeout(() => removeToast(id), duration + ANIMATION_DURATION_MS);
+    return () => {
+      clearTimeout(fadeTimeout);
+      clearTimeout(removalTimeout);
+    };
+  }, [visibility, removeToast, id, duration]);
+
+  return (
+    <Animated.View style={[styles.toast, !action && styles.passThrough, motionStyle]}>
+      <Text role="alert" variant="secondary" color="inverseForeground" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable
+          label={action.label}
+          onPress={() => {
+            removeToast(id);
+            action.onPress();
+          }}
+          style={styles.action}
+        >
+          <Text variant="button" color="inverseAction" isCentered>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Animated.View>
+  );
+}
+
+const createStyles = defineStyles(({ colors }) => ({
+  toast: {
+    minHeight: SIZES.fieldHeight,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: 14,
+    backgroundColor: colors.inverseSurface,
+    boxShadow: SHADOWS.floating,
+  },
+  passThrough: { pointerEvents: 'none' },
+  message: {
+    flex: 1,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    fontFamily: FONTS.medium,
+  },
+  action: {
+    maxWidth: '45%',
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    paddingRight: SPACING.lg,
+  },
+}));

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+
+import { SHADOWS, SIZES } from '@/constants/theme';
+import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
+
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+const BUTTON_SIZE = 56;
+/** The bottom padding that lets a list scroll clear of the button. */
+export const FLOATING_BUTTON_CLEARANCE = BUTTON_SIZE + 2 * SIZES.pageGutter;
+
+interface FloatingActionButtonProps {
+  readonly icon: IconName;
+  readonly label: string;
+  readonly onPress: () => void;
+}
+
+export function FloatingActionButton({
+  icon,
+  label,
+  onPress,
+}: FloatingActionButtonProps): ReactNode {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <Touchable
+      label={label}
+      onPress={() => onPress()}
+      style={styles.button}
+      pressedStyle={styles.pressed}
+    >
+      <Icon name={icon} size={28} color="onAction" />
+    </Touchable>
+  );
+}
+
+const createStyles = defineStyles(({ colors }) => ({
+  button: {
+    position: 'absolute',
+    right: SIZES.pageGutter,
+    bottom: SIZES.pageGutter,
+    width: BUTTON_SIZE,
+    height: BUTTON_SIZE,
+    borderRadius: 18,
+    backgroundColor: colors.action,
+    boxShadow: SHADOWS.action,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  pressed: { transform: [{ scale: 0.92 }] },
+}));

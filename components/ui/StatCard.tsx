@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { SPACING, type ColorName } from '@/constants/theme';
+
+import { Card } from './Card';
+import { Text } from './Text';
+
+interface StatCardProps {
+  readonly value: string;
+  readonly label: string;
+  readonly color?: ColorName;
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+export function StatCard({ value, label, color, style }: StatCardProps): ReactNode {
+  return (
+    <Card accessible style={[styles.card, style]}>
+      <Text variant="statistic" color={color} numberOfLines={1} adjustsFontSizeToFit>
+        {value}
+      </Text>
+      <Text variant="caption" color="foregroundSubtle">
+        {label}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, paddingVertical: 10, paddingLeft: SPACING.md, paddingRight: SPACING.xs },
+});

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+
+import { TYPOGRAPHY, type ColorName, type TextVariant } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+/** The largest system text scale that the layouts support. */
+export const MAX_FONT_SCALE = 2;
+/** The largest scale for text in a fixed grid, such as a toolbar or the month grid. */
+export const MAX_COMPACT_FONT_SCALE = 1.3;
+
+export interface TextProps extends NativeTextProps {
+  readonly variant?: TextVariant;
+  readonly color?: ColorName;
+  readonly isTabular?: boolean;
+  readonly isCentered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'foreground',
+  isTabular = false,
+  isCentered = false,
+  style,
+  ...textProps
+}: TextProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+      style={[
+        TYPOGRAPHY[variant],
+        { color: colors[color] },
+        isTabular && styles.tabular,
+        isCentered && styles.centered,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+  centered: { textAlign: 'center' },
+});
