@@ -13,6 +13,7 @@ export const TASK_TYPES = ['task', 'milestone'] as const;
 export const LINE_TYPES = ['solid', 'dashed', 'dotted'] as const;
 export const FONT_FAMILIES = ['sans', 'serif', 'mono'] as const;
 export const ANNOTATION_KINDS = ['callout', 'balloon'] as const;
+export const TEMPLATE_IDS = ['renovation', 'launch', 'event'] as const;
 /** The task values that an outline column or a bar label can show. */
 export const TASK_FIELDS = [
   'wbs',
@@ -37,6 +38,7 @@ export type TaskType = (typeof TASK_TYPES)[number];
 export type LineType = (typeof LINE_TYPES)[number];
 export type FontFamily = (typeof FONT_FAMILIES)[number];
 export type AnnotationKind = (typeof ANNOTATION_KINDS)[number];
+export type TemplateId = (typeof TEMPLATE_IDS)[number];
 export type TaskField = (typeof TASK_FIELDS)[number];
 export type LabelField = (typeof LABEL_FIELDS)[number];
 

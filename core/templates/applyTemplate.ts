@@ -1,12 +1,11 @@
 import { BAR_PALETTE, createTask } from '@/core/defaults';
 import { insertFragment } from '@/core/edits/fragmentEdits';
 import type { EditResult, TaskFragment } from '@/types/edit.types';
-import type { EpochDay, IdGenerator, Project, Task } from '@/types/project.types';
+import type { EpochDay, IdGenerator, Project, Task, TemplateId } from '@/types/project.types';
 
 import {
   TEMPLATE_DEFINITIONS,
   type TemplateGroup,
-  type TemplateId,
   type TemplateTask,
   type TemplateTextKey,
 } from './templateDefinitions';

@@ -1,5 +1,4 @@
-export const TEMPLATE_IDS = ['renovation', 'launch', 'event'] as const;
-export type TemplateId = (typeof TEMPLATE_IDS)[number];
+import type { TemplateId } from '@/types/project.types';
 
 /**
  * Each `key` and `role` names a text under `templates` in the locale files. `after` lists the keys
