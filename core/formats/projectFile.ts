@@ -1,88 +1,41 @@
-import { formatIsoDate } from '@/core/calendar/epochDay';
-import { getZoomLevel, MAX_DAY_WIDTH, MIN_DAY_WIDTH } from '@/core/chart/timeScale';
+import { MAX_DAY_WIDTH, MIN_DAY_WIDTH } from '@/core/chart/timeScale';
 import { clamp } from '@/core/math';
-import { computeSchedule } from '@/core/schedule/computeSchedule';
 import { findProjectViolation } from '@/core/schedule/invariants';
-import { summarizeSchedule } from '@/core/storage/projectSummary';
-import type { ProjectHeader, ProjectSummary, ReadResult } from '@/types/library.types';
-import type { EpochDay, ProjectDocument, Timestamp } from '@/types/project.types';
+import type { ProjectHeader, ReadResult } from '@/types/library.types';
+import type { ProjectDocument, Task } from '@/types/project.types';
 
+import { encodeProjectFile } from './projectFileEncoder';
 import {
   PROJECT_SIGNATURE,
   type ProjectFile,
-  type ProjectFileJson,
   projectFileSchema,
   projectHeaderSchema,
 } from './projectFileSchema';
 import { parseJson, validateVersionedJson } from './versionedJson';
 
-function encodeTimestamp(timestamp: Timestamp): string {
-  return new Date(timestamp).toISOString();
-}
-
-function encodeOptionalDate(day: EpochDay | null): string | null {
-  return day === null ? null : formatIsoDate(day);
-}
-
-function encodeSummary(summary: ProjectSummary): ProjectFileJson['summary'] {
+/** Lists every field, because a rest pattern is several times slower on Hermes. */
+function omitViewFields(task: ProjectFile['tasks'][number]): Task {
   return {
-    ...summary,
-    span: { start: formatIsoDate(summary.span.start), end: formatIsoDate(summary.span.end) },
-    dueCounts: summary.dueCounts.map(({ date, taskCount }) => ({
-      date: formatIsoDate(date),
-      taskCount,
-    })),
-  };
-}
-
-function encodeTasks({ project, viewState }: ProjectDocument): ProjectFileJson['tasks'] {
-  return project.tasks.map((task, order) => ({
-    ...task,
-    projectId: project.id,
-    order,
-    start: formatIsoDate(task.start),
-    deadline: encodeOptionalDate(task.deadline),
-    baselineStart: encodeOptionalDate(task.baselineStart),
-    baselineEnd: encodeOptionalDate(task.baselineEnd),
-    collapsed: viewState.collapsedTaskIds.has(task.id),
-  }));
-}
-
-function encodeDocument(document: ProjectDocument): ProjectFileJson {
-  const { project, viewState } = document;
-  const projectId = project.id;
-  return {
-    ...PROJECT_SIGNATURE,
-    id: projectId,
-    title: project.title,
-    startDate: formatIsoDate(project.startDate),
-    workingWeekdays: [...project.workingWeekdays],
-    extraWorkingDates: project.extraWorkingDates.map(formatIsoDate),
-    dateFormat: project.dateFormat,
-    showWeekNumbers: project.showWeekNumbers,
-    leftLabelField: project.leftLabelField,
-    rightLabelField: project.rightLabelField,
-    visibleColumns: [...project.visibleColumns],
-    zoomLevel: getZoomLevel(viewState.dayWidth),
-    dayWidth: viewState.dayWidth,
-    showCriticalPath: viewState.showCriticalPath,
-    showBaseline: viewState.showBaseline,
-    thumbnail: document.thumbnail,
-    createdAt: encodeTimestamp(document.createdAt),
-    updatedAt: encodeTimestamp(document.updatedAt),
-    deletedAt: document.deletedAt === null ? null : encodeTimestamp(document.deletedAt),
-    summary: encodeSummary(summarizeSchedule(computeSchedule(project))),
-    holidays: project.holidays.map((holiday) => ({
-      ...holiday,
-      projectId,
-      startDate: formatIsoDate(holiday.startDate),
-      endDate: formatIsoDate(holiday.endDate),
-    })),
-    tasks: encodeTasks(document),
-    links: project.links.map((link) => ({ ...link, projectId, type: 'finishToStart' })),
-    resources: project.resources.map((resource) => ({ ...resource, projectId })),
-    assignments: [...project.assignments],
-    annotations: project.annotations.map((annotation) => ({ ...annotation, projectId })),
+    id: task.id,
+    parentId: task.parentId,
+    name: task.name,
+    type: task.type,
+    start: task.start,
+    durationDays: task.durationDays,
+    percentDone: task.percentDone,
+    priority: task.priority,
+    color: task.color,
+    fontFamily: task.fontFamily,
+    fontSize: task.fontSize,
+    lineType: task.lineType,
+    shadow: task.shadow,
+    notes: task.notes,
+    customText: task.customText,
+    customInt: task.customInt,
+    customFloat: task.customFloat,
+    deadline: task.deadline,
+    baselineStart: task.baselineStart,
+    baselineEnd: task.baselineEnd,
   };
 }
 
@@ -100,7 +53,7 @@ function convertToDocument(file: ProjectFile): ProjectDocument {
       leftLabelField: file.leftLabelField,
       rightLabelField: file.rightLabelField,
       visibleColumns: file.visibleColumns,
-      tasks: file.tasks.map(({ collapsed, ...task }) => task),
+      tasks: file.tasks.map(omitViewFields),
       links: file.links,
       resources: file.resources,
       assignments: file.assignments,
@@ -120,7 +73,7 @@ function convertToDocument(file: ProjectFile): ProjectDocument {
 }
 
 export function serializeProjectFile(document: ProjectDocument): string {
-  return JSON.stringify(encodeDocument(document));
+  return JSON.stringify(encodeProjectFile(document));
 }
 
 export function decodeProjectHeader(json: unknown): ReadResult<ProjectHeader> {
