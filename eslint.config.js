@@ -13,6 +13,7 @@ const ALLOWED_IMPORTS = {
   utils: ['types', 'core', 'locales'],
   services: ['types', 'core', 'utils', 'modules'],
   modules: ['types'],
+  polyfills: [],
   contexts: ['types', 'core', 'constants', 'locales', 'utils', 'hooks'],
   hooks: ['types', 'core', 'constants', 'locales', 'utils', 'contexts'],
   components: ['types', 'core', 'constants', 'locales', 'utils', 'contexts', 'hooks'],
@@ -99,6 +100,7 @@ module.exports = defineConfig([
     languageOptions: { parserOptions: { project: './tsconfig.source.json' } },
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-deprecated': ['error', { allow: ['x', 'y'] }],
       '@typescript-eslint/switch-exhaustiveness-check': [

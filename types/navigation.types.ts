@@ -4,9 +4,8 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { TemplateId } from './project.types';
 import type { VisibleRange } from './view.types';
-
-export type TemplateId = 'renovation' | 'launch' | 'event';
 
 export type TabParamList = {
   Library: undefined;

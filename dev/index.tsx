@@ -1,0 +1,24 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+
+import { App } from '@/app/App';
+
+import { FULL_WIDTH_PARAMETER, PhoneFrame } from './PhoneFrame';
+import { addSampleProjects } from './samples/sampleProjects';
+import { createBrowserServices } from './standIns/createBrowserServices';
+
+const DESKTOP_MEDIA_QUERY = '(pointer: fine) and (min-width: 700px)';
+
+async function startPreview(): Promise<void> {
+  const parameters = new URLSearchParams(location.search);
+  if (matchMedia(DESKTOP_MEDIA_QUERY).matches && !parameters.has(FULL_WIDTH_PARAMETER)) {
+    registerRootComponent(PhoneFrame);
+    return;
+  }
+  const services = await createBrowserServices();
+  if (parameters.has('sample')) addSampleProjects(services);
+  registerRootComponent(() => <App services={services} />);
+}
+
+void startPreview();
