@@ -15,11 +15,19 @@ export interface Size {
 
 export interface Rect extends Point, Size {}
 
+export type HorizontalSpan = Pick<Rect, 'x' | 'width'>;
+export type VerticalSpan = Pick<Rect, 'y' | 'height'>;
+
 /** In chart coordinates, x is 0 at the left edge of `originDay` and y is 0 above the first row. */
 export interface TimeScale {
   readonly originDay: EpochDay;
   /** Points per calendar day. */
   readonly dayWidth: number;
+}
+
+export interface ChartScale extends TimeScale {
+  /** Defaults to `ROW_HEIGHT`. Printed rows are lower, since they are not touch targets. */
+  readonly rowHeight?: number;
 }
 
 /** The theme colors that the chart uses. */
@@ -43,7 +51,7 @@ export interface ChartColors {
 }
 
 /** Everything that determines the drawing. Lookup tables are derived on demand and cached. */
-export interface ChartScene extends TimeScale {
+export interface ChartScene extends ChartScale {
   readonly schedule: Schedule;
   readonly rows: VisibleRows;
   readonly today: EpochDay;

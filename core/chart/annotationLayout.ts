@@ -8,9 +8,9 @@ import type {
   Rect,
   Size,
 } from '@/types/chart.types';
-import type { Annotation } from '@/types/project.types';
+import type { Annotation, EpochDay } from '@/types/project.types';
 
-import { getBarRect } from './barGeometry';
+import { getBarRect, getRowHeight } from './barGeometry';
 import { MILESTONE_SIZE, ROW_HEIGHT } from './metrics';
 import { doRectsOverlap, getBoundingRect, getCenter, inflateRect, toRelativeRect } from './rect';
 import { getLineHeight, wrapText } from './text';
@@ -49,32 +49,40 @@ export function measureAnnotation(annotation: Annotation): AnnotationText {
   return text;
 }
 
+function computeBox(
+  scene: ChartScene,
+  annotation: Annotation,
+  originDay: EpochDay,
+  originRowIndex: number,
+): Rect {
+  const { width, height } = measureAnnotation(annotation).boxSize;
+  const rowHeight = getRowHeight(scene);
+  // A box above its anchor keeps its bottom edge, so it stays clear of the bar in lower rows.
+  const y =
+    annotation.y < 0
+      ? (originRowIndex + annotation.y + height / ROW_HEIGHT) * rowHeight - height
+      : (originRowIndex + annotation.y) * rowHeight;
+  // Sorting or filtering can move the anchor up so far that the box would lie behind the header.
+  return { x: convertDayToX(scene, originDay + annotation.x), y: Math.max(y, 0), width, height };
+}
+
 /** Returns the layout in chart coordinates, or null if the anchor task is hidden. */
 export function computeAnnotationLayout(
   scene: ChartScene,
   annotation: Annotation,
 ): AnnotationLayout | null {
   const { schedule, rows } = scene;
-  const createBox = (originDay: number, originRow: number): Rect => ({
-    x: convertDayToX(scene, originDay + annotation.x),
-    y: (originRow + annotation.y) * ROW_HEIGHT,
-    ...measureAnnotation(annotation).boxSize,
-  });
   if (annotation.taskId === null) {
-    return { annotation, box: createBox(schedule.project.startDate, 0), anchorBar: null };
+    const box = computeBox(scene, annotation, schedule.project.startDate, 0);
+    return { annotation, box, anchorBar: null };
   }
 
   const taskIndex = schedule.outline.taskIndexById.get(annotation.taskId);
   if (taskIndex === undefined) return null;
   const rowIndex = rows.rowIndexByTaskIndex[taskIndex];
   if (rows.items[rowIndex]?.taskIndex !== taskIndex) return null;
-  const box = createBox(getTaskRange(schedule, taskIndex).start, rowIndex);
-  // Sorting or filtering can move the anchor up so far that the box would lie behind the header.
-  return {
-    annotation,
-    box: { ...box, y: Math.max(box.y, 0) },
-    anchorBar: getBarRect(scene, rowIndex),
-  };
+  const box = computeBox(scene, annotation, getTaskRange(schedule, taskIndex).start, rowIndex);
+  return { annotation, box, anchorBar: getBarRect(scene, rowIndex) };
 }
 
 /** Returns the nearest point on the anchor bar, or a point just below a free annotation. */

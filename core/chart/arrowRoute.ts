@@ -1,7 +1,7 @@
 import type { ChartScene, Point, Rect } from '@/types/chart.types';
 
-import { getBarKind, getBarRect } from './barGeometry';
-import { MIN_BAR_WIDTH, ROW_HEIGHT } from './metrics';
+import { getBarKind, getBarRect, getRowHeight } from './barGeometry';
+import { MIN_BAR_WIDTH } from './metrics';
 import { getCenter } from './rect';
 
 /** The distance from the start of a bar to the point where an arrow enters it. */
@@ -45,7 +45,7 @@ export function routeArrow(scene: ChartScene, linkIndex: number): Point[] {
 
   // The successor starts before the predecessor ends, so the arrow returns between the rows.
   const exitX = source.x + source.width + EXIT_LENGTH;
-  const gutterY = (isDownward ? sourceRow + 1 : sourceRow) * ROW_HEIGHT;
+  const gutterY = (isDownward ? sourceRow + 1 : sourceRow) * getRowHeight(scene);
   return [
     start,
     { x: exitX, y: start.y },

@@ -1,6 +1,6 @@
 import { hasChildren } from '@/core/outline/tree';
 import { getTaskRange } from '@/core/schedule/scheduledTask';
-import type { BarKind, ChartScene, Rect, TimeScale } from '@/types/chart.types';
+import type { BarKind, ChartScale, ChartScene, Rect, VerticalSpan } from '@/types/chart.types';
 import type { DateRange } from '@/types/project.types';
 import type { Schedule } from '@/types/schedule.types';
 
@@ -19,23 +19,30 @@ const HEIGHT_BY_KIND: Record<BarKind, number> = {
   summary: SUMMARY_HEIGHT,
 };
 
+/** The space that a row keeps above and below its bar for arrows and the baseline. */
+const MIN_BAR_MARGIN = 6;
+
+export function getRowHeight(scale: ChartScale): number {
+  return scale.rowHeight ?? ROW_HEIGHT;
+}
+
 export function getBarKind({ outline, project }: Schedule, taskIndex: number): BarKind {
   return hasChildren(outline, taskIndex) ? 'summary' : project.tasks[taskIndex].type;
 }
 
 /** Returns the bounds of a bar over `dates` in row `rowIndex`, in chart coordinates. */
 export function computeBarRect(
-  scale: TimeScale,
+  scale: ChartScale,
   kind: BarKind,
   dates: DateRange,
   rowIndex: number,
 ): Rect {
   const x = convertDayToX(scale, dates.start);
-  const height = HEIGHT_BY_KIND[kind];
-  const y = rowIndex * ROW_HEIGHT + (ROW_HEIGHT - height) / 2;
-  if (kind === 'milestone') {
-    return { x: x + (scale.dayWidth - MILESTONE_SIZE) / 2, y, width: MILESTONE_SIZE, height };
-  }
+  const rowHeight = getRowHeight(scale);
+  const height = Math.min(HEIGHT_BY_KIND[kind], rowHeight - 2 * MIN_BAR_MARGIN);
+  const y = rowIndex * rowHeight + (rowHeight - height) / 2;
+  if (kind === 'milestone')
+    return { x: x + (scale.dayWidth - height) / 2, y, width: height, height };
   const width = Math.max((dates.end - dates.start + 1) * scale.dayWidth, MIN_BAR_WIDTH);
   return { x, y, width, height };
 }
@@ -48,10 +55,11 @@ export function getBarRect(scene: ChartScene, rowIndex: number): Rect {
   return computeBarRect(scene, kind, getTaskRange(schedule, taskIndex), rowIndex);
 }
 
-export function getRowsInWindow({ rows }: ChartScene, window: Rect): RowRange {
-  const endRowIndex = Math.ceil((window.y + window.height) / ROW_HEIGHT);
+export function getRowsInWindow(scene: ChartScene, window: VerticalSpan): RowRange {
+  const rowHeight = getRowHeight(scene);
+  const endRowIndex = Math.ceil((window.y + window.height) / rowHeight);
   return {
-    firstRowIndex: Math.max(Math.floor(window.y / ROW_HEIGHT), 0),
-    lastRowIndex: Math.min(endRowIndex, rows.items.length) - 1,
+    firstRowIndex: Math.max(Math.floor(window.y / rowHeight), 0),
+    lastRowIndex: Math.min(endRowIndex, scene.rows.items.length) - 1,
   };
 }

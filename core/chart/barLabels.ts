@@ -4,11 +4,10 @@ import type { BarLabel, ChartScene, Point, Rect, RowLayout } from '@/types/chart
 import { routeArrow } from './arrowRoute';
 import { listOutgoingLinks } from './linkLookup';
 import { getDeadlineRect } from './markers';
-import { ROW_HEIGHT } from './metrics';
 import { formatPoint, roundCoordinate } from './paths';
 import { doRectsOverlap } from './rect';
 import { formatBarLabel } from './taskFields';
-import { estimateTextWidth, getLineHeight, truncateText } from './text';
+import { estimateTextWidth, getLineHeight, ellipsizeText } from './text';
 
 const LABEL_GAP = 8;
 const MAX_LABEL_WIDTH = 260;
@@ -33,7 +32,7 @@ function createLabel(
 ): BarLabel {
   const { fontFamily, fontSize } = task;
   const font = { fontFamily, fontSize, isBold: appearance.kind !== 'task' };
-  const text = truncateText(fullText, MAX_LABEL_WIDTH, font);
+  const text = ellipsizeText(fullText, MAX_LABEL_WIDTH, font);
   const width = Math.ceil(estimateTextWidth(text, font));
   const height = getLineHeight(fontSize);
   return {
@@ -55,7 +54,7 @@ function avoidObstacles(scene: ChartScene, row: RowLayout, label: BarLabel): Bar
   for (const linkIndex of listOutgoingLinks(scene, row.rowIndex)) {
     const bend = routeArrow(scene, linkIndex)[1];
     if (bend.x <= label.x + MAX_BEND_DISTANCE) x = Math.max(x, bend.x + LABEL_GAP);
-    else y = Math.max(bend.y - label.height - 1, bend.y - ROW_HEIGHT / 2 - label.fontSize / 4);
+    else y = bend.y - label.height;
   }
   const movedLabel = { ...label, x, y };
   const deadline = getDeadlineRect(scene, row);

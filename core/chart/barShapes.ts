@@ -31,7 +31,7 @@ const SUMMARY_TOP_INSET = 2;
 const DIAMOND_CORNER_SIZE = 2;
 const MIN_PROGRESS_WIDTH = 1;
 const DIMMED_OPACITY = 0.35;
-const CRITICAL_STROKE_WIDTH = 2;
+export const CRITICAL_STROKE_WIDTH = 2;
 
 const LINE_STYLES: Record<LineType, Partial<ChartPath>> = {
   solid: { strokeWidth: 1.25 },

@@ -1,16 +1,14 @@
 import { memoizeLatest } from '@/core/memoize';
 import type { Job } from '@/core/progress';
-import type { ChartScene, Rect } from '@/types/chart.types';
+import type { ChartScene, HorizontalSpan, Rect, VerticalSpan } from '@/types/chart.types';
 import type { DateRange } from '@/types/project.types';
 import type { Schedule } from '@/types/schedule.types';
 
 import { getAnnotationBounds, listAnnotationLayouts } from './annotationLayout';
-import { getBarRect } from './barGeometry';
+import { getRowHeight, getRowsInWindow } from './barGeometry';
 import { computeBarLabels } from './barLabels';
 import { computeRowLayout } from './chartLayout';
 import { getBaselineRect, getDeadlineRect } from './markers';
-import { ROW_HEIGHT } from './metrics';
-import { getBoundingRect } from './rect';
 
 /** Wider than a shadow and than the loop of an arrow that turns back. */
 const SIDE_MARGIN = 12;
@@ -28,27 +26,44 @@ export const getContentDates = memoizeLatest(({ project, range }: Schedule): Dat
   return { start, end };
 });
 
-/**
- * Measures the rectangle around all rows, labels, markers and annotations, in chart coordinates.
- * `scene` must have at least one row.
- */
-export function* measureContentBounds(scene: ChartScene): Job<Rect> {
-  const rowCount = scene.rows.items.length;
-  let rowBounds = getBarRect(scene, 0);
-  for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
-    const row = computeRowLayout(scene, rowIndex);
-    const markers = [getBaselineRect(scene, row), getDeadlineRect(scene, row)];
-    for (const rect of markers.concat(row.bar, computeBarLabels(scene, row))) {
-      if (rect) rowBounds = getBoundingRect(rowBounds, rect);
-    }
-    if (rowIndex % ROWS_PER_STEP === 0) yield rowIndex / rowCount;
-  }
+/** Returns the height of the rows and of any annotation that extends below them. */
+export function getContentHeight(scene: ChartScene): number {
   return listAnnotationLayouts(scene)
     .map(getAnnotationBounds)
-    .reduce(getBoundingRect, {
-      x: rowBounds.x - SIDE_MARGIN,
-      y: 0,
-      width: rowBounds.width + 2 * SIDE_MARGIN,
-      height: rowCount * ROW_HEIGHT,
-    });
+    .reduce(
+      (bottom, { y, height }) => Math.max(bottom, y + height),
+      scene.rows.items.length * getRowHeight(scene),
+    );
+}
+
+/**
+ * Measures the horizontal extent of the bars, labels, markers and annotations between `band.y` and
+ * `band.y + band.height`, in chart coordinates. Returns null if the band is empty.
+ */
+export function* measureContentSpan(
+  scene: ChartScene,
+  band: VerticalSpan,
+): Job<HorizontalSpan | null> {
+  let left = Infinity;
+  let right = -Infinity;
+  const includeRect = (rect: Rect | null): void => {
+    if (!rect) return;
+    left = Math.min(left, rect.x - SIDE_MARGIN);
+    right = Math.max(right, rect.x + rect.width + SIDE_MARGIN);
+  };
+
+  const { firstRowIndex, lastRowIndex } = getRowsInWindow(scene, band);
+  for (let rowIndex = firstRowIndex; rowIndex <= lastRowIndex; rowIndex++) {
+    const row = computeRowLayout(scene, rowIndex);
+    includeRect(row.bar);
+    includeRect(getBaselineRect(scene, row));
+    includeRect(getDeadlineRect(scene, row));
+    computeBarLabels(scene, row).forEach(includeRect);
+    if (rowIndex % ROWS_PER_STEP === 0) yield rowIndex / scene.rows.items.length;
+  }
+  listAnnotationLayouts(scene)
+    .map(getAnnotationBounds)
+    .filter(({ y, height }) => y < band.y + band.height && y + height > band.y)
+    .forEach(includeRect);
+  return left < right ? { x: left, width: right - left } : null;
 }

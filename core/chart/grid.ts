@@ -1,9 +1,8 @@
 import { isWorkingDay } from '@/core/calendar/workCalendar';
 import type { ChartPath, ChartScene, Rect } from '@/types/chart.types';
 
-import { getRowsInWindow } from './barGeometry';
+import { getRowHeight, getRowsInWindow } from './barGeometry';
 import { traceVerticalAroundLabels } from './barLabels';
-import { ROW_HEIGHT } from './metrics';
 import { formatPoint, traceRect } from './paths';
 import { listUpperPeriods } from './timeHeader';
 import { convertDayToX, getDaysInSpan } from './timeScale';
@@ -49,7 +48,7 @@ export function drawRowLines(scene: ChartScene, window: Rect): ChartPath[] {
   const { firstRowIndex, lastRowIndex } = getRowsInWindow(scene, window);
   let d = '';
   for (let rowIndex = firstRowIndex; rowIndex <= lastRowIndex; rowIndex++) {
-    const y = (rowIndex + 1) * ROW_HEIGHT - GRID_LINE_WIDTH - window.y;
+    const y = (rowIndex + 1) * getRowHeight(scene) - GRID_LINE_WIDTH - window.y;
     d += traceRect({ x: 0, y, width: window.width, height: GRID_LINE_WIDTH });
   }
   return d === '' ? [] : [{ d, fill: scene.colors.gridLine }];

@@ -1,15 +1,15 @@
 import { isDeadlineMissed } from '@/core/schedule/status';
 import type { ChartColors, ChartScene, LayeredPath, Rect, RowLayout } from '@/types/chart.types';
 
-import { computeBarRect } from './barGeometry';
-import { BAR_HEIGHT, DEADLINE_MARKER_WIDTH, ROW_HEIGHT } from './metrics';
+import { computeBarRect, getRowHeight } from './barGeometry';
+import { DEADLINE_MARKER_WIDTH } from './metrics';
 import { clipRect, LAYERS, tracePolygon, traceRoundedRect } from './paths';
 import { toRelativeRect } from './rect';
 import { convertDayToX } from './timeScale';
 
 export const BASELINE_HEIGHT = 3;
-const BASELINE_GAP = 3;
-const DEADLINE_MARKER_HEIGHT = 36;
+const BASELINE_GAP = 2.5;
+const DEADLINE_MARGIN = 2;
 const DEADLINE_HEAD_HEIGHT = 6;
 const DEADLINE_STEM_WIDTH = 1.5;
 
@@ -17,8 +17,8 @@ const DEADLINE_STEM_WIDTH = 1.5;
 export function getBaselineRect(scene: ChartScene, row: RowLayout): Rect | null {
   const { baselineStart: start, baselineEnd: end } = row.scheduledTask.task;
   if (!scene.showBaseline || row.appearance.isDimmed || start === null || end === null) return null;
-  const { x, y, width } = computeBarRect(scene, 'task', { start, end }, row.rowIndex);
-  return { x, y: y + BAR_HEIGHT + BASELINE_GAP, width, height: BASELINE_HEIGHT };
+  const { x, y, width, height } = computeBarRect(scene, 'task', { start, end }, row.rowIndex);
+  return { x, y: y + height + BASELINE_GAP, width, height: BASELINE_HEIGHT };
 }
 
 /** Returns the marker at the end of the deadline day in chart coordinates, or null. */
@@ -27,9 +27,9 @@ export function getDeadlineRect(scene: ChartScene, row: RowLayout): Rect | null 
   if (deadline === null) return null;
   return {
     x: convertDayToX(scene, deadline + 1) - DEADLINE_MARKER_WIDTH / 2,
-    y: row.rowIndex * ROW_HEIGHT + 2,
+    y: row.rowIndex * getRowHeight(scene) + DEADLINE_MARGIN,
     width: DEADLINE_MARKER_WIDTH,
-    height: DEADLINE_MARKER_HEIGHT,
+    height: getRowHeight(scene) - 2 * DEADLINE_MARGIN,
   };
 }
 

@@ -9,6 +9,8 @@ export const DEADLINE_MARKER_WIDTH = 10;
 
 export const HEADER_HEIGHT = 48;
 export const HEADER_FONT_SIZE = 11;
+/** The smallest text that the chart chooses itself. */
+export const COMPACT_FONT_SIZE = 10.5;
 /** The space before the label of an upper header cell. */
 export const HEADER_LABEL_PADDING = 6;
 

@@ -69,7 +69,7 @@ function splitClusters(text: string): string[] {
 }
 
 /** Shortens `text` with an ellipsis if it is wider than `maxWidth`. */
-export function truncateText(text: string, maxWidth: number, font: ChartFont): string {
+export function ellipsizeText(text: string, maxWidth: number, font: ChartFont): string {
   if (estimateTextWidth(text, font) <= maxWidth) return text;
   let remainingWidth = maxWidth - estimateTextWidth(ELLIPSIS, font);
   let prefix = '';

@@ -4,7 +4,7 @@ import { isWorkingDay } from '@/core/calendar/workCalendar';
 import type { ChartFont, ChartScene, HeaderCell, TimeHeader } from '@/types/chart.types';
 import type { DateRange, EpochDay } from '@/types/project.types';
 
-import { HEADER_FONT_SIZE, HEADER_LABEL_PADDING } from './metrics';
+import { COMPACT_FONT_SIZE, HEADER_FONT_SIZE, HEADER_LABEL_PADDING } from './metrics';
 import { estimateTextWidth } from './text';
 import { convertDayToX, getZoomLevel } from './timeScale';
 
@@ -20,7 +20,6 @@ interface Tier {
 const MIN_WEEK_CELL_WIDTH = 20;
 const MIN_MONTH_CELL_WIDTH = 32;
 const AVERAGE_MONTH_DAYS = 30;
-const COMPACT_FONT_SIZE = 10.5;
 
 function createMonthPeriod(monthCount: number): Tier['getPeriod'] {
   const getFirstDay = (monthIndex: number): EpochDay =>

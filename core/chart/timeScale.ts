@@ -1,4 +1,4 @@
-import type { TimeScale } from '@/types/chart.types';
+import type { HorizontalSpan, TimeScale } from '@/types/chart.types';
 import type { DateRange, EpochDay } from '@/types/project.types';
 import type { ZoomLevel } from '@/types/view.types';
 
@@ -26,7 +26,7 @@ export function convertXToDay(scale: TimeScale, x: number): EpochDay {
 }
 
 /** Returns the days that overlap the interval from `span.x` to `span.x + span.width`. */
-export function getDaysInSpan(scale: TimeScale, span: { x: number; width: number }): DateRange {
+export function getDaysInSpan(scale: TimeScale, span: HorizontalSpan): DateRange {
   return {
     start: convertXToDay(scale, span.x),
     end: scale.originDay + Math.ceil((span.x + span.width) / scale.dayWidth) - 1,
