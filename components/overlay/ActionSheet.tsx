@@ -2,22 +2,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ActionRow } from '@/components/ui/ActionRow';
-import { Card } from '@/components/ui/Card';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { ToolButton } from '@/components/ui/ToolButton';
-import { SPACING } from '@/constants/theme';
 import { useCloseSheet } from '@/hooks/useCloseSheet';
-import type { LabeledAction } from '@/types/overlay.types';
 
+import { ActionGrid, type GridAction } from './ActionGrid';
 import { Sheet } from './Sheet';
 
-export interface SheetAction extends LabeledAction {
-  readonly icon: IconName;
+export interface SheetAction extends GridAction {
   readonly description?: string;
   readonly isDestructive?: boolean;
-  readonly isDisabled?: boolean;
 }
 
 interface ActionListProps {
@@ -84,23 +79,4 @@ function ActionList({ actions }: ActionListProps): ReactNode {
   );
 }
 
-function ActionGrid({ actions }: ActionListProps): ReactNode {
-  return (
-    <Card style={styles.grid}>
-      {actions.map((action) => (
-        <ToolButton key={action.label} {...action} maxLineCount={2} style={styles.cell} />
-      ))}
-    </Card>
-  );
-}
-
-const styles = StyleSheet.create({
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    paddingVertical: SPACING.sm,
-    paddingHorizontal: SPACING.xs,
-  },
-  cell: { width: '25%', justifyContent: 'flex-start', paddingVertical: 10, paddingHorizontal: 2 },
-  destructiveGroup: { marginTop: -6 },
-});
+const styles = StyleSheet.create({ destructiveGroup: { marginTop: -6 } });
