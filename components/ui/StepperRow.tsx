@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import { FONTS, SIZES, SPACING } from '@/constants/theme';
 import { clamp } from '@/core/math';
@@ -12,10 +12,8 @@ import { IconButton } from './IconButton';
 import { createRowStyles } from './rowStyles';
 import { RowText } from './RowText';
 import { MAX_COMPACT_FONT_SCALE } from './Text';
-import { TextInput } from './TextInput';
+import { SIGNED_KEYBOARD, TextInput } from './TextInput';
 
-// The numeric keypads of iOS have no minus key.
-const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 const INTEGER_PATTERN = /^-?\d+$/;
 const DIGIT_WIDTH = 15;
 

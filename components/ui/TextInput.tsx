@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import {
+  Platform,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
@@ -9,6 +10,9 @@ import { useTheme } from '@/hooks/useTheme';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 
 import { MAX_FONT_SCALE } from './Text';
+
+// The numeric keypads of iOS have no minus key.
+export const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 export interface TextInputProps extends NativeTextInputProps {
   readonly ref?: Ref<NativeTextInput>;
