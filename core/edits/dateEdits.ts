@@ -64,5 +64,6 @@ export function shiftTasks(
   const tasks = updateTasks(project.tasks, leafIndices, (task) =>
     shiftTaskStart(schedule.calendar, task, dayCount),
   );
-  return applyChangesAndCascade(project, { tasks }, { warnings });
+  const shiftedIndices = new Set(leafIndices);
+  return applyChangesAndCascade(project, { tasks }, { warnings, shiftedIndices });
 }

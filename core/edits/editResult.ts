@@ -1,4 +1,5 @@
 import { fromWorkdayIndex } from '@/core/calendar/workCalendar';
+import type { CascadeOptions } from '@/core/schedule/cascade';
 import {
   buildSchedule,
   cacheSchedule,
@@ -14,7 +15,7 @@ import { reuseIfEqual } from './equality';
 
 type EditDetails = Partial<Pick<EditSuccess, 'warnings' | 'createdTaskIds'>>;
 
-interface CascadeDetails extends EditDetails {
+interface CascadeDetails extends EditDetails, CascadeOptions {
   /** The graph of the changed project, if the edit has already built it. */
   readonly graph?: DependencyGraph;
 }
@@ -60,7 +61,7 @@ export function applyChangesAndCascade(
   const violation = graph === previousGraph ? null : findStructureViolation(draft, graph);
   if (violation) return rejectEdit(violation);
 
-  const schedule = buildSchedule(draft, graph);
+  const schedule = buildSchedule(draft, graph, details);
   if (!isWithinSupportedYears(schedule)) return rejectEdit('dateLimit');
 
   const tasks = storeScheduledStarts(schedule);

@@ -59,6 +59,7 @@ function removeNestedLinks(links: readonly Link[], graph: DependencyGraph): read
 function delayNewChildren(draft: OutlineDraft, tasks: Task[], newOutline: Outline): void {
   const { schedule, changedChildren } = draft;
   const { project, outline, calendar } = schedule;
+  const newGroupIndex = outline.taskCount;
 
   function delaySubtree(taskId: string, dayCount: number): void {
     const rootIndex = newOutline.taskIndexById.get(taskId);
@@ -71,10 +72,10 @@ function delayNewChildren(draft: OutlineDraft, tasks: Task[], newOutline: Outlin
 
   for (const [parentIndex, children] of changedChildren) {
     // A new group has no links, and its parent is the previous parent of its first child.
-    const isNewGroup = parentIndex === outline.taskCount;
+    const isNewGroup = parentIndex === newGroupIndex;
     const linkedParentIndex = isNewGroup ? outline.parentIndices[children[0]] : parentIndex;
     for (const child of children) {
-      if (outline.parentIndices[child] === linkedParentIndex) continue;
+      if (child === newGroupIndex || outline.parentIndices[child] === linkedParentIndex) continue;
       const { start } = getTaskRange(schedule, child);
       delaySubtree(
         project.tasks[child].id,

@@ -1,6 +1,6 @@
-import { addWorkingDays, fromWorkdayIndex } from '@/core/calendar/workCalendar';
+import { addWorkingDays } from '@/core/calendar/workCalendar';
 import { getSubtreeIndices } from '@/core/outline/selection';
-import { cascadeTimes } from '@/core/schedule/cascade';
+import { NO_INDEX } from '@/core/outline/tree';
 import { computeSchedule } from '@/core/schedule/computeSchedule';
 import { filterLeafIndices, getTaskRange } from '@/core/schedule/scheduledTask';
 import { isTaskOverdue } from '@/core/schedule/status';
@@ -20,29 +20,32 @@ export interface ReschedulePreview {
   readonly newEnd: EpochDay;
 }
 
+/** A parent is started if any leaf is. Its own percent would miss a finished milestone. */
+function findStartedIndices(schedule: Schedule): Set<number> {
+  const { outline, percentDoneByTask } = schedule;
+  const startedIndices = new Set<number>();
+  for (let index of filterLeafIndices(schedule, (leafIndex) => percentDoneByTask[leafIndex] > 0)) {
+    while (index !== NO_INDEX && !startedIndices.has(index)) {
+      startedIndices.add(index);
+      index = outline.parentIndices[index];
+    }
+  }
+  return startedIndices;
+}
+
 /**
  * Pulls each unstarted task that has a predecessor to its earliest start. An unstarted, linked
  * group moves as a block. Empty `taskIds` means all tasks.
  */
 export function closeGaps(project: Project, { taskIds }: { taskIds: TaskIds }): EditResult {
   const schedule = computeSchedule(project);
-  const { calendar, graph, times, percentDoneByTask } = schedule;
-  const linkedIndices = new Set(graph.toIndices);
+  const linkedIndices = new Set(schedule.graph.toIndices);
+  const startedIndices = findStartedIndices(schedule);
   const selectedIndices = getSubtreeIndices(schedule.outline, taskIds);
   const pulledIndices = (selectedIndices.length > 0 ? selectedIndices : [...linkedIndices]).filter(
-    (taskIndex) => linkedIndices.has(taskIndex) && percentDoneByTask[taskIndex] === 0,
+    (taskIndex) => linkedIndices.has(taskIndex) && !startedIndices.has(taskIndex),
   );
-
-  const { starts } = cascadeTimes(project.tasks, calendar, graph, new Set(pulledIndices));
-  const movedIndices = filterLeafIndices(
-    schedule,
-    (index) => starts[index] !== times.starts[index],
-  );
-  const tasks = updateTasks(project.tasks, movedIndices, (task, taskIndex) => ({
-    ...task,
-    start: fromWorkdayIndex(calendar, starts[taskIndex]),
-  }));
-  return applyChangesAndCascade(project, { tasks });
+  return applyChangesAndCascade(project, {}, { pulledIndices: new Set(pulledIndices) });
 }
 
 function findLateIndices(schedule: Schedule, today: EpochDay): number[] {

@@ -9,6 +9,13 @@ import type {
   WorkdayIndex,
 } from '@/types/schedule.types';
 
+export interface CascadeOptions {
+  /** Tasks that also move earlier, to their earliest start. Each must have a predecessor. */
+  readonly pulledIndices?: ReadonlySet<number>;
+  /** Leaves that have already moved, and so do not move again with the block of their parent. */
+  readonly shiftedIndices?: ReadonlySet<number>;
+}
+
 /** Returns the snapped start of each leaf and the earliest descendant start of each parent. */
 function readStarts(
   tasks: readonly Task[],
@@ -60,14 +67,13 @@ export function rollUpTimes(
 
 /**
  * Snaps each start to a working day and pushes it past its predecessors, in one topological pass.
- * A moved parent moves its children as a block, before their own links apply. The tasks in
- * `pulledIndices`, which must each have a predecessor, also move earlier.
+ * A moved parent moves its children as a block, before their own links apply.
  */
 export function cascadeTimes(
   tasks: readonly Task[],
   calendar: WorkCalendar,
   graph: DependencyGraph,
-  pulledIndices?: ReadonlySet<number>,
+  { pulledIndices, shiftedIndices }: CascadeOptions = {},
 ): TaskTimes {
   const { outline, nodeOrder, outgoing, toIndices, lags } = graph;
   const { taskCount, parentIndices, subtreeEnds } = outline;
@@ -92,7 +98,8 @@ export function cascadeTimes(
   function startTask(taskIndex: number): void {
     const parentIndex = parentIndices[taskIndex];
     const storedStart = starts[taskIndex];
-    let start = parentIndex === NO_INDEX ? storedStart : storedStart + blockOffsets[parentIndex];
+    const isInBlock = parentIndex !== NO_INDEX && !shiftedIndices?.has(taskIndex);
+    let start = isInBlock ? storedStart + blockOffsets[parentIndex] : storedStart;
     if (pulledIndices?.has(taskIndex)) {
       start = getInheritedEarliestStart(outline, earliestStarts, taskIndex);
     } else if (earliestStarts[taskIndex] > start) {

@@ -3,7 +3,7 @@ import { buildOutline, hasSameOutline, NO_INDEX } from '@/core/outline/tree';
 import type { Project } from '@/types/project.types';
 import type { DependencyGraph, Schedule, WorkCalendar } from '@/types/schedule.types';
 
-import { cascadeTimes, rollUpTimes } from './cascade';
+import { cascadeTimes, rollUpTimes, type CascadeOptions } from './cascade';
 import { buildDependencyGraph } from './dependencyGraph';
 import { computeProgress } from './progress';
 import { computeSlack } from './slack';
@@ -44,11 +44,15 @@ export function getDependencyGraph({
 }
 
 /** The uncached form of `computeSchedule`. `graph` must be the graph of `project`. */
-export function buildSchedule(project: Project, graph: DependencyGraph): Schedule {
+export function buildSchedule(
+  project: Project,
+  graph: DependencyGraph,
+  options?: CascadeOptions,
+): Schedule {
   if (graph.hasLoop) throw new Error(`The links of project "${project.id}" contain a cycle`);
   const { outline } = graph;
   const calendar = getWorkCalendar(project);
-  const times = cascadeTimes(project.tasks, calendar, graph);
+  const times = cascadeTimes(project.tasks, calendar, graph, options);
   const { start, finish, end } = rollUpTimes(outline, times, NO_INDEX);
   const range =
     outline.taskCount === 0

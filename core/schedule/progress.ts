@@ -11,7 +11,7 @@ interface LeafTotals {
 }
 
 /** Rounds to a whole number, but never to 0 or 100 from a value in between. */
-function roundPercent(percent: number): number {
+export function roundPercent(percent: number): number {
   if (percent > 0 && percent < 1) return 1;
   if (percent > 99 && percent < 100) return 99;
   return Math.round(percent);

@@ -4,7 +4,7 @@ import { applyChangesAndCascade } from '@/core/edits/editResult';
 import { computeSchedule } from '@/core/schedule/computeSchedule';
 import { findScheduledTask, listScheduledTasks } from '@/core/schedule/scheduledTask';
 import type { EditResult } from '@/types/edit.types';
-import type { Annotation, EpochDay, IdGenerator, Project, Task } from '@/types/project.types';
+import type { Annotation, EpochDay, IdGenerator, Link, Project, Task } from '@/types/project.types';
 import type { ScheduledTask } from '@/types/schedule.types';
 
 type DateField = 'start' | 'deadline' | 'baselineStart' | 'baselineEnd';
@@ -72,6 +72,12 @@ function flattenTaskSpecs(
   });
 }
 
+export function buildLinks(specs: readonly LinkSpec[]): Link[] {
+  return specs.map(([fromTaskId, toTaskId, lagDays = 0]) => {
+    return { id: `${fromTaskId}>${toTaskId}`, fromTaskId, toTaskId, lagDays };
+  });
+}
+
 /** Returns a valid Monday-to-Friday project whose starts are snapped and cascaded. */
 export function buildProject(spec: ProjectSpec = {}): Project {
   const { startDate = DEFAULT_START, tasks = [], links = [], holidays = [], ...fields } = spec;
@@ -84,9 +90,7 @@ export function buildProject(spec: ProjectSpec = {}): Project {
   });
   const changes: Partial<Project> = {
     tasks: entries.map((entry) => entry.task),
-    links: links.map(([fromTaskId, toTaskId, lagDays = 0]) => {
-      return { id: `${fromTaskId}>${toTaskId}`, fromTaskId, toTaskId, lagDays };
-    }),
+    links: buildLinks(links),
     holidays: holidays.map((date) => {
       return { id: date, startDate: parseIsoDate(date), endDate: parseIsoDate(date), label: '' };
     }),
