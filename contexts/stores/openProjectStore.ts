@@ -73,6 +73,7 @@ export function createOpenProjectStore(library: LibraryStore, clock: Clock): Ope
     const schedule = computeSchedule(project);
     session.history = history;
     updateDocument({ project, updatedAt: clock.getTimestamp() });
+    thumbnailDebouncer.schedule();
     store.setState({
       project,
       schedule,

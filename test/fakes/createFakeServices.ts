@@ -1,9 +1,9 @@
 import type { HapticsService, Services, SystemUiService } from '@/types/services.types';
 
 import { createFakeClipboard, type FakeClipboard } from './createFakeClipboard';
-import { createFakeClock, type FakeClock } from './createFakeClock';
+import type { FakeClock } from './createFakeClock';
 import { createFakeFilePicker, type FakeFilePicker } from './createFakeFilePicker';
-import { createFakeFileStorage, type FakeFileStorage } from './createFakeFileStorage';
+import type { FakeFileStorage } from './createFakeFileStorage';
 import { createFakeImageEncoder, type FakeImageEncoder } from './createFakeImageEncoder';
 import { createFakeKeyboard, type FakeKeyboard } from './createFakeKeyboard';
 import { createFakeLocalization, type FakeLocalization } from './createFakeLocalization';
@@ -14,6 +14,7 @@ import {
   type FakeExportCache,
   type FakeSharing,
 } from './createFakeSharing';
+import { createFakeStorageServices } from './createFakeStorageServices';
 import { FakeHtmlPreview } from './FakeHtmlPreview';
 
 export interface FakeServices extends Services {
@@ -35,9 +36,8 @@ export interface FakeServices extends Services {
 export function createFakeServices(): FakeServices {
   const exportCache = createFakeExportCache();
   const keyboard = createFakeKeyboard();
-  let idCount = 0;
   return {
-    fileStorage: createFakeFileStorage(),
+    ...createFakeStorageServices(),
     exportCache,
     sharing: createFakeSharing(exportCache),
     printing: createFakePrinting(),
@@ -47,8 +47,6 @@ export function createFakeServices(): FakeServices {
     haptics: { playSelection: jest.fn(), playImpact: jest.fn(), playWarning: jest.fn() },
     localization: createFakeLocalization(),
     systemUi: { hideSplashScreen: jest.fn(), applyTheme: jest.fn() },
-    clock: createFakeClock(),
-    createId: () => `id-${++idCount}`,
     HtmlPreview: FakeHtmlPreview,
     ShortcutListener: keyboard.ShortcutListener,
     keyboard,
