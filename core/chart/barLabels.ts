@@ -1,5 +1,5 @@
 import { clamp } from '@/core/math';
-import type { BarLabel, ChartScene, Point, Rect, RowLayout } from '@/types/chart.types';
+import type { BarLabel, ChartScene, ChartText, Point, Rect, RowLayout } from '@/types/chart.types';
 
 import { routeArrow } from './arrowRoute';
 import { listOutgoingLinks } from './linkLookup';
@@ -24,19 +24,19 @@ function getRightLabelText(scene: ChartScene, { scheduledTask, appearance }: Row
     : formatBarLabel(fallbackField, scheduledTask, scene);
 }
 
-function createLabel(
-  { colors }: ChartScene,
-  { scheduledTask: { task }, appearance, bar }: RowLayout,
+/** Places `fullText` directly beside a bar, in the font of its task. */
+export function layOutBarLabel(
+  { appearance, bar }: Pick<RowLayout, 'appearance' | 'bar'>,
   side: 'left' | 'right',
   fullText: string,
-): BarLabel {
-  const { fontFamily, fontSize } = task;
+  colors: ChartColors,
+): ChartText {
+  const { fontFamily, fontSize } = appearance.style;
   const font = { fontFamily, fontSize, isBold: appearance.kind !== 'task' };
   const text = ellipsizeText(fullText, MAX_LABEL_WIDTH, font);
   const width = Math.ceil(estimateTextWidth(text, font));
   const height = getLineHeight(fontSize);
   return {
-    id: `${task.id}:${side}`,
     text,
     x: side === 'left' ? bar.x - LABEL_GAP - width : bar.x + bar.width + LABEL_GAP,
     y: bar.y + (bar.height - height) / 2,
@@ -49,7 +49,7 @@ function createLabel(
 }
 
 /** Moves a right label clear of the arrows that leave its bar and of its deadline marker. */
-function avoidObstacles(scene: ChartScene, row: RowLayout, label: BarLabel): BarLabel {
+function avoidObstacles(scene: ChartScene, row: RowLayout, label: ChartText): ChartText {
   let { x, y } = label;
   for (const linkIndex of listOutgoingLinks(scene, row.rowIndex)) {
     const bend = routeArrow(scene, linkIndex)[1];
@@ -67,10 +67,14 @@ function avoidObstacles(scene: ChartScene, row: RowLayout, label: BarLabel): Bar
 export function computeBarLabels(scene: ChartScene, row: RowLayout): BarLabel[] {
   const leftText = formatBarLabel(scene.schedule.project.leftLabelField, row.scheduledTask, scene);
   const rightText = getRightLabelText(scene, row);
+  const { id } = row.scheduledTask.task;
   const labels: BarLabel[] = [];
-  if (leftText !== '') labels.push(createLabel(scene, row, 'left', leftText));
+  if (leftText !== '') {
+    labels.push({ id: `${id}:left`, ...layOutBarLabel(row, 'left', leftText, scene.colors) });
+  }
   if (rightText !== '') {
-    labels.push(avoidObstacles(scene, row, createLabel(scene, row, 'right', rightText)));
+    const label = layOutBarLabel(row, 'right', rightText, scene.colors);
+    labels.push({ id: `${id}:right`, ...avoidObstacles(scene, row, label) });
   }
   return labels;
 }

@@ -1,4 +1,4 @@
-import { getRowsInWindow } from '@/core/chart/barGeometry';
+import { getRowHeight, getRowsInWindow } from '@/core/chart/barGeometry';
 import { HEADER_HEIGHT } from '@/core/chart/metrics';
 import { clamp } from '@/core/math';
 import type { Job } from '@/core/progress';
@@ -62,4 +62,18 @@ export function getPixelSize(pageSize: Size): Size {
 
 export function isImageReadable(pageSize: Size): boolean {
   return getPixelRatio(pageSize) >= MIN_READABLE_PIXEL_RATIO;
+}
+
+/** Returns the layout without the rows below the first `maxRowCount`. */
+export function cropImageLayout(layout: ExportLayout, maxRowCount: number): ExportLayout {
+  const {
+    pageSize,
+    pages: [{ columns, window }],
+  } = layout;
+  const height = Math.min(window.height, maxRowCount * getRowHeight(layout.scene));
+  return {
+    ...layout,
+    pages: [{ columns, window: { ...window, height } }],
+    pageSize: { ...pageSize, height: pageSize.height - window.height + height },
+  };
 }
