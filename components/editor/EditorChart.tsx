@@ -1,0 +1,66 @@
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AnnotationSheet } from '@/components/annotation/AnnotationSheet';
+import { GanttCanvas } from '@/components/timeline/GanttCanvas';
+import { buildVisibleRows } from '@/core/outline/visibleRows';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useOpenProject } from '@/hooks/useOpenProject';
+import { useOverlay } from '@/hooks/useOverlay';
+import { useProjectSelector } from '@/hooks/useProjectSelector';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useToday } from '@/hooks/useToday';
+import { useWindowClass } from '@/hooks/useWindowClass';
+import type { GanttCanvasHandle } from '@/types/canvas.types';
+import type { VisibleRows } from '@/types/view.types';
+
+import { ChartEmptyState } from './ChartEmptyState';
+import { useExecuteCommand } from './commands/CommandContext';
+import { isSelecting } from './commands/predicates';
+import { SELECTION_CARD_HEIGHT } from './dock/ToolDock';
+import { FilterBar } from './header/FilterBar';
+
+function useVisibleRows(): VisibleRows {
+  const { schedule, viewState } = useOpenProject();
+  const { collapsedTaskIds, filter, sortKey } = viewState;
+  const today = useToday();
+  const language = useLanguage();
+  return buildVisibleRows(schedule, { collapsedTaskIds, filter, sortKey, today, language });
+}
+
+interface EditorChartProps {
+  readonly canvasRef: Ref<GanttCanvasHandle>;
+  readonly isTyping: boolean;
+}
+
+export function EditorChart({ canvasRef, isTyping }: EditorChartProps): ReactNode {
+  const navigation = useRootNavigation();
+  const { showSheet } = useOverlay();
+  const executeCommand = useExecuteCommand();
+  const { isShort } = useWindowClass();
+  const rows = useVisibleRows();
+  const hasFloatingCard = useProjectSelector(isSelecting) && !isShort && !isTyping;
+  const hasOnlyAnnotations = useProjectSelector(
+    ({ project }) => project.tasks.length === 0 && project.annotations.length > 0,
+  );
+  return (
+    <>
+      <FilterBar matchCount={rows.matchCount} />
+      <View style={styles.chart}>
+        <GanttCanvas
+          ref={canvasRef}
+          rows={rows}
+          bottomInset={hasFloatingCard ? SELECTION_CARD_HEIGHT : 0}
+          onOpenTask={(taskId) => navigation.navigate('TaskEditor', { taskId })}
+          onOpenAnnotation={(annotationId) =>
+            showSheet(<AnnotationSheet annotationId={annotationId} />)
+          }
+          onOpenColumns={() => executeCommand('openColumns')}
+        />
+        {rows.items.length === 0 && !isTyping && !hasOnlyAnnotations && <ChartEmptyState />}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ chart: { flex: 1 } });

@@ -1,0 +1,93 @@
+import { createSelection } from '@/components/editor/viewChanges';
+import { addAnnotation } from '@/core/edits/annotationEdits';
+import { copyTasks, pasteTasks } from '@/core/edits/fragmentEdits';
+import { formatClipboardText } from '@/core/formats/export/delimitedText';
+import type { TaskFragment } from '@/types/edit.types';
+
+import type { Command, CommandEnvironment } from './command.types';
+import { hasSelectedTasks, hasSelection } from './predicates';
+
+/**
+ * The system clipboard holds only text. The lossless payload stays here for the life of the
+ * process, so that it can be pasted into another project, and applies while the text is unchanged.
+ */
+let lastCopy: { readonly text: string; readonly fragment: TaskFragment } | null = null;
+
+/** A clipboard that is synchronised with a desktop may convert line endings. */
+function normalizeLineEndings(text: string): string {
+  return text.replace(/\r\n/g, '\n');
+}
+
+function pasteFragment(environment: CommandEnvironment, fragment: TaskFragment): void {
+  const { taskIds, services, actions, applyEdit, revealTasks } = environment;
+  const { createId } = services;
+  const result = applyEdit((project) => pasteTasks(project, { fragment, taskIds, createId }));
+  if (!result.ok) return;
+  const rootIds = result.createdTaskIds.filter(
+    (_id, index) => fragment.tasks[index].parentId === null,
+  );
+  actions.updateViewState(createSelection(rootIds));
+  revealTasks(rootIds);
+}
+
+async function copySelection(environment: CommandEnvironment): Promise<void> {
+  const { state, taskIds, services, overlay, t } = environment;
+  const text = formatClipboardText(state.project, taskIds);
+  try {
+    await services.clipboard.writeText(text);
+  } catch {
+    overlay.showToast({ message: t('editor.clipboard.denied') });
+    return;
+  }
+  const fragment = copyTasks(state.project, taskIds);
+  lastCopy = { text: normalizeLineEndings(text), fragment };
+  overlay.showToast({ message: t('editor.clipboard.copied', { count: fragment.tasks.length }) });
+}
+
+async function pasteClipboard(environment: CommandEnvironment): Promise<void> {
+  const { services, overlay, importText, t } = environment;
+  const content = await services.clipboard.readText();
+  if (content.status !== 'text') {
+    overlay.showToast({ message: t(`editor.clipboard.${content.status}`) });
+  } else if (lastCopy?.text === normalizeLineEndings(content.text)) {
+    pasteFragment(environment, lastCopy.fragment);
+  } else {
+    importText(content.text);
+  }
+}
+
+function duplicateSelection(environment: CommandEnvironment): void {
+  const { state, taskIds, services, actions, applyEdit } = environment;
+  const { selectedAnnotationId } = state.viewState;
+  const original = state.project.annotations.find(({ id }) => id === selectedAnnotationId);
+  if (!original) {
+    pasteFragment(environment, copyTasks(state.project, taskIds));
+    return;
+  }
+  const annotation = { ...original, id: services.createId(), y: original.y + 1 };
+  const result = applyEdit((project) => addAnnotation(project, { annotation }));
+  if (result.ok) actions.updateViewState({ selectedAnnotationId: annotation.id });
+}
+
+export const CLIPBOARD_COMMANDS = {
+  copy: {
+    icon: 'content-copy',
+    getLabel: (t) => t('editor.commands.copy'),
+    shortcut: { key: 'c', shiftKey: false },
+    isEnabled: hasSelectedTasks,
+    execute: copySelection,
+  },
+  paste: {
+    icon: 'content-paste',
+    getLabel: (t) => t('editor.commands.paste'),
+    shortcut: { key: 'v', shiftKey: false },
+    execute: pasteClipboard,
+  },
+  duplicate: {
+    icon: 'library-add',
+    getLabel: (t) => t('common.duplicate'),
+    shortcut: { key: 'd', shiftKey: false },
+    isEnabled: hasSelection,
+    execute: duplicateSelection,
+  },
+} satisfies Record<string, Command>;

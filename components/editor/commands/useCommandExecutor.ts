@@ -1,0 +1,69 @@
+import type { RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useApplyEdit } from '@/hooks/useApplyEdit';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useOverlay } from '@/hooks/useOverlay';
+import { useProjectActions } from '@/hooks/useProjectActions';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useServices } from '@/hooks/useServices';
+import { useToday } from '@/hooks/useToday';
+import type { GanttCanvasHandle } from '@/types/canvas.types';
+
+import type { CommandEnvironment } from './command.types';
+import { isBlockedBySort, isCommandEnabled } from './predicates';
+import { COMMANDS, type ExecuteCommand } from './registry';
+
+/** The returned function reads the project when called, so its identity survives edits. */
+export function useCommandExecutor(
+  canvasRef: RefObject<GanttCanvasHandle | null>,
+  { revealTasks, openQuickEntry }: Pick<CommandEnvironment, 'revealTasks' | 'openQuickEntry'>,
+): ExecuteCommand {
+  const { t } = useTranslation();
+  const actions = useProjectActions();
+  const overlay = useOverlay();
+  const services = useServices();
+  const navigation = useRootNavigation();
+  const today = useToday();
+  const language = useLanguage();
+  const applyEdit = useApplyEdit();
+  const importText = (): void =>
+    navigation.navigate('ImportExport', { tab: 'import', visibleRange: null });
+
+  function explainSortRestriction(): void {
+    overlay.showToast({
+      message: t('editor.sort.blocksReordering'),
+      action: {
+        label: t('editor.sort.clear'),
+        onPress: () => actions.updateViewState({ sortKey: 'outline' }),
+      },
+    });
+  }
+
+  return (commandId) => {
+    const command = COMMANDS[commandId];
+    const state = actions.getState();
+    const canvas = canvasRef.current;
+    if (canvas === null || !isCommandEnabled(command, state)) return;
+    if (isBlockedBySort(command, state)) {
+      explainSortRestriction();
+      return;
+    }
+    command.execute({
+      state,
+      taskIds: state.viewState.selectedTaskIds,
+      today,
+      language,
+      t,
+      services,
+      actions,
+      overlay,
+      navigation,
+      canvas,
+      applyEdit,
+      revealTasks,
+      openQuickEntry,
+      importText,
+    });
+  };
+}

@@ -1,0 +1,111 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { BottomBar } from '@/components/layout/BottomBar';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
+import { TextField } from '@/components/ui/TextField';
+import { SIZES, SPACING } from '@/constants/theme';
+import { LIMITS } from '@/core/limits';
+import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
+import { useWindowClass } from '@/hooks/useWindowClass';
+
+import type { QuickEntryController } from './useQuickEntry';
+
+/** The name field above the keyboard. Return adds the task and keeps the field open. */
+export function QuickEntry({
+  controller,
+}: {
+  readonly controller: QuickEntryController;
+}): ReactNode {
+  const { draft, isDirty, updateDraft, submitDraft, closeEntry, openDetails } = controller;
+  const { t } = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  const { isWide, isShort } = useWindowClass();
+  const isSingleRow = isWide || isShort;
+  const isMilestone = draft.type === 'milestone';
+
+  function finishEntry(): void {
+    if (!isDirty || submitDraft()) closeEntry();
+  }
+
+  return (
+    <BottomBar>
+      <View style={isSingleRow ? styles.singleRow : styles.twoRows}>
+        <View style={[styles.nameRow, isSingleRow && styles.growing]}>
+          <IconButton
+            icon={isMilestone ? 'flag' : 'outlined-flag'}
+            variant="outlined"
+            color="foregroundSubtle"
+            label={t('fields.types.milestone')}
+            isSelected={isMilestone}
+            onPress={() => updateDraft({ type: isMilestone ? 'task' : 'milestone' })}
+            style={styles.fieldButton}
+          />
+          <TextField
+            label={t(isMilestone ? 'editor.entry.milestoneName' : 'editor.entry.taskName')}
+            isLabelHidden
+            autoFocus
+            value={draft.name}
+            maxLength={LIMITS.maxTaskNameLength}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onChangeText={(name) => updateDraft({ name })}
+            onSubmitEditing={isDirty ? submitDraft : closeEntry}
+            style={styles.growing}
+          />
+          <IconButton
+            icon="add"
+            color="onAction"
+            label={t('common.add')}
+            isDisabled={!isDirty}
+            onPress={submitDraft}
+            style={[styles.fieldButton, styles.addButton]}
+          />
+        </View>
+        <View style={[styles.optionRow, !isSingleRow && styles.secondRow]}>
+          <Chip
+            role="checkbox"
+            icon={draft.linkToPrevious ? 'check' : 'link'}
+            label={t('editor.entry.linkToPrevious')}
+            isSelected={draft.linkToPrevious}
+            onPress={() => updateDraft({ linkToPrevious: !draft.linkToPrevious })}
+            style={styles.shrinking}
+          />
+          <Chip label={t('editor.entry.details')} onPress={openDetails} />
+          <Button
+            variant="text"
+            label={t('common.done')}
+            onPress={finishEntry}
+            style={styles.doneButton}
+          />
+        </View>
+      </View>
+    </BottomBar>
+  );
+}
+
+const createStyles = defineStyles(({ colors }) => ({
+  twoRows: { gap: SPACING.xs, paddingTop: 10, paddingBottom: 6 },
+  singleRow: { flexDirection: 'row', paddingVertical: 6 },
+  nameRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SIZES.pageGutter,
+  },
+  optionRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingRight: SPACING.sm,
+  },
+  secondRow: { paddingLeft: SIZES.pageGutter },
+  growing: { flex: 1 },
+  shrinking: { flexShrink: 1 },
+  fieldButton: { width: SIZES.fieldHeight, height: SIZES.fieldHeight },
+  addButton: { backgroundColor: colors.action },
+  doneButton: { marginLeft: 'auto' },
+}));

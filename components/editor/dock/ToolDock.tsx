@@ -1,0 +1,63 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { isSelecting } from '@/components/editor/commands/predicates';
+import { RADIUS } from '@/constants/theme';
+import { useProjectSelector } from '@/hooks/useProjectSelector';
+import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
+import { useToastInset } from '@/hooks/useToastInset';
+import { useWindowClass } from '@/hooks/useWindowClass';
+
+import { SelectionCard } from './SelectionCard';
+import { Toolbar } from './Toolbar';
+
+export const SELECTION_CARD_HEIGHT = 58;
+const WIDE_CARD_WIDTH = 440;
+
+/**
+ * The toolbar and the selection card. The card overlaps the chart, so that a selection does not
+ * resize the chart. In a short window, it shares the row of the toolbar.
+ */
+export function ToolDock(): ReactNode {
+  const styles = useThemedStyles(createStyles);
+  const { bottom, left, right } = useSafeAreaInsets();
+  const { isWide, isShort } = useWindowClass();
+  const hasCard = useProjectSelector(isSelecting);
+  const hasFloatingCard = hasCard && !isShort;
+  const handleLayout = useToastInset(useIsFocused());
+  return (
+    <View onLayout={handleLayout} style={hasFloatingCard && styles.overlappingDock}>
+      {hasFloatingCard && (
+        <View style={[styles.card, isWide && styles.wideCard]}>
+          <SelectionCard />
+        </View>
+      )}
+      <View
+        style={[
+          styles.bar,
+          isShort && styles.shortBar,
+          { paddingBottom: bottom, paddingLeft: left, paddingRight: right },
+        ]}
+      >
+        {hasCard && isShort && <SelectionCard />}
+        <Toolbar />
+      </View>
+    </View>
+  );
+}
+
+const createStyles = defineStyles(({ colors }) => ({
+  overlappingDock: { marginTop: -SELECTION_CARD_HEIGHT, pointerEvents: 'box-none' },
+  card: {
+    height: SELECTION_CARD_HEIGHT,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+    boxShadow: `0 0 0 1px ${colors.borderDefault}, 0 -4px 16px rgba(15, 14, 42, 0.1)`,
+  },
+  wideCard: { width: WIDE_CARD_WIDTH, alignSelf: 'center' },
+  bar: { borderTopWidth: 1, borderTopColor: colors.borderDefault, backgroundColor: colors.surface },
+  shortBar: { flexDirection: 'row' },
+}));

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useExecuteCommand } from '@/components/editor/commands/CommandContext';
+import { CommandIconButton } from '@/components/editor/commands/CommandIconButton';
+import { MenuSheet } from '@/components/editor/sheets/MenuSheet';
+import { IconButton } from '@/components/ui/IconButton';
+import { SIZES, SPACING } from '@/constants/theme';
+import { useOverlay } from '@/hooks/useOverlay';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useWindowClass } from '@/hooks/useWindowClass';
+
+import { ProjectTitle } from './ProjectTitle';
+import { ViewControls } from './ViewControls';
+
+interface EditorHeaderProps {
+  /** Drops the second row, to leave room for the chart above the keyboard. */
+  readonly isTyping: boolean;
+  readonly onZoom: (dayWidth: number) => void;
+}
+
+export function EditorHeader({ isTyping, onZoom }: EditorHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { showSheet } = useOverlay();
+  const executeCommand = useExecuteCommand();
+  const { isWide, isShort } = useWindowClass();
+  const isSingleRow = isWide || isShort;
+  return (
+    <View style={[styles.header, isShort && styles.shortHeader]}>
+      <View style={styles.row}>
+        <IconButton
+          icon="arrow-back-ios-new"
+          iconSize={18}
+          label={t('common.back')}
+          onPress={() => navigation.goBack()}
+        />
+        <ProjectTitle />
+        {isSingleRow && (
+          <ViewControls
+            onZoom={onZoom}
+            style={isWide ? styles.wideControls : styles.narrowControls}
+          />
+        )}
+        <CommandIconButton commandId="undo" />
+        <CommandIconButton commandId="redo" />
+        <IconButton
+          icon="more-vert"
+          label={t('editor.commands.menu')}
+          onPress={() => showSheet(<MenuSheet executeCommand={executeCommand} />)}
+        />
+      </View>
+      {!isSingleRow && !isTyping && <ViewControls onZoom={onZoom} style={styles.secondRow} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.xs, paddingHorizontal: SPACING.xs, paddingVertical: 6 },
+  shortHeader: { paddingVertical: 3 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  secondRow: { paddingLeft: SIZES.pageGutter - SPACING.xs },
+  wideControls: { width: 372 },
+  narrowControls: { width: 336 },
+});

@@ -1,0 +1,137 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Section } from '@/components/layout/Section';
+import { OptionSheet } from '@/components/overlay/OptionSheet';
+import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SearchField } from '@/components/ui/SearchField';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { LIMITS } from '@/core/limits';
+import { useOverlay } from '@/hooks/useOverlay';
+import { useProjectSelector } from '@/hooks/useProjectSelector';
+import { TASK_STATUSES, type TaskStatus } from '@/types/schedule.types';
+import type { TaskFilter } from '@/types/view.types';
+
+import { DateWindowRow } from './DateWindowRow';
+
+const PRIORITIES = Array.from(
+  { length: LIMITS.maxPriority - LIMITS.minPriority + 1 },
+  (_value, index) => LIMITS.minPriority + index,
+);
+
+interface FilterFieldsProps {
+  readonly filter: TaskFilter;
+  readonly onChange: (patch: Partial<TaskFilter>) => void;
+}
+
+export function FilterFields({ filter, onChange }: FilterFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const { minPriority, maxPriority } = filter;
+  return (
+    <>
+      <SearchField
+        label={t('editor.entry.taskName')}
+        value={filter.nameQuery}
+        onChangeText={(nameQuery) => onChange({ nameQuery })}
+      />
+      <StatusChips filter={filter} onChange={onChange} />
+      <View style={styles.priorityRow}>
+        <PriorityBound
+          label={t('editor.filter.minPriority')}
+          value={minPriority}
+          onChange={(value) =>
+            onChange({ minPriority: value, maxPriority: Math.max(value, maxPriority) })
+          }
+        />
+        <PriorityBound
+          label={t('editor.filter.maxPriority')}
+          value={maxPriority}
+          onChange={(value) =>
+            onChange({ minPriority: Math.min(value, minPriority), maxPriority: value })
+          }
+        />
+      </View>
+      <RowGroup>
+        <ResourceRow filter={filter} onChange={onChange} />
+        <DateWindowRow
+          value={filter.dateWindow}
+          onChange={(dateWindow) => onChange({ dateWindow })}
+        />
+      </RowGroup>
+    </>
+  );
+}
+
+function StatusChips({ filter: { statuses }, onChange }: FilterFieldsProps): ReactNode {
+  const { t } = useTranslation();
+
+  function toggleStatus(status: TaskStatus): void {
+    const otherStatuses = statuses.filter((other) => other !== status);
+    onChange({ statuses: statuses.includes(status) ? otherStatuses : [...statuses, status] });
+  }
+
+  return (
+    <Section label={t('editor.filter.status')}>
+      <ChipGroup label={t('editor.filter.status')}>
+        {TASK_STATUSES.map((status) => (
+          <Chip
+            key={status}
+            role="checkbox"
+            label={t(`fields.statuses.${status}`)}
+            isSelected={statuses.includes(status)}
+            onPress={() => toggleStatus(status)}
+          />
+        ))}
+      </ChipGroup>
+    </Section>
+  );
+}
+
+interface PriorityBoundProps {
+  readonly label: string;
+  readonly value: number;
+  readonly onChange: (priority: number) => void;
+}
+
+function PriorityBound({ label, value, onChange }: PriorityBoundProps): ReactNode {
+  const options = PRIORITIES.map((priority) => ({ value: priority, label: String(priority) }));
+  return (
+    <Section label={label} style={styles.priorityBound}>
+      <SegmentedControl label={label} options={options} value={value} onChange={onChange} />
+    </Section>
+  );
+}
+
+function ResourceRow({ filter, onChange }: FilterFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const { showSheet } = useOverlay();
+  const resources = useProjectSelector((state) => state.project.resources);
+  const title = t('editor.filter.person');
+  const options = [
+    { value: null, label: t('editor.filter.anyone') },
+    ...resources.map(({ id, name, color }) => ({ value: id, label: name, color })),
+  ];
+
+  function showOptions(): void {
+    showSheet(
+      <OptionSheet<string | null>
+        title={title}
+        options={options}
+        selectedValue={filter.resourceId}
+        onSelect={(resourceId) => onChange({ resourceId })}
+      />,
+    );
+  }
+
+  const selectedOption = options.find((option) => option.value === filter.resourceId);
+  return <ListRow title={title} value={selectedOption?.label} onPress={showOptions} />;
+}
+
+const styles = StyleSheet.create({
+  priorityRow: { flexDirection: 'row', alignItems: 'flex-end', gap: 10 },
+  priorityBound: { flex: 1 },
+});
