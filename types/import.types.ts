@@ -110,6 +110,7 @@ interface RowReference {
 }
 
 export type RowWarningDetail =
+  /** `from` is a single day if the source gives only one date. */
   | { readonly kind: 'movedDates'; readonly from: DateRange; readonly to: DateRange }
   | { readonly kind: 'convertedLink'; readonly predecessor: string; readonly lagDays: number }
   | { readonly kind: 'unknownPredecessor'; readonly predecessor: string }

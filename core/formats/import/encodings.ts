@@ -1,0 +1,36 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+
+/** The encodings that spreadsheets save in the supported languages, by WHATWG label. */
+export const ENCODINGS = [
+  { label: 'utf-8', script: 'unicode' },
+  { label: 'windows-1252', script: 'westernEuropean' },
+  { label: 'windows-1250', script: 'centralEuropean' },
+  { label: 'windows-1251', script: 'cyrillic' },
+  { label: 'windows-1254', script: 'turkish' },
+  { label: 'windows-1258', script: 'vietnamese' },
+  { label: 'windows-874', script: 'thai' },
+  { label: 'shift_jis', script: 'japanese' },
+  { label: 'euc-kr', script: 'korean' },
+  { label: 'gb18030', script: 'simplifiedChinese' },
+  { label: 'big5', script: 'traditionalChinese' },
+] as const;
+
+const MAX_ASCII_BYTE = 0x7f;
+const PREVIEW_BYTES_BEFORE = 16;
+const PREVIEW_BYTES_AFTER = 256;
+const PREVIEW_LENGTH = 48;
+
+/** A byte order mark takes precedence over `encoding`. */
+export function decodeText(bytes: Uint8Array, encoding: string = 'utf-8'): string {
+  return legacyHookDecode(bytes, encoding);
+}
+
+/** Returns the text around the first non-ASCII byte, where the encodings differ. */
+export function previewEncoding(bytes: Uint8Array, encoding: string): string {
+  const byteIndex = bytes.findIndex((byte) => byte > MAX_ASCII_BYTE);
+  const startIndex = Math.max(0, byteIndex - PREVIEW_BYTES_BEFORE);
+  const excerpt = decodeText(bytes.subarray(startIndex, byteIndex + PREVIEW_BYTES_AFTER), encoding);
+  const lines = excerpt.split(/[\r\n]+/);
+  const previewLine = lines.find((line) => /[^\t -~]/.test(line)) ?? lines[0];
+  return previewLine.trim().slice(0, PREVIEW_LENGTH);
+}

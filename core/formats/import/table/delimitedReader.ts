@@ -1,0 +1,88 @@
+import Papa from 'papaparse';
+
+import type { Job } from '@/core/progress';
+
+import { ImportError } from '../importError';
+import { countHeaderFields, type HeaderMatcher } from './headerMatcher';
+import {
+  appendRow,
+  HEADER_SEARCH_ROW_COUNT,
+  MAX_COLUMN_COUNT,
+  type Table,
+  type TableRow,
+} from './table';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const SAMPLE_LENGTH = 32 * 1024;
+/** The text parsed in one step, which also bounds the length of a row. */
+const CHUNK_LENGTH = 512 * 1024;
+
+export interface DelimiterChoice {
+  readonly delimiter: string;
+  /** The number of fields that the best header candidate names. */
+  readonly headerFieldCount: number;
+}
+
+function scoreDelimiter(
+  sample: string,
+  delimiter: string,
+  matcher: HeaderMatcher,
+): DelimiterChoice & { readonly splitRowCount: number } {
+  const { data: rows } = Papa.parse<string[]>(sample, {
+    delimiter,
+    newline: '\n',
+    preview: HEADER_SEARCH_ROW_COUNT,
+  });
+  const splitRows = rows.filter((cells) => cells.length > 1);
+  const fieldCounts = splitRows.map((cells) => countHeaderFields(cells, matcher));
+  return {
+    delimiter,
+    headerFieldCount: Math.max(0, ...fieldCounts),
+    splitRowCount: splitRows.length,
+  };
+}
+
+/** Chooses the delimiter that reveals the most headers or, among equals, splits the most rows. */
+export function chooseDelimiter(text: string, matcher: HeaderMatcher): DelimiterChoice {
+  const sample = text.slice(0, SAMPLE_LENGTH);
+  const scores = DELIMITERS.map((delimiter) => scoreDelimiter(sample, delimiter, matcher));
+  scores.sort(
+    (first, second) =>
+      second.headerFieldCount - first.headerFieldCount ||
+      second.splitRowCount - first.splitRowCount,
+  );
+  return scores[0];
+}
+
+/** Returns the complete rows of `chunk`. Unless `isLastChunk`, its final row may be cut off. */
+function parseChunk(
+  chunk: string,
+  delimiter: string,
+  isLastChunk: boolean,
+): Papa.ParseStepResult<string[]>[] {
+  const results: Papa.ParseStepResult<string[]>[] = [];
+  Papa.parse<string[]>(chunk, { delimiter, newline: '\n', step: (result) => results.push(result) });
+  return isLastChunk ? results : results.slice(0, -1);
+}
+
+/** Reads `text`, whose lines end in LF. */
+export function* readDelimitedText(text: string, delimiter: string): Job<Table> {
+  const rows: TableRow[] = [];
+  let rowNumber = 1;
+  let offset = 0;
+  while (offset < text.length) {
+    const chunk = text.slice(offset, offset + CHUNK_LENGTH);
+    const isLastChunk = offset + chunk.length === text.length;
+    const results = parseChunk(chunk, delimiter, isLastChunk);
+    if (results.length === 0) throw new ImportError({ reason: 'unbalancedQuote', rowNumber });
+    for (const { data: cells, errors } of results) {
+      // A stray quote merges the rows after it into one cell.
+      if (errors.length > 0) throw new ImportError({ reason: 'unbalancedQuote', rowNumber });
+      appendRow(rows, { rowNumber, cells: cells.slice(0, MAX_COLUMN_COUNT) });
+      rowNumber += 1;
+    }
+    offset += isLastChunk ? chunk.length : results[results.length - 1].meta.cursor;
+    yield offset / text.length;
+  }
+  return { rows, delimiter };
+}

@@ -1,0 +1,84 @@
+import type { RowResolver } from '../values/predecessor';
+import type { ColumnCells, MappedTable } from './mappedTable';
+
+/** The number of references that decide which column they refer to. */
+export const REFERENCE_SAMPLE_SIZE = 200;
+
+/** Returns the resolver for the references that the row at `rowIndex` makes. */
+export type ResolverFactory = (rowIndex: number) => RowResolver;
+
+/** Returns the last of the ascending `rowIndices` below `rowIndex`, or else the first. */
+function findClosestPreceding(rowIndices: readonly number[], rowIndex: number): number {
+  let low = 0;
+  let high = rowIndices.length - 1;
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    if (rowIndices[middle] < rowIndex) low = middle;
+    else high = middle - 1;
+  }
+  return rowIndices[low];
+}
+
+/** Resolves references to `keys`, ignoring case. A repeated key means the closest row above. */
+export function createKeyResolver(keys: ColumnCells): ResolverFactory {
+  const rowIndicesByKey = new Map<string, number[]>();
+  keys.forEach((key, rowIndex) => {
+    const rowIndices = rowIndicesByKey.get(key.toLowerCase());
+    if (rowIndices) rowIndices.push(rowIndex);
+    else if (key !== '') rowIndicesByKey.set(key.toLowerCase(), [rowIndex]);
+  });
+  return (rowIndex) => (reference) => {
+    const rowIndices = rowIndicesByKey.get(reference.toLowerCase());
+    return rowIndices ? findClosestPreceding(rowIndices, rowIndex) : null;
+  };
+}
+
+/** Resolves references to the positions of the data rows, counted from `firstNumber`. */
+export function createPositionResolver(rowCount: number, firstNumber: number): ResolverFactory {
+  return () => (reference) => {
+    const rowIndex = /^\d+(?:\.0)?$/.test(reference) ? Number(reference) - firstNumber : -1;
+    return rowIndex >= 0 && rowIndex < rowCount ? rowIndex : null;
+  };
+}
+
+/** Yields a resolver for each column that can identify a row, building each index on demand. */
+export function* iterateKeyResolvers(table: MappedTable): Generator<ResolverFactory, void, void> {
+  for (const field of ['id', 'wbs', 'name'] as const) {
+    for (const keys of table.getValueColumns(field)) yield createKeyResolver(keys);
+  }
+  // A leading column under an unknown header is usually the ID.
+  if (table.columns.at(0)?.field === null)
+    yield createKeyResolver(table.getValueColumns(null, 1)[0]);
+}
+
+export interface ScoredResolver {
+  readonly createResolver: ResolverFactory;
+  /** The share of the sampled references that resolve, from 0 to 1. */
+  readonly resolvedShare: number;
+}
+
+/** Returns the first of `candidates` that resolves the largest share of the references. */
+export function chooseResolver(
+  candidates: Iterable<ResolverFactory>,
+  measureShare: (createResolver: ResolverFactory) => number,
+): ScoredResolver {
+  let best: ScoredResolver = { createResolver: () => () => null, resolvedShare: 0 };
+  for (const createResolver of candidates) {
+    const resolvedShare = measureShare(createResolver);
+    if (resolvedShare > best.resolvedShare) best = { createResolver, resolvedShare };
+    if (resolvedShare === 1) break;
+  }
+  return best;
+}
+
+export interface ReferenceCell {
+  readonly rowIndex: number;
+  readonly text: string;
+}
+
+/** Returns the non-empty cells of `columns`. */
+export function listReferenceCells(columns: readonly ColumnCells[]): ReferenceCell[] {
+  return columns
+    .flatMap((cells) => cells.map((text, rowIndex) => ({ rowIndex, text })))
+    .filter(({ text }) => text !== '');
+}

@@ -1,0 +1,125 @@
+import { LIMITS } from '@/core/limits';
+import { memoize } from '@/core/memoize';
+import type { ImportField, ImportWarning } from '@/types/import.types';
+
+import {
+  createRowWarning,
+  findParentsByLevel,
+  type ImportRow,
+  type ParentIndices,
+} from '../importPlan';
+import { parseInteger } from '../values/number';
+import type { RowResolver } from '../values/predecessor';
+import { measureIndent } from '../values/text';
+import { isOutlineCode } from './columnContent';
+import type { ColumnCells, MappedTable } from './mappedTable';
+import {
+  chooseResolver,
+  createKeyResolver,
+  iterateKeyResolvers,
+  listReferenceCells,
+  REFERENCE_SAMPLE_SIZE,
+  type ReferenceCell,
+} from './rowResolvers';
+
+interface Hierarchy {
+  readonly field: ImportField;
+  readonly parentIndices: ParentIndices;
+  readonly invalidCells?: readonly ReferenceCell[];
+}
+
+function readLevels(table: MappedTable): Hierarchy | null {
+  if (!table.hasField('level')) return null;
+  const levels = table.getValues('level').map(memoize(parseInteger));
+  const topLevel = levels.reduce<number>((min, level) => Math.min(min, level ?? min), Infinity);
+  const cells = listReferenceCells(table.getValueColumns('level'));
+  return {
+    field: 'level',
+    parentIndices: findParentsByLevel(levels.map((level) => level ?? topLevel)),
+    invalidCells: cells.filter(({ rowIndex }) => levels[rowIndex] === null),
+  };
+}
+
+/** `1.`, `1.0` and `1` are one code, and a spreadsheet with a decimal comma writes `1,1`. */
+function normalizeCode(code: string): string {
+  const dottedCode = code.replace(',', '.');
+  const hasSuffix = dottedCode.endsWith('.') || dottedCode.endsWith('.0');
+  return hasSuffix ? dottedCode.replace(/(?:\.0){0,3}\.?$/, '') : dottedCode;
+}
+
+function findClosestAncestor(code: string, resolveRow: RowResolver): number | null {
+  const parts = code.split('.', LIMITS.maxOutlineLevels + 1);
+  for (let partCount = parts.length - 1; partCount > 0; partCount -= 1) {
+    const ancestorIndex = resolveRow(parts.slice(0, partCount).join('.'));
+    if (ancestorIndex !== null) return ancestorIndex;
+  }
+  return null;
+}
+
+function findParentsByCode(values: ColumnCells): ParentIndices {
+  const codes = values.map(normalizeCode);
+  const createResolver = createKeyResolver(codes);
+  return codes.map((code, rowIndex) => findClosestAncestor(code, createResolver(rowIndex)));
+}
+
+function readWbsCodes(table: MappedTable): Hierarchy | null {
+  if (!table.hasField('wbs')) return null;
+  return { field: 'wbs', parentIndices: findParentsByCode(table.getValues('wbs')) };
+}
+
+function readDottedIds(table: MappedTable): Hierarchy | null {
+  if (!table.hasField('id')) return null;
+  const codes = table.getValues('id').map((id) => (isOutlineCode(id) ? id : ''));
+  return { field: 'id', parentIndices: findParentsByCode(codes) };
+}
+
+function readParentKeys(table: MappedTable): Hierarchy | null {
+  const cells = listReferenceCells(table.getValueColumns('parent'));
+  if (cells.length === 0) return null;
+  const sample = cells.slice(0, REFERENCE_SAMPLE_SIZE);
+  const { createResolver } = chooseResolver(
+    iterateKeyResolvers(table),
+    (candidate) =>
+      sample.filter(({ rowIndex, text }) => candidate(rowIndex)(text) !== null).length /
+      sample.length,
+  );
+  const parentIndices = table.rows.map((): number | null => null);
+  for (const { rowIndex, text } of cells)
+    parentIndices[rowIndex] ??= createResolver(rowIndex)(text);
+  const invalidCells = listReferenceCells([table.getValues('parent')]).filter(
+    ({ rowIndex, text }) => parentIndices[rowIndex] === null && text !== '0',
+  );
+  return { field: 'parent', parentIndices, invalidCells };
+}
+
+function readIndentation(table: MappedTable): Hierarchy {
+  // One leading space is a typing slip or follows the delimiter; exports indent by two or more.
+  const levels = table.getTexts('name').map((name) => Math.floor(measureIndent(name) / 2));
+  return { field: 'name', parentIndices: findParentsByLevel(levels) };
+}
+
+const HIERARCHY_READERS = [
+  readLevels,
+  readWbsCodes,
+  readParentKeys,
+  readDottedIds,
+  readIndentation,
+];
+
+/** Uses the first of the hierarchy notations that nests any row. */
+export function readTableHierarchy(
+  table: MappedTable,
+  rows: readonly ImportRow[],
+  warnings: ImportWarning[],
+): ParentIndices {
+  for (const readHierarchy of HIERARCHY_READERS) {
+    const hierarchy = readHierarchy(table);
+    if (hierarchy === null) continue;
+    const { field, parentIndices, invalidCells = [] } = hierarchy;
+    for (const { rowIndex, text } of invalidCells) {
+      warnings.push(createRowWarning(rows[rowIndex], { kind: 'invalidValue', field, value: text }));
+    }
+    if (parentIndices.some((parentIndex) => parentIndex !== null)) return parentIndices;
+  }
+  return rows.map(() => null);
+}

@@ -1,0 +1,18 @@
+import { fromMspdiPriority, MSPDI_PRIORITY } from '@/core/formats/mspdiCodes';
+import { LIMITS } from '@/core/limits';
+
+import { parseInteger } from './number';
+import { toKeyword } from './text';
+import { PRIORITIES } from './vocabulary';
+
+/** Microsoft Project's 0 to 1000 scale is recognized by its default value. */
+export function isMspdiPriorityColumn(texts: readonly string[]): boolean {
+  return texts.includes(String(MSPDI_PRIORITY.default));
+}
+
+export function parsePriority(text: string, isMspdiScale: boolean): number | null {
+  const value = parseInteger(text);
+  if (value === null) return PRIORITIES.get(toKeyword(text)) ?? null;
+  if (isMspdiScale) return fromMspdiPriority(value);
+  return value >= LIMITS.minPriority && value <= LIMITS.maxPriority ? value : null;
+}

@@ -1,0 +1,52 @@
+import { normalizeSearchText } from '@/core/outline/searchText';
+
+const TAB_WIDTH = 4;
+const INVISIBLE_MARK_PATTERN = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
+const PLACEHOLDER_PATTERN = /^(?:[-–—]+|none|null|nan|n\/?a)$/i;
+const WORD_PATTERN = /[%#]|[\p{L}\p{M}]+|\d+/gu;
+
+/** Removes direction marks, zero-width spaces and surrounding whitespace. */
+export function cleanText(text: string): string {
+  return text.replace(INVISIBLE_MARK_PATTERN, '').trim();
+}
+
+/** `cleanText` for a value that is shown on one line. */
+export function cleanName(text: string): string {
+  return cleanText(text).replace(/[\t\r\n]+/g, ' ');
+}
+
+/** `cleanText` that also empties a placeholder such as `-` or `None`. */
+export function cleanValue(text: string): string {
+  const value = cleanText(text);
+  return PLACEHOLDER_PATTERN.test(value) ? '' : value;
+}
+
+export function normalizeNewlines(text: string): string {
+  return text.includes('\r') ? text.split('\r\n').join('\n').split('\r').join('\n') : text;
+}
+
+/** Returns the width of the leading whitespace of `text`, in spaces. */
+export function measureIndent(text: string): number {
+  const indent = text.slice(0, text.length - text.trimStart().length);
+  return indent.replace(/\t/g, ' '.repeat(TAB_WIDTH)).length;
+}
+
+/** Splits `text` into lower-case words without accents. `%` and `#` count as words. */
+export function splitWords(text: string): string[] {
+  return normalizeSearchText(text).match(WORD_PATTERN) ?? [];
+}
+
+/** Returns a lookup key that ignores case, accents, spacing and punctuation. */
+export function toKeyword(text: string): string {
+  return splitWords(text).join('');
+}
+
+/** Maps the keyword of each comma-separated term to its value. The first definition wins. */
+export function indexKeywords<Value>(
+  entries: readonly (readonly [value: Value, terms: string])[],
+): ReadonlyMap<string, Value> {
+  const pairs = entries.flatMap(([value, terms]) =>
+    terms.split(',').map((term) => [toKeyword(term), value] as const),
+  );
+  return new Map(pairs.reverse());
+}
