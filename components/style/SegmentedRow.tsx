@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { createRowStyles } from '@/components/ui/rowStyles';
+import { SegmentedControl, type SegmentOption } from '@/components/ui/SegmentedControl';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import { useThemedStyles } from '@/hooks/useThemedStyles';
+
+interface SegmentedRowProps<Value> {
+  readonly label: string;
+  readonly options: readonly SegmentOption<Value>[];
+  /** Null selects no segment. */
+  readonly value: Value | null;
+  readonly onChange: (value: Value) => void;
+}
+
+/** A row of a `RowGroup`. The control wraps below a label that leaves it too little room. */
+export function SegmentedRow<Value extends string>(props: SegmentedRowProps<Value>): ReactNode {
+  const rowStyles = useThemedStyles(createRowStyles);
+  return (
+    <View style={[rowStyles.row, styles.row]}>
+      <Text aria-hidden variant="rowTitle" style={styles.label}>
+        {props.label}
+      </Text>
+      <SegmentedControl {...props} style={styles.control} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexWrap: 'wrap', rowGap: SPACING.xs, paddingVertical: 6, paddingRight: 10 },
+  label: { minWidth: 56 },
+  control: { flexGrow: 1, flexBasis: 232 },
+});
