@@ -9,7 +9,7 @@ const ALLOWED_IMPORTS = {
   types: ['core'],
   core: ['types'],
   constants: ['types'],
-  locales: ['types', 'utils'],
+  locales: ['types', 'core'],
   utils: ['types', 'core', 'locales'],
   services: ['types', 'core', 'utils', 'modules'],
   modules: ['types'],

@@ -3,8 +3,8 @@ import 'intl-pluralrules';
 
 import { createInstance, type i18n } from 'i18next';
 
+import { memoize } from '@/core/memoize';
 import type { LanguageCode } from '@/types/settings.types';
-import { memoize } from '@/utils/memoize';
 
 import type { en } from './english';
 import { LANGUAGES } from './languages';

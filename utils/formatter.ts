@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import type { TFunction } from 'i18next';
 
 import { toCivilDate, getWeekday } from '@/core/calendar/epochDay';
+import { memoize } from '@/core/memoize';
 import { getI18n } from '@/locales/i18n';
 import { LANGUAGES } from '@/locales/languages';
 import type { Formatter } from '@/types/format.types';
@@ -10,7 +11,6 @@ import type { DateFormat, DateRange, EpochDay, Timestamp } from '@/types/project
 import type { LanguageCode } from '@/types/settings.types';
 
 import { getLocalDay } from './localDay';
-import { memoize } from './memoize';
 
 type DayFormatter = (day: EpochDay) => string;
 

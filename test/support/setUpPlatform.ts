@@ -1,5 +1,12 @@
 import { setUpTests } from 'react-native-reanimated';
 
+// With Node's Buffer present, @exodus/bytes assumes that Expo's UTF-8-only TextDecoder is Node's.
+// A phone has no Buffer, so the polyfill loads without it here too.
+const nodeBuffer = globalThis.Buffer;
+Object.assign(globalThis, { Buffer: undefined });
+jest.requireActual('@/polyfills/textDecoder');
+globalThis.Buffer = nodeBuffer;
+
 setUpTests();
 
 jest.mock(
