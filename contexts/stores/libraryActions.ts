@@ -1,6 +1,6 @@
+import isDeepEqual from 'fast-deep-equal';
 import type { TFunction } from 'i18next';
 
-import { isDeepEqual } from '@/core/edits/equality';
 import { copyProjectDocument, createProjectDocument } from '@/core/storage/projectDocument';
 import { readPreviousProjectDocument } from '@/core/storage/projectStorage';
 import type { ImportedProject, ReadResult } from '@/types/library.types';
