@@ -7,6 +7,7 @@ import { LibraryProvider } from '@/contexts/LibraryContext';
 import { LocalizationProvider } from '@/contexts/LocalizationContext';
 import { OpenProjectProvider } from '@/contexts/OpenProjectContext';
 import { OverlayProvider } from '@/contexts/OverlayContext';
+import { PendingImportProvider } from '@/contexts/PendingImportContext';
 import { ServicesContext } from '@/contexts/ServicesContext';
 import { SettingsProvider } from '@/contexts/SettingsContext';
 import { ThemeProvider } from '@/contexts/ThemeContext';
@@ -28,7 +29,9 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
                   <TodayProvider>
                     <LibraryProvider>
                       <ErrorBoundary>
-                        <OpenProjectProvider>{children}</OpenProjectProvider>
+                        <OpenProjectProvider>
+                          <PendingImportProvider>{children}</PendingImportProvider>
+                        </OpenProjectProvider>
                       </ErrorBoundary>
                     </LibraryProvider>
                   </TodayProvider>

@@ -33,7 +33,7 @@ export type RootStackParamList = {
     visibleRange: VisibleRange | null;
     shouldPrint?: boolean;
   };
-  ImportReview: { target: 'newProject' | 'openProject' };
+  ImportReview: undefined;
   RecentlyDeleted: undefined;
   Help: undefined;
   About: undefined;
