@@ -1,0 +1,102 @@
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
+
+import { OutlinePane } from '@/components/outline/OutlinePane';
+import { buildHitMap } from '@/core/gestures/hitMap';
+import { getMountedWindow } from '@/core/viewport/tiles';
+import type { DragMotion } from '@/hooks/canvas/useDragTracker';
+import type { PressHandlers } from '@/hooks/canvas/usePressHandlers';
+import type { Viewport } from '@/hooks/canvas/useViewport';
+import { useVisibleRect } from '@/hooks/canvas/useVisibleRect';
+import type {
+  DragPreview,
+  HitTarget,
+  OutlineLayout,
+  Selection,
+  ViewportMetrics,
+} from '@/types/canvas.types';
+import type { ChartScene, Rect } from '@/types/chart.types';
+
+import { ChartAccessibility } from './ChartAccessibility';
+import { TimeHeader } from './TimeHeader';
+import { TimelineBody } from './TimelineBody';
+
+interface ChartPanesProps {
+  readonly scene: ChartScene;
+  readonly viewport: Viewport;
+  readonly metrics: ViewportMetrics;
+  readonly outlineLayout: OutlineLayout;
+  readonly selection: Selection;
+  readonly preview: DragPreview | null;
+  readonly dragMotion: SharedValue<DragMotion | null>;
+  readonly pressedRow: SharedValue<HitTarget | null>;
+  readonly pressHandlers: PressHandlers;
+}
+
+/** The root of everything that renders again while the chart scrolls. */
+export function ChartPanes({
+  scene,
+  viewport,
+  metrics,
+  outlineLayout,
+  selection,
+  preview,
+  dragMotion,
+  pressedRow,
+  pressHandlers,
+}: ChartPanesProps): ReactNode {
+  const visibleRect = useVisibleRect(viewport, scene, metrics);
+  const window = useMountedWindow(visibleRect);
+
+  useEffect(() => {
+    viewport.hitMap.set(buildHitMap(scene, window, outlineLayout, selection));
+  }, [viewport, scene, window, outlineLayout, selection]);
+
+  return (
+    <>
+      <OutlinePane
+        scene={scene}
+        viewport={viewport}
+        layout={outlineLayout}
+        window={window}
+        selection={selection}
+        pressedRow={pressedRow}
+        pressHandlers={pressHandlers}
+      />
+      {metrics.timelineWidth > 0 && (
+        <View aria-hidden style={styles.timeline}>
+          <TimeHeader scene={scene} viewport={viewport} x={window.x} width={window.width} />
+          <TimelineBody
+            scene={scene}
+            viewport={viewport}
+            height={metrics.bodyHeight}
+            window={window}
+            visibleRect={visibleRect}
+            selection={selection}
+            preview={preview}
+            dragMotion={dragMotion}
+          />
+        </View>
+      )}
+      <ChartAccessibility
+        scene={scene}
+        viewport={viewport}
+        metrics={metrics}
+        window={window}
+        visibleRect={visibleRect}
+        onOpenAnnotation={pressHandlers.onOpenAnnotation}
+      />
+    </>
+  );
+}
+
+/** React Compiler memoizes the copy by value, so it keeps its identity until a tile enters. */
+function useMountedWindow(visibleRect: Rect): Rect {
+  const { x, y, width, height } = getMountedWindow(visibleRect);
+  return { x, y, width, height };
+}
+
+const styles = StyleSheet.create({
+  timeline: { flex: 1, pointerEvents: 'none' },
+});

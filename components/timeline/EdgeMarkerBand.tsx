@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { Text } from 'react-native';
+
+import { FONTS, SPACING } from '@/constants/theme';
+import { ROW_HEIGHT } from '@/core/chart/metrics';
+import { findEdgeMarker, type EdgeMarker } from '@/core/viewport/edgeMarkers';
+import { BAND_HEIGHT, listRowIndices } from '@/core/viewport/tiles';
+import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
+import type { ChartScene, Point } from '@/types/chart.types';
+
+interface EdgeMarkerBandProps extends Point {
+  readonly scene: ChartScene;
+  readonly width: number;
+}
+
+interface MarkerTextProps {
+  readonly side: EdgeMarker['side'];
+  readonly date: string;
+  readonly rowIndex: number;
+}
+
+const MARKER_HEIGHT = 18;
+
+function MarkerText({ side, date, rowIndex }: MarkerTextProps): ReactNode {
+  const styles = useThemedStyles(createStyles);
+  const top = rowIndex * ROW_HEIGHT + (ROW_HEIGHT - MARKER_HEIGHT) / 2;
+  return (
+    <Text allowFontScaling={false} style={[styles.marker, styles[side], { top }]}>
+      {side === 'left' ? `‹ ${date}` : `${date} ›`}
+    </Text>
+  );
+}
+
+/** Points to the bars of one band that lie outside the visible span from `x` to `x + width`. */
+export function EdgeMarkerBand({ scene, x, y, width }: EdgeMarkerBandProps): ReactNode {
+  const rowIndices = listRowIndices({ y, height: BAND_HEIGHT }, scene.rows.items.length);
+  const markers = rowIndices.map((rowIndex, slotIndex) => {
+    const marker = findEdgeMarker(scene, rowIndex, { x, width });
+    if (marker === null) return null;
+    const date = scene.formatter.formatShortDate(marker.day);
+    return <MarkerText key={slotIndex} side={marker.side} date={date} rowIndex={rowIndex} />;
+  });
+  return <>{markers}</>;
+}
+
+const createStyles = defineStyles(({ colors }) => ({
+  marker: {
+    position: 'absolute',
+    paddingHorizontal: SPACING.xs,
+    fontFamily: FONTS.medium,
+    fontSize: 11,
+    lineHeight: MARKER_HEIGHT,
+    color: colors.foregroundSubtle,
+  },
+  left: { left: SPACING.xs },
+  right: { right: SPACING.xs },
+}));

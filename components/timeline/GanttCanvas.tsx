@@ -1,0 +1,140 @@
+import { useImperativeHandle, type ReactNode, type Ref } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { ColumnsButton } from '@/components/outline/ColumnsButton';
+import { OutlineDivider } from '@/components/outline/OutlineDivider';
+import { ReorderOverlay } from '@/components/outline/ReorderOverlay';
+import { HEADER_HEIGHT } from '@/core/chart/metrics';
+import { findEdgeMarkerTaskId } from '@/core/gestures/tapActions';
+import { measureContent } from '@/core/viewport/scrollTargets';
+import { createLongPressGesture, createTapGesture } from '@/hooks/canvas/pressGestures';
+import { createPanGesture, createPinchGesture } from '@/hooks/canvas/scrollGestures';
+import { useCanvasLayout } from '@/hooks/canvas/useCanvasLayout';
+import { useChartDrag } from '@/hooks/canvas/useChartDrag';
+import { useChartScene } from '@/hooks/canvas/useChartScene';
+import { useDragTracker } from '@/hooks/canvas/useDragTracker';
+import { usePressHandlers } from '@/hooks/canvas/usePressHandlers';
+import { useScrollCommands } from '@/hooks/canvas/useScrollCommands';
+import { useTouchState } from '@/hooks/canvas/useTouchState';
+import { useViewport } from '@/hooks/canvas/useViewport';
+import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
+import type { CanvasTouch, GanttCanvasHandle, ViewportMetrics } from '@/types/canvas.types';
+import type { VisibleRows } from '@/types/view.types';
+
+import { ChartPanes } from './ChartPanes';
+import { DragTooltip } from './DragTooltip';
+import { ScrollIndicators } from './ScrollIndicators';
+
+interface GanttCanvasProps {
+  readonly ref?: Ref<GanttCanvasHandle>;
+  readonly rows: VisibleRows;
+  /** The height at the bottom of the canvas that other views cover. */
+  readonly bottomInset: number;
+  readonly onOpenTask: (taskId: string) => void;
+  readonly onOpenAnnotation: (annotationId: string) => void;
+  readonly onOpenColumns: () => void;
+}
+
+/** The outline and the timeline of the open project, with all of their gestures. */
+export function GanttCanvas({
+  ref,
+  rows,
+  bottomInset,
+  onOpenTask,
+  onOpenAnnotation,
+  onOpenColumns,
+}: GanttCanvasProps): ReactNode {
+  const styles = useThemedStyles(createStyles);
+  const committedScene = useChartScene(rows);
+  const { preview, selection, dragHandlers } = useChartDrag(committedScene);
+  const scene =
+    preview?.type === 'dates' ? { ...committedScene, schedule: preview.schedule } : committedScene;
+
+  const { size, outlineLayout, handleLayout, resizeOutline } = useCanvasLayout(committedScene);
+  const metrics: ViewportMetrics = {
+    originDay: scene.originDay,
+    outlineWidth: outlineLayout.width,
+    timelineWidth: Math.max(Math.round(size.width - outlineLayout.width), 0),
+    bodyHeight: Math.max(size.height - HEADER_HEIGHT, 0),
+    bottomInset,
+    maxTableOffset: outlineLayout.maxTableOffset,
+    ...measureContent(scene),
+  };
+  const viewport = useViewport(committedScene, metrics);
+  const scrollCommands = useScrollCommands(viewport, committedScene, metrics);
+  useImperativeHandle(ref, () => scrollCommands);
+
+  const touchState = useTouchState();
+  const dragTracker = useDragTracker(viewport, dragHandlers, preview !== null);
+  const pressHandlers = usePressHandlers(onOpenTask, onOpenAnnotation);
+
+  const { outlineWidth, timelineWidth } = metrics;
+  const { scrollToTask } = scrollCommands;
+  function handleTap(touch: CanvasTouch, isDoubleTap: boolean): void {
+    const taskId = findEdgeMarkerTaskId(committedScene, touch, { outlineWidth, timelineWidth });
+    if (taskId === null) pressHandlers.onTap(touch.target, isDoubleTap);
+    else scrollToTask(taskId);
+  }
+
+  const gesture = Gesture.Race(
+    createTapGesture(viewport, touchState, handleTap),
+    Gesture.Simultaneous(
+      createPanGesture(viewport, touchState, dragTracker),
+      createPinchGesture(viewport, touchState),
+      createLongPressGesture(viewport, touchState, pressHandlers.onLongPress),
+    ),
+  );
+
+  // The controls are outside the detector, because its tap would cancel their touches.
+  return (
+    <View testID="gantt-canvas" style={styles.canvas} onLayout={handleLayout}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={styles.panes}>
+          <ChartPanes
+            scene={scene}
+            viewport={viewport}
+            metrics={metrics}
+            outlineLayout={outlineLayout}
+            selection={selection}
+            preview={preview}
+            dragMotion={dragTracker.motion}
+            pressedRow={touchState.pressedRow}
+            pressHandlers={pressHandlers}
+          />
+        </View>
+      </GestureDetector>
+      <ScrollIndicators viewport={viewport} metrics={metrics} outlineLayout={outlineLayout} />
+      <ColumnsButton layout={outlineLayout} onPress={onOpenColumns} />
+      {rows.items.length > 0 && (
+        <OutlineDivider
+          outlineWidth={outlineWidth}
+          canvasWidth={size.width}
+          onResize={resizeOutline}
+        />
+      )}
+      {preview?.type === 'reorder' && (
+        <ReorderOverlay
+          scene={scene}
+          viewport={viewport}
+          layout={outlineLayout}
+          preview={preview}
+          motion={dragTracker.motion}
+        />
+      )}
+      {(preview?.type === 'dates' || preview?.type === 'link') && (
+        <DragTooltip
+          scene={scene}
+          preview={preview}
+          motion={dragTracker.motion}
+          canvasWidth={size.width}
+        />
+      )}
+    </View>
+  );
+}
+
+const createStyles = defineStyles(({ colors }) => ({
+  canvas: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
+  panes: { flex: 1, flexDirection: 'row' },
+}));

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { drawTimeGrid } from '@/core/chart/grid';
+import { listTileLefts, TILE_WIDTH } from '@/core/viewport/tiles';
+import type { Viewport } from '@/hooks/canvas/useViewport';
+import type { ChartScene } from '@/types/chart.types';
+
+import { PathSurface } from './PathSurface';
+import { TimeLayer } from './ScrollLayers';
+
+interface GridColumnProps {
+  readonly scene: ChartScene;
+  readonly x: number;
+}
+
+interface TimeGridProps extends GridColumnProps {
+  readonly viewport: Viewport;
+  readonly width: number;
+  readonly height: number;
+}
+
+/** The grid is the same at every y, so a strip of this height is painted and then stretched. */
+const STRIP_HEIGHT = 32;
+
+function GridColumn({ scene, x }: GridColumnProps): ReactNode {
+  const strip = { x, y: 0, width: TILE_WIDTH, height: STRIP_HEIGHT };
+  return <PathSurface paths={drawTimeGrid(scene, strip)} {...strip} />;
+}
+
+/** The shading of non-working days and the period lines, from `x` to `x + width`. */
+export function TimeGrid({ scene, viewport, x, width, height }: TimeGridProps): ReactNode {
+  return (
+    <TimeLayer viewport={viewport} scale={scene}>
+      <View style={[styles.strip, { transform: [{ scaleY: height / STRIP_HEIGHT }] }]}>
+        {listTileLefts({ x, width }).map((columnX, slotIndex) => (
+          <GridColumn key={slotIndex} scene={scene} x={columnX} />
+        ))}
+      </View>
+    </TimeLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { position: 'absolute', width: 1, height: STRIP_HEIGHT, transformOrigin: 'left top' },
+});

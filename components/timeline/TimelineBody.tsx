@@ -1,0 +1,110 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
+
+import { getHandleTaskId } from '@/core/gestures/selection';
+import { listBandTops } from '@/core/viewport/tiles';
+import type { DragMotion } from '@/hooks/canvas/useDragTracker';
+import type { Viewport } from '@/hooks/canvas/useViewport';
+import type { DragPreview, Selection } from '@/types/canvas.types';
+import type { ChartScene, Rect } from '@/types/chart.types';
+
+import { Annotations } from './Annotations';
+import { DragGhosts, LiftedBar } from './DateDragOverlay';
+import { EdgeMarkerBand } from './EdgeMarkerBand';
+import { LinkDragOverlay } from './LinkDragOverlay';
+import { RowLineBand } from './RowLineBand';
+import { RowLayer, TimeLayer } from './ScrollLayers';
+import { RowTints, SelectionRings } from './SelectionOverlay';
+import { TileBand } from './TileBand';
+import { TimeGrid } from './TimeGrid';
+
+interface TimelineBodyProps {
+  readonly scene: ChartScene;
+  readonly viewport: Viewport;
+  readonly height: number;
+  readonly window: Rect;
+  readonly visibleRect: Rect;
+  readonly selection: Selection;
+  readonly preview: DragPreview | null;
+  readonly dragMotion: SharedValue<DragMotion | null>;
+}
+
+export function TimelineBody({
+  scene,
+  viewport,
+  height,
+  window,
+  visibleRect,
+  selection,
+  preview,
+  dragMotion,
+}: TimelineBodyProps): ReactNode {
+  const bandTops = listBandTops(window);
+  const handleTaskId = getHandleTaskId(selection);
+  const isMovingBar = preview?.type === 'dates' && preview.isMove;
+  return (
+    <View style={styles.body}>
+      <TimeGrid
+        scene={scene}
+        viewport={viewport}
+        x={window.x}
+        width={window.width}
+        height={height}
+      />
+      <RowLayer viewport={viewport}>
+        <RowTints scene={scene} window={window} selection={selection} preview={preview} />
+        {bandTops.map((y, slotIndex) => (
+          <RowLineBand key={slotIndex} y={y} rowCount={scene.rows.items.length} />
+        ))}
+        <TimeLayer viewport={viewport} scale={scene}>
+          {preview?.type === 'dates' && (
+            <DragGhosts scene={scene} window={window} preview={preview} />
+          )}
+          {bandTops.map((y, slotIndex) => (
+            <TileBand
+              key={slotIndex}
+              scene={scene}
+              x={window.x}
+              y={y}
+              width={window.width}
+              handleTaskId={handleTaskId}
+            />
+          ))}
+          <Annotations
+            scene={scene}
+            window={window}
+            selectedId={selection.selectedAnnotationId}
+            draggedAnnotation={preview?.type === 'annotation' ? preview.annotation : null}
+          />
+          {isMovingBar ? (
+            <LiftedBar scene={scene} window={window} preview={preview} motion={dragMotion} />
+          ) : (
+            <SelectionRings
+              scene={scene}
+              window={window}
+              selection={selection}
+              hasLinkHandle={preview === null}
+            />
+          )}
+          {preview?.type === 'link' && (
+            <LinkDragOverlay scene={scene} window={window} preview={preview} motion={dragMotion} />
+          )}
+        </TimeLayer>
+        {bandTops.map((y, slotIndex) => (
+          <EdgeMarkerBand
+            key={slotIndex}
+            scene={scene}
+            x={visibleRect.x}
+            y={y}
+            width={visibleRect.width}
+          />
+        ))}
+      </RowLayer>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, overflow: 'hidden' },
+});

@@ -1,0 +1,108 @@
+import { getAnnotationBounds, listAnnotationLayouts } from '@/core/chart/annotationLayout';
+import { getContentDates } from '@/core/chart/contentBounds';
+import { ROW_HEIGHT } from '@/core/chart/metrics';
+import { getDaysInSpan, MAX_DAY_WIDTH, MIN_DAY_WIDTH } from '@/core/chart/timeScale';
+import { clamp } from '@/core/math';
+import type { ScrollPosition, ViewportMetrics } from '@/types/canvas.types';
+import type { ChartScene } from '@/types/chart.types';
+import type { DateRange, EpochDay } from '@/types/project.types';
+import type { VisibleRange } from '@/types/view.types';
+
+import { getVisibleRect, zoomPosition } from './scrollLimits';
+
+/** The fraction of the timeline that lies before today. */
+const TODAY_POSITION_RATIO = 0.4;
+const START_MARGIN = 16;
+/** Room for a short label after the last bar. */
+const END_MARGIN = 56;
+const MIN_FIT_WIDTH = 60;
+
+/** Returns the extent of the rows, the annotations and today. */
+export function measureContent(
+  scene: ChartScene,
+): Pick<ViewportMetrics, 'contentDates' | 'contentHeight'> {
+  const taskDates = getContentDates(scene.schedule);
+  let start = Math.min(taskDates.start, scene.today);
+  let end = Math.max(taskDates.end, scene.today);
+  let contentHeight = scene.rows.items.length * ROW_HEIGHT;
+  for (const bounds of listAnnotationLayouts(scene).map(getAnnotationBounds)) {
+    const dates = getDaysInSpan(scene, bounds);
+    start = Math.min(start, dates.start);
+    end = Math.max(end, dates.end);
+    contentHeight = Math.max(contentHeight, bounds.y + bounds.height);
+  }
+  return { contentDates: { start, end }, contentHeight };
+}
+
+export function getTodayLeftDay(today: EpochDay, dayWidth: number, timelineWidth: number): number {
+  return today + 0.5 - (timelineWidth * TODAY_POSITION_RATIO) / dayWidth;
+}
+
+/** A project opens at today, or at its start if today lies outside it or near its start. */
+export function getInitialLeftDay(scene: ChartScene, timelineWidth: number): number {
+  const { today, dayWidth } = scene;
+  const { start, end } = scene.schedule.range;
+  const startLeftDay = start - START_MARGIN / dayWidth;
+  const isFullyVisible = (end + 1 - startLeftDay) * dayWidth <= timelineWidth;
+  if (today < start || today > end || isFullyVisible) return startLeftDay;
+  return Math.max(getTodayLeftDay(today, dayWidth, timelineWidth), startLeftDay);
+}
+
+export function getFitPosition(dates: DateRange, timelineWidth: number): ScrollPosition {
+  const availableWidth = Math.max(timelineWidth - START_MARGIN - END_MARGIN, MIN_FIT_WIDTH);
+  const dayCount = dates.end - dates.start + 1;
+  const dayWidth = clamp(availableWidth / dayCount, MIN_DAY_WIDTH, MAX_DAY_WIDTH);
+  return { leftDay: dates.start - START_MARGIN / dayWidth, top: 0, dayWidth };
+}
+
+/** Zooms around today if it is visible, otherwise around the left edge. */
+export function getPresetZoomPosition(
+  { today, schedule }: ChartScene,
+  position: ScrollPosition,
+  dayWidth: number,
+  timelineWidth: number,
+): ScrollPosition {
+  const todayX = (today + 0.5 - position.leftDay) * position.dayWidth;
+  const isTodayVisible = todayX >= 0 && todayX <= timelineWidth;
+  const zoomed = zoomPosition(position, dayWidth, isTodayVisible ? todayX : 0);
+  const startLeftDay = schedule.range.start - START_MARGIN / zoomed.dayWidth;
+  return { ...zoomed, leftDay: Math.max(zoomed.leftDay, startLeftDay) };
+}
+
+/** Returns the position that shows a row and the start of its bar. An axis moves only if needed. */
+export function getRevealPosition(
+  position: ScrollPosition,
+  metrics: ViewportMetrics,
+  { rowIndex, start }: { rowIndex: number; start: EpochDay },
+): ScrollPosition {
+  'worklet';
+  const { leftDay, dayWidth } = position;
+  const { width, height } = getVisibleRect(position, metrics);
+  const rowTop = rowIndex * ROW_HEIGHT;
+  const rowMargin = clamp((height - ROW_HEIGHT) / 2, 0, ROW_HEIGHT / 2);
+  const top = clamp(position.top, rowTop + ROW_HEIGHT + rowMargin - height, rowTop - rowMargin);
+
+  const startX = (start - leftDay) * dayWidth;
+  const isStartVisible = startX >= 0 && startX <= width - END_MARGIN;
+  return {
+    leftDay: isStartVisible ? leftDay : start - (2 * START_MARGIN) / dayWidth,
+    top: Math.max(top, 0),
+    dayWidth,
+  };
+}
+
+export function computeVisibleRange(
+  position: ScrollPosition,
+  metrics: ViewportMetrics,
+  rowCount: number,
+): VisibleRange {
+  const { x, y, width, height } = getVisibleRect(position, metrics);
+  const scale = { originDay: metrics.originDay, dayWidth: position.dayWidth };
+  const lastRowIndex = Math.min(Math.ceil((y + height) / ROW_HEIGHT), rowCount) - 1;
+  return {
+    // A table-only canvas reports the dates that a timeline of its width would show.
+    dates: getDaysInSpan(scale, { x, width: width > 0 ? width : metrics.outlineWidth }),
+    firstRowIndex: Math.max(Math.min(Math.floor(y / ROW_HEIGHT), lastRowIndex), 0),
+    lastRowIndex,
+  };
+}

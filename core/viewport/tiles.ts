@@ -1,0 +1,80 @@
+import { ROW_HEIGHT } from '@/core/chart/metrics';
+import type { Rect } from '@/types/chart.types';
+
+/** A band is the group of rows that is rendered as a unit. A tile is one column of a band. */
+export const BAND_ROW_COUNT = 4;
+export const BAND_HEIGHT = BAND_ROW_COUNT * ROW_HEIGHT;
+export const TILE_WIDTH = 256;
+
+/** The minimum content that is mounted beyond each edge of the viewport. */
+const VERTICAL_OVERSCAN = 6 * ROW_HEIGHT;
+const HORIZONTAL_OVERSCAN = 120;
+
+/** Returns the index of the first mounted band before it is limited to 0. */
+export function getFirstBandIndex(top: number): number {
+  'worklet';
+  return Math.floor((top - VERTICAL_OVERSCAN) / BAND_HEIGHT);
+}
+
+/** The extra step makes the result sufficient at every scroll offset. */
+function getCoveringLength(length: number, step: number): number {
+  return (Math.ceil(length / step) + 1) * step;
+}
+
+/** Returns the whole tiles around `visibleRect`. Scrolling never changes the size of the result. */
+export function getMountedWindow(visibleRect: Rect): Rect {
+  return {
+    x: Math.floor((visibleRect.x - HORIZONTAL_OVERSCAN) / TILE_WIDTH) * TILE_WIDTH,
+    y: Math.max(getFirstBandIndex(visibleRect.y), 0) * BAND_HEIGHT,
+    width: getCoveringLength(visibleRect.width + 2 * HORIZONTAL_OVERSCAN, TILE_WIDTH),
+    height: getCoveringLength(visibleRect.height + 2 * VERTICAL_OVERSCAN, BAND_HEIGHT),
+  };
+}
+
+/**
+ * Returns the offsets of the tiles in an interval, in ring buffer order: a tile keeps its array
+ * index while it is mounted, and an entering tile takes the index of the one that leaves.
+ */
+function listSlotOffsets(start: number, length: number, step: number): number[] {
+  const slotCount = length / step;
+  const offsets = new Array<number>(slotCount);
+  for (let offset = start; offset < start + length; offset += step) {
+    offsets[(((offset / step) % slotCount) + slotCount) % slotCount] = offset;
+  }
+  return offsets;
+}
+
+/** Use the array index as the React key, so that scrolling recycles the views of a band. */
+export function listBandTops({ y, height }: Pick<Rect, 'y' | 'height'>): number[] {
+  return listSlotOffsets(y, height, BAND_HEIGHT);
+}
+
+/** Use the array index as the React key, so that scrolling recycles the views of a tile. */
+export function listTileLefts({ x, width }: Pick<Rect, 'x' | 'width'>): number[] {
+  return listSlotOffsets(x, width, TILE_WIDTH);
+}
+
+/** Returns the indices of the rows in `span`, whose edges lie on row boundaries. */
+export function listRowIndices(span: Pick<Rect, 'y' | 'height'>, rowCount: number): number[] {
+  const firstRowIndex = span.y / ROW_HEIGHT;
+  const length = Math.min(span.height / ROW_HEIGHT, rowCount - firstRowIndex);
+  return Array.from({ length }, (_, offset) => firstRowIndex + offset);
+}
+
+export function intersectRects(first: Rect, second: Rect): Rect | null {
+  const x = Math.max(first.x, second.x);
+  const y = Math.max(first.y, second.y);
+  const width = Math.min(first.x + first.width, second.x + second.width) - x;
+  const height = Math.min(first.y + first.height, second.y + second.height) - y;
+  return width > 0 && height > 0 ? { x, y, width, height } : null;
+}
+
+/** Returns `rect` if it is no larger than a tile, otherwise its part in each tile of `window`. */
+export function splitIntoTiles(rect: Rect, window: Rect): Rect[] {
+  if (rect.width * rect.height <= TILE_WIDTH * BAND_HEIGHT) return [rect];
+  return listBandTops(window).flatMap((y) =>
+    listTileLefts(window).flatMap(
+      (x) => intersectRects(rect, { x, y, width: TILE_WIDTH, height: BAND_HEIGHT }) ?? [],
+    ),
+  );
+}

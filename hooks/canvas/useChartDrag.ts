@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { computeDragPreview, createDropEdit, getDragSelection } from '@/core/gestures/dragEdits';
+import { findScheduledTask } from '@/core/schedule/scheduledTask';
+import { useApplyEdit } from '@/hooks/useApplyEdit';
+import { useOpenProject } from '@/hooks/useOpenProject';
+import { useOverlay } from '@/hooks/useOverlay';
+import { useProjectActions } from '@/hooks/useProjectActions';
+import { useServices } from '@/hooks/useServices';
+import type { Drag, DragPreview, Selection } from '@/types/canvas.types';
+import type { ChartScene } from '@/types/chart.types';
+
+export interface DragHandlers {
+  readonly onDragStart: (drag: Drag) => void;
+  readonly onDragChange: (drag: Drag) => void;
+  readonly onDrop: (drag: Drag) => void;
+  readonly onDragCancel: () => void;
+}
+
+interface ChartDrag {
+  readonly preview: DragPreview | null;
+  /** The selection to draw, which follows the dragged item before the drop stores it. */
+  readonly selection: Selection;
+  readonly dragHandlers: DragHandlers;
+}
+
+function useDragHandlers(scene: ChartScene, setDrag: (drag: Drag | null) => void): DragHandlers {
+  const { t } = useTranslation();
+  const { haptics, createId } = useServices();
+  const { showToast } = useOverlay();
+  const { getState, updateViewState } = useProjectActions();
+  const applyEdit = useApplyEdit();
+
+  function findRefusalMessage(drag: Drag): string | null {
+    const { schedule, viewState } = getState();
+    if (drag.type === 'dates' && findScheduledTask(schedule, drag.taskId)?.isParent) {
+      return t('edit.errors.parentReadOnly');
+    }
+    const isSorted = viewState.sortKey !== 'outline';
+    return drag.type === 'reorder' && isSorted ? t('editor.sort.blocksReordering') : null;
+  }
+
+  return {
+    onDragStart: (drag) => {
+      const message = findRefusalMessage(drag);
+      if (message === null) setDrag(drag);
+      else showToast({ message });
+    },
+    onDragChange: (drag) => {
+      if (findRefusalMessage(drag) !== null) return;
+      setDrag(drag);
+      if (drag.type !== 'annotation') haptics.playSelection();
+    },
+    // One render removes the preview and shows the edit, so the old position never reappears.
+    onDrop: (drag) => {
+      setDrag(null);
+      if (findRefusalMessage(drag) !== null) return;
+      const { viewState } = getState();
+      const edit = createDropEdit(scene, drag, viewState, createId);
+      updateViewState(getDragSelection(drag, viewState));
+      if (edit === null) return;
+      const result = applyEdit(edit);
+      if (!result.ok || result.warnings.length > 0) haptics.playWarning();
+    },
+    onDragCancel: () => setDrag(null),
+  };
+}
+
+/** The preview is computed during render, so React skips the steps that it cannot keep up with. */
+export function useChartDrag(scene: ChartScene): ChartDrag {
+  const { selectedTaskIds, selectedAnnotationId, selectionMode } = useOpenProject().viewState;
+  const storedSelection = { selectedTaskIds, selectedAnnotationId, selectionMode };
+  const [drag, setDrag] = useState<Drag | null>(null);
+  const dragHandlers = useDragHandlers(scene, setDrag);
+  return {
+    preview: drag && computeDragPreview(scene, drag, storedSelection),
+    selection: drag ? getDragSelection(drag, storedSelection) : storedSelection,
+    dragHandlers,
+  };
+}

@@ -1,0 +1,97 @@
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, type AccessibilityActionInfo } from 'react-native';
+
+import { addWorkingDays } from '@/core/calendar/workCalendar';
+import { resizeTask, shiftTasks } from '@/core/edits/dateEdits';
+import { ROW_ACTION_NAMES, type RowActionName } from '@/core/gestures/rowActions';
+import { selectTask, toggleTaskSelection } from '@/core/gestures/selection';
+import { getTaskRange } from '@/core/schedule/scheduledTask';
+import { useApplyEdit } from '@/hooks/useApplyEdit';
+import { useProjectActions } from '@/hooks/useProjectActions';
+import type { Edit } from '@/types/edit.types';
+import type { Formatter } from '@/types/format.types';
+import { TASK_STATUSES, type ScheduledTask, type TaskStatus } from '@/types/schedule.types';
+
+import type { PressHandlers } from './usePressHandlers';
+
+export interface RowAccessibility {
+  readonly getLabel: (scheduledTask: ScheduledTask, status: TaskStatus) => string;
+  readonly getActions: (names: readonly RowActionName[]) => AccessibilityActionInfo[];
+  readonly performAction: (name: string, scheduledTask: ScheduledTask) => void;
+}
+
+function usePerformAction(
+  formatter: Formatter,
+  { onTap, onOpenTask }: PressHandlers,
+): RowAccessibility['performAction'] {
+  const { getState, updateViewState } = useProjectActions();
+  const applyEdit = useApplyEdit();
+
+  /** A toast announces an error or a warning; this announces the new dates otherwise. */
+  function editDates(taskIndex: number, edit: Edit): void {
+    const result = applyEdit(edit);
+    if (!result.ok || result.warnings.length > 0) return;
+    const dates = getTaskRange(getState().schedule, taskIndex);
+    AccessibilityInfo.announceForAccessibility(formatter.formatDateRange(dates));
+  }
+
+  function moveByDays({ task, taskIndex }: ScheduledTask, dayCount: number): void {
+    editDates(taskIndex, (project) => shiftTasks(project, { taskIds: [task.id], dayCount }));
+  }
+
+  function resizeByDays({ task, taskIndex, end }: ScheduledTask, dayCount: number): void {
+    const date = addWorkingDays(getState().schedule.calendar, end, dayCount);
+    editDates(taskIndex, (project) => resizeTask(project, { taskId: task.id, edge: 'end', date }));
+  }
+
+  return (name, scheduledTask) => {
+    const { id } = scheduledTask.task;
+    switch (name) {
+      case 'activate':
+        return onTap({ kind: 'row', id }, false);
+      case 'edit':
+        return onOpenTask(id);
+      case 'select':
+      case 'deselect':
+        return updateViewState(toggleTaskSelection(getState().viewState, id));
+      case 'link':
+        return updateViewState({ ...selectTask(id), selectionMode: 'link' });
+      case 'collapse':
+      case 'expand':
+        return onTap({ kind: 'chevron', id }, false);
+      case 'moveEarlier':
+        return moveByDays(scheduledTask, -1);
+      case 'moveLater':
+        return moveByDays(scheduledTask, 1);
+      case 'shorten':
+        return resizeByDays(scheduledTask, -1);
+      case 'lengthen':
+        return resizeByDays(scheduledTask, 1);
+    }
+  };
+}
+
+/** Translates the labels once for all rows, since rows are rendered while scrolling. */
+export function useRowAccessibility(
+  formatter: Formatter,
+  pressHandlers: PressHandlers,
+): RowAccessibility {
+  const { t } = useTranslation();
+  const performAction = usePerformAction(formatter, pressHandlers);
+  const actions = ROW_ACTION_NAMES.map((name) => ({ name, label: t(`chart.actions.${name}`) }));
+  const statusLabels = TASK_STATUSES.map((status) => t(`fields.statuses.${status}`));
+  return {
+    getLabel: (scheduledTask, status) =>
+      formatter.formatList([
+        scheduledTask.task.name,
+        formatter.formatDateRange(scheduledTask),
+        formatter.formatPercent(scheduledTask.percentDone),
+        statusLabels[TASK_STATUSES.indexOf(status)],
+      ]),
+    getActions: (names) => [
+      { name: 'activate' },
+      ...actions.filter(({ name }) => names.includes(name)),
+    ],
+    performAction,
+  };
+}
