@@ -3,18 +3,23 @@ import { StyleSheet, View } from 'react-native';
 
 import { MAX_COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { RADIUS } from '@/constants/theme';
-import { getReadableTextColor } from '@/core/chart/colors';
+import { blendColors } from '@/core/chart/colors';
+import { useTheme } from '@/hooks/useTheme';
 import type { Resource } from '@/types/project.types';
 
-export function ResourceAvatar({ resource }: { readonly resource: Resource }): ReactNode {
-  const [initial = ''] = Array.from(resource.name);
+/** Low enough for the foreground color to stay readable with any resource color. */
+const TINT_OPACITY = 0.22;
+
+export function ResourceAvatar({
+  resource: { name, color },
+}: {
+  readonly resource: Resource;
+}): ReactNode {
+  const backgroundColor = blendColors(color, useTheme().colors.surface, TINT_OPACITY);
+  const [initial = ''] = Array.from(name);
   return (
-    <View aria-hidden style={[styles.circle, { backgroundColor: resource.color }]}>
-      <Text
-        variant="rowTitle"
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        style={{ color: getReadableTextColor(resource.color) }}
-      >
+    <View aria-hidden style={[styles.circle, { backgroundColor, borderColor: color }]}>
+      <Text variant="rowTitle" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {initial.toUpperCase()}
       </Text>
     </View>
@@ -28,5 +33,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.full,
+    borderWidth: 2.5,
   },
 });

@@ -67,7 +67,7 @@ export function WorkloadCard({ workload, onOpenTask }: WorkloadCardProps): React
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 10, paddingHorizontal: 14, paddingTop: 10, paddingBottom: 14 },
+  content: { gap: SPACING.md, paddingHorizontal: 14, paddingTop: 10, paddingBottom: 14 },
   header: { flexDirection: 'row', gap: 10, paddingRight: SPACING.xl },
   details: {
     flex: 1,

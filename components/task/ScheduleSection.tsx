@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { describeVariance } from '@/components/editor/variance';
 import { Section } from '@/components/layout/Section';
 import { DateSheet } from '@/components/overlay/DateSheet';
 import { Badge } from '@/components/ui/Badge';
@@ -68,7 +69,7 @@ export function ScheduleSection({
           <ListRow
             title={t('fields.names.variance')}
             subtitle={formatDateRange(baseline)}
-            trailing={<VarianceBadge varianceDays={varianceDays} />}
+            trailing={<Badge {...describeVariance(t, varianceDays)} />}
           />
         )}
       </RowGroup>
@@ -78,12 +79,4 @@ export function ScheduleSection({
 
 function getBaselineRange({ baselineStart: start, baselineEnd: end }: Task): DateRange | null {
   return start === null || end === null ? null : { start, end };
-}
-
-function VarianceBadge({ varianceDays }: { readonly varianceDays: number }): ReactNode {
-  const { t } = useTranslation();
-  const count = Math.abs(varianceDays);
-  if (varianceDays > 0) return <Badge tone="error" label={t('task.schedule.late', { count })} />;
-  const label = count === 0 ? t('task.schedule.onBaseline') : t('task.schedule.early', { count });
-  return <Badge tone="success" label={label} />;
 }
