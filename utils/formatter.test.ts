@@ -1,0 +1,48 @@
+import { parseIsoDate } from '@/core/calendar/epochDay';
+
+import { getFormatter } from './formatter';
+
+const english = getFormatter('en', 'd MMM yyyy');
+
+function parseRange(start: string, end: string) {
+  return { start: parseIsoDate(start), end: parseIsoDate(end) };
+}
+
+test.each([
+  ['d MMM yyyy', '4 Mar 2027'],
+  ['yyyy-MM-dd', '2027-03-04'],
+  ['dd/MM/yyyy', '04/03/2027'],
+  ['MM/dd/yyyy', '03/04/2027'],
+] as const)('formats a date as %s', (dateFormat, expected) => {
+  expect(getFormatter('en', dateFormat).formatDate(parseIsoDate('2027-03-04'))).toBe(expected);
+});
+
+test('writes the year of a range within one year once', () => {
+  expect(english.formatDateRange(parseRange('2027-01-04', '2027-02-05'))).toBe(
+    '4 Jan – 5 Feb 2027',
+  );
+});
+
+test('writes a one-day range as a date', () => {
+  expect(english.formatDateRange(parseRange('2027-01-04', '2027-01-04'))).toBe('4 Jan 2027');
+});
+
+test('adds the years to a short range that crosses a year boundary', () => {
+  expect(english.formatShortDateRange(parseRange('2026-12-28', '2027-02-03'))).toBe(
+    '28 Dec 2026 – 3 Feb 2027',
+  );
+});
+
+test.each([
+  ['2027-03-10T08:59:30', 'Edited just now'],
+  ['2027-03-10T08:58:00', 'Edited 2 min ago'],
+  ['2027-03-10T08:00:00', 'Edited 1 hour ago'],
+  ['2027-03-09T23:00:00', 'Edited yesterday'],
+  ['2027-03-07T12:00:00', 'Edited 3 days ago'],
+  ['2027-03-03T12:00:00', 'Edited 3 Mar 2027'],
+  ['2027-03-11T12:00:00', 'Edited just now'],
+])('describes an edit at %s, at 09:00 on 10 March, as "%s"', (editedAt, expected) => {
+  expect(english.formatEditedTime(Date.parse(editedAt), Date.parse('2027-03-10T09:00:00'))).toBe(
+    expected,
+  );
+});
