@@ -1,3 +1,79 @@
-export function EditorScreen(): null {
-  return null;
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CommandContext } from '@/components/editor/commands/CommandContext';
+import { EditorShortcuts } from '@/components/editor/commands/EditorShortcuts';
+import { useCommandExecutor } from '@/components/editor/commands/useCommandExecutor';
+import { GestureHint } from '@/components/editor/dock/GestureHint';
+import { QuickEntry } from '@/components/editor/dock/QuickEntry';
+import { ToolDock } from '@/components/editor/dock/ToolDock';
+import { useQuickEntry } from '@/components/editor/dock/useQuickEntry';
+import { EditorBackHandler } from '@/components/editor/EditorBackHandler';
+import { EditorChart } from '@/components/editor/EditorChart';
+import { EditorHeader } from '@/components/editor/header/EditorHeader';
+import { OverdueBanner } from '@/components/editor/header/OverdueBanner';
+import { useEditorExit } from '@/components/editor/useEditorExit';
+import { useRevealTasks } from '@/components/editor/useRevealTasks';
+import { createSelection } from '@/components/editor/viewChanges';
+import { KeyboardAvoider } from '@/components/layout/KeyboardAvoider';
+import { useProjectActions } from '@/hooks/useProjectActions';
+import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
+import type { GanttCanvasHandle } from '@/types/canvas.types';
+import type { ScreenProps } from '@/types/navigation.types';
+
+/** Does not subscribe to the project: each part does, so an edit re-renders only what it changes. */
+export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>): ReactNode {
+  const styles = useThemedStyles(createStyles);
+  const { top, left, right } = useSafeAreaInsets();
+  const { updateViewState } = useProjectActions();
+  const canvasRef = useRef<GanttCanvasHandle>(null);
+  const revealTasks = useRevealTasks(canvasRef);
+  const quickEntry = useQuickEntry(revealTasks);
+  const executeCommand = useCommandExecutor(canvasRef, {
+    revealTasks,
+    openQuickEntry: quickEntry.openEntry,
+  });
+  const focusTaskId = route.params?.focusTaskId;
+  const isTyping = quickEntry.isOpen;
+  const sideInsets = { paddingLeft: left, paddingRight: right };
+
+  useEditorExit(quickEntry.isDirty);
+
+  const focusTask = useEffectEvent((taskId: string) => {
+    updateViewState(createSelection([taskId]));
+    revealTasks([taskId]);
+    navigation.setParams({ focusTaskId: undefined });
+  });
+
+  useEffect(() => {
+    if (focusTaskId !== undefined) focusTask(focusTaskId);
+  }, [focusTaskId]);
+
+  return (
+    <CommandContext value={executeCommand}>
+      <KeyboardAvoider style={styles.screen}>
+        <View style={[styles.header, sideInsets, { paddingTop: top }]}>
+          <EditorHeader
+            isTyping={isTyping}
+            onZoom={(dayWidth) => canvasRef.current?.zoomTo(dayWidth)}
+          />
+        </View>
+        <View style={[styles.body, sideInsets]}>
+          <OverdueBanner isHidden={isTyping} />
+          <EditorChart canvasRef={canvasRef} isTyping={isTyping} />
+          <GestureHint isHidden={isTyping} />
+        </View>
+        {isTyping ? <QuickEntry controller={quickEntry} /> : <ToolDock />}
+        <EditorShortcuts isTyping={isTyping} />
+        <EditorBackHandler quickEntry={quickEntry} />
+      </KeyboardAvoider>
+    </CommandContext>
+  );
 }
+
+const createStyles = defineStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  header: { borderBottomWidth: 1, borderBottomColor: colors.borderDefault },
+  body: { flex: 1 },
+}));

@@ -9,7 +9,7 @@ import { useProjectSelector } from '@/hooks/useProjectSelector';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import { useWindowClass } from '@/hooks/useWindowClass';
 
-import { hasTasks } from './commands/predicates';
+import { hasTasks } from './commands/selectors';
 import { useCommand } from './commands/useCommand';
 
 /** Covers a chart without rows: an empty project, or a filter that matches no task. */

@@ -7,7 +7,7 @@ import { useIsSheetOpen } from '@/hooks/useIsSheetOpen';
 import { useProjectSelector } from '@/hooks/useProjectSelector';
 
 import { useExecuteCommand } from './commands/CommandContext';
-import { isSelecting } from './commands/predicates';
+import { isSelecting } from './commands/selectors';
 import type { QuickEntryController } from './dock/useQuickEntry';
 
 /** Makes Android's Back leave quick entry, link mode and the selection before the editor. */

@@ -16,7 +16,7 @@ import type { VisibleRows } from '@/types/view.types';
 
 import { ChartEmptyState } from './ChartEmptyState';
 import { useExecuteCommand } from './commands/CommandContext';
-import { isSelecting } from './commands/predicates';
+import { isSelecting } from './commands/selectors';
 import { SELECTION_CARD_HEIGHT } from './dock/ToolDock';
 import { FilterBar } from './header/FilterBar';
 

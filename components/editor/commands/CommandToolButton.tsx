@@ -5,7 +5,7 @@ import { ToolButton } from '@/components/ui/ToolButton';
 import { OPACITY } from '@/constants/theme';
 import { useProjectSelector } from '@/hooks/useProjectSelector';
 
-import { isBlockedBySort } from './predicates';
+import { isBlockedBySort } from './selectors';
 import { COMMANDS, type CommandId } from './registry';
 import { useCommand } from './useCommand';
 

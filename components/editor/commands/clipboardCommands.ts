@@ -5,7 +5,7 @@ import { formatClipboardText } from '@/core/formats/export/delimitedText';
 import type { TaskFragment } from '@/types/edit.types';
 
 import type { Command, CommandEnvironment } from './command.types';
-import { hasSelectedTasks, hasSelection } from './predicates';
+import { hasSelectedTasks, hasSelection } from './selectors';
 
 /**
  * The system clipboard holds only text. The lossless payload stays here for the life of the
@@ -36,7 +36,7 @@ async function copySelection(environment: CommandEnvironment): Promise<void> {
   try {
     await services.clipboard.writeText(text);
   } catch {
-    overlay.showToast({ message: t('editor.clipboard.denied') });
+    overlay.showToast({ message: t('importing.clipboardErrors.denied') });
     return;
   }
   const fragment = copyTasks(state.project, taskIds);
@@ -45,15 +45,10 @@ async function copySelection(environment: CommandEnvironment): Promise<void> {
 }
 
 async function pasteClipboard(environment: CommandEnvironment): Promise<void> {
-  const { services, overlay, importText, t } = environment;
-  const content = await services.clipboard.readText();
-  if (content.status !== 'text') {
-    overlay.showToast({ message: t(`editor.clipboard.${content.status}`) });
-  } else if (lastCopy?.text === normalizeLineEndings(content.text)) {
-    pasteFragment(environment, lastCopy.fragment);
-  } else {
-    importText(content.text);
-  }
+  const text = await environment.readClipboard();
+  if (text === null) return;
+  if (lastCopy?.text === normalizeLineEndings(text)) pasteFragment(environment, lastCopy.fragment);
+  else await environment.importSource({ kind: 'clipboard', text });
 }
 
 function duplicateSelection(environment: CommandEnvironment): void {

@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import type { IconName } from '@/components/ui/Icon';
 import type { GanttCanvasHandle } from '@/types/canvas.types';
 import type { Edit, EditResult } from '@/types/edit.types';
+import type { ImportSource } from '@/types/import.types';
 import type { RootNavigation } from '@/types/navigation.types';
 import type { OpenProjectState, ProjectActions } from '@/types/openProject.types';
 import type { OverlayActions } from '@/types/overlay.types';
@@ -25,7 +26,8 @@ export interface CommandEnvironment {
   readonly applyEdit: (edit: Edit) => EditResult;
   readonly revealTasks: (taskIds: readonly string[]) => void;
   readonly openQuickEntry: (type: TaskType) => void;
-  readonly importText: (text: string) => void;
+  readonly readClipboard: () => Promise<string | null>;
+  readonly importSource: (source: ImportSource) => Promise<void>;
 }
 
 export interface Command {

@@ -13,7 +13,7 @@ import type { EditResult, TaskIds } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
 
 import type { Command, CommandEnvironment } from './command.types';
-import { hasSelectedTasks } from './predicates';
+import { hasSelectedTasks } from './selectors';
 
 /** Applies `edit` to the selection and keeps the moved rows in view. */
 function createRowExecutor(

@@ -1,5 +1,5 @@
 import type { Command, CommandEnvironment } from './command.types';
-import { hasTasks } from './predicates';
+import { hasTasks } from './selectors';
 
 function openImportExport(
   { navigation, canvas }: CommandEnvironment,

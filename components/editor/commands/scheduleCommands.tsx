@@ -11,7 +11,7 @@ import {
 import { hasBaseline } from '@/core/schedule/baseline';
 
 import type { Command, CommandEnvironment } from './command.types';
-import { hasLinkedSelection, hasSelectedTasks, hasTasks } from './predicates';
+import { hasLinkedSelection, hasSelectedTasks, hasTasks } from './selectors';
 
 function linkSelection({ taskIds, services, actions, applyEdit }: CommandEnvironment): void {
   if (taskIds.size === 1) actions.updateViewState({ selectionMode: 'link' });

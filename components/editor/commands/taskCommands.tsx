@@ -6,9 +6,10 @@ import { deleteAnnotation } from '@/core/edits/annotationEdits';
 import { countDeletedTasks, deleteTasks } from '@/core/edits/deleteTasks';
 import { markTasksDone } from '@/core/edits/taskEdits';
 import { buildVisibleRows } from '@/core/outline/visibleRows';
+import type { Annotation } from '@/types/project.types';
 
 import type { Command, CommandEnvironment } from './command.types';
-import { hasSelectedTasks, hasSelection } from './predicates';
+import { findSelectedAnnotation, hasSelectedTasks, hasSelection } from './selectors';
 
 function addCallout({ state, canvas, overlay, today, language }: CommandEnvironment): void {
   const rows = buildVisibleRows(state.schedule, { ...state.viewState, today, language });
@@ -27,13 +28,20 @@ function editSelection({ state, taskIds, overlay, navigation }: CommandEnvironme
   else overlay.showSheet(<AnnotationSheet annotationId={annotationId} />);
 }
 
-async function deleteSelection(environment: CommandEnvironment): Promise<void> {
+async function deleteSelectedAnnotation(
+  { overlay, applyEdit, t }: CommandEnvironment,
+  { id, kind }: Annotation,
+): Promise<void> {
+  const isConfirmed = await overlay.requestConfirmation({
+    title: t(`annotation.deleteTitles.${kind}`),
+    confirmLabel: t('common.delete'),
+    isDestructive: true,
+  });
+  if (isConfirmed) applyEdit((project) => deleteAnnotation(project, { annotationId: id }));
+}
+
+async function deleteSelectedTasks(environment: CommandEnvironment): Promise<void> {
   const { state, taskIds, overlay, applyEdit, t } = environment;
-  const annotationId = state.viewState.selectedAnnotationId;
-  if (annotationId !== null) {
-    applyEdit((project) => deleteAnnotation(project, { annotationId }));
-    return;
-  }
   const isConfirmed = await overlay.requestConfirmation({
     title: t('editor.deletion.title', { count: countDeletedTasks(state.project, taskIds) }),
     message: t('editor.deletion.message'),
@@ -41,6 +49,13 @@ async function deleteSelection(environment: CommandEnvironment): Promise<void> {
     isDestructive: true,
   });
   if (isConfirmed) applyEdit((project) => deleteTasks(project, { taskIds }));
+}
+
+function deleteSelection(environment: CommandEnvironment): Promise<void> {
+  const annotation = findSelectedAnnotation(environment.state);
+  return annotation
+    ? deleteSelectedAnnotation(environment, annotation)
+    : deleteSelectedTasks(environment);
 }
 
 export const TASK_COMMANDS = {

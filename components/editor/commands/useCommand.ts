@@ -5,7 +5,7 @@ import { useProjectSelector } from '@/hooks/useProjectSelector';
 import type { LabeledAction } from '@/types/overlay.types';
 
 import { useExecuteCommand } from './CommandContext';
-import { isCommandEnabled } from './predicates';
+import { isCommandEnabled } from './selectors';
 import { COMMANDS, type CommandId } from './registry';
 
 interface CommandControlProps extends LabeledAction {

@@ -1,17 +1,19 @@
 import type { RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useStartImport } from '@/components/import/useStartImport';
 import { useApplyEdit } from '@/hooks/useApplyEdit';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useOverlay } from '@/hooks/useOverlay';
 import { useProjectActions } from '@/hooks/useProjectActions';
+import { useReadClipboard } from '@/hooks/useReadClipboard';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 import type { GanttCanvasHandle } from '@/types/canvas.types';
 
 import type { CommandEnvironment } from './command.types';
-import { isBlockedBySort, isCommandEnabled } from './predicates';
+import { isBlockedBySort, isCommandEnabled } from './selectors';
 import { COMMANDS, type ExecuteCommand } from './registry';
 
 /** The returned function reads the project when called, so its identity survives edits. */
@@ -27,8 +29,8 @@ export function useCommandExecutor(
   const today = useToday();
   const language = useLanguage();
   const applyEdit = useApplyEdit();
-  const importText = (): void =>
-    navigation.navigate('ImportExport', { tab: 'import', visibleRange: null });
+  const readClipboard = useReadClipboard();
+  const { importSource } = useStartImport('openProject');
 
   function explainSortRestriction(): void {
     overlay.showToast({
@@ -63,7 +65,8 @@ export function useCommandExecutor(
       applyEdit,
       revealTasks,
       openQuickEntry,
-      importText,
+      readClipboard,
+      importSource,
     });
   };
 }

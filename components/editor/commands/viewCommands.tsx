@@ -9,7 +9,7 @@ import { EMPTY_FILTER, isFilterActive } from '@/core/outline/filter';
 import { getParentIds } from '@/core/outline/tree';
 
 import type { Command } from './command.types';
-import { hasGroups, hasTasks, isSorted } from './predicates';
+import { hasGroups, hasTasks, isSorted } from './selectors';
 
 export const VIEW_COMMANDS = {
   select: {

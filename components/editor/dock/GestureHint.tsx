@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { hasTasks, isSelecting } from '@/components/editor/commands/predicates';
+import { hasTasks, isSelecting } from '@/components/editor/commands/selectors';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { MAX_COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';

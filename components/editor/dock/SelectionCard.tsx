@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { CommandIconButton } from '@/components/editor/commands/CommandIconButton';
+import { findSelectedAnnotation } from '@/components/editor/commands/selectors';
 import { useCommand } from '@/components/editor/commands/useCommand';
 import { Chip } from '@/components/ui/Chip';
 import { ColorMark } from '@/components/ui/ColorMark';
@@ -20,9 +21,10 @@ import { SelectionRow } from './SelectionRow';
 
 /** Describes what is selected, or what the next tap on the chart will do. */
 export function SelectionCard(): ReactNode {
-  const { project, schedule, viewState } = useOpenProject();
-  const { selectedTaskIds, selectedAnnotationId, selectionMode } = viewState;
-  const annotation = project.annotations.find(({ id }) => id === selectedAnnotationId);
+  const state = useOpenProject();
+  const { project, schedule, viewState } = state;
+  const { selectedTaskIds, selectionMode } = viewState;
+  const annotation = findSelectedAnnotation(state);
   if (annotation) return <AnnotationSummary annotation={annotation} />;
 
   const [firstTaskId] = selectedTaskIds;

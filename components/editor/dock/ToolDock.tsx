@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { isSelecting } from '@/components/editor/commands/predicates';
+import { isSelecting } from '@/components/editor/commands/selectors';
 import { RADIUS } from '@/constants/theme';
 import { useProjectSelector } from '@/hooks/useProjectSelector';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';

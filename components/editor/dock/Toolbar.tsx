@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useExecuteCommand } from '@/components/editor/commands/CommandContext';
 import { CommandToolButton } from '@/components/editor/commands/CommandToolButton';
-import { isSelecting } from '@/components/editor/commands/predicates';
+import { isSelecting } from '@/components/editor/commands/selectors';
 import { useCommand } from '@/components/editor/commands/useCommand';
 import { MoreSheet } from '@/components/editor/sheets/MoreSheet';
 import { Button } from '@/components/ui/Button';

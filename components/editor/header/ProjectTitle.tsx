@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { hasTasks } from '@/components/editor/commands/predicates';
+import { hasTasks } from '@/components/editor/commands/selectors';
 import { useCommand } from '@/components/editor/commands/useCommand';
 import { describeVariance } from '@/components/editor/variance';
 import { Icon } from '@/components/ui/Icon';

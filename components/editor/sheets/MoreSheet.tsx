@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasSelectedTasks, isSorted } from '@/components/editor/commands/predicates';
+import { hasSelectedTasks, isSorted } from '@/components/editor/commands/selectors';
 import type { CommandId, ExecuteCommand } from '@/components/editor/commands/registry';
 import { ActionSheet } from '@/components/overlay/ActionSheet';
 import { Banner } from '@/components/ui/Banner';

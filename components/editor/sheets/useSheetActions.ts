@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { isBlockedBySort, isCommandEnabled } from '@/components/editor/commands/predicates';
+import { isBlockedBySort, isCommandEnabled } from '@/components/editor/commands/selectors';
 import {
   COMMANDS,
   type CommandId,

@@ -1,6 +1,7 @@
 import { NO_INDEX } from '@/core/outline/tree';
 import { getPredecessors } from '@/core/schedule/predecessors';
 import type { OpenProjectState } from '@/types/openProject.types';
+import type { Annotation } from '@/types/project.types';
 
 import type { Command } from './command.types';
 
@@ -28,6 +29,13 @@ export function hasGroups({ schedule }: OpenProjectState): boolean {
 
 export function hasSelectedTasks({ viewState }: OpenProjectState): boolean {
   return viewState.selectedTaskIds.size > 0;
+}
+
+export function findSelectedAnnotation({
+  project,
+  viewState,
+}: OpenProjectState): Annotation | undefined {
+  return project.annotations.find(({ id }) => id === viewState.selectedAnnotationId);
 }
 
 export function hasSelection(state: OpenProjectState): boolean {
