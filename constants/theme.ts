@@ -111,6 +111,7 @@ export const SIZES = {
   fieldHeight: 48,
   buttonHeight: 52,
   rowHeight: 52,
+  tabBarHeight: 56,
   /** Forms and sheets stop growing at this width. */
   maxContentWidth: 600,
   /** Windows at least this wide use the tablet layout. */

@@ -9,6 +9,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 export function KeyboardAvoider(props: ViewProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView {...props} behavior="padding" keyboardVerticalOffset={-insets.bottom} />
+    <KeyboardAvoidingView
+      {...props}
+      collapsable={false}
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+    />
   );
 }

@@ -63,7 +63,13 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingHorizontal: SPACING.sm },
-  tab: { flex: 1, minHeight: 56, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  tab: {
+    flex: 1,
+    minHeight: SIZES.tabBarHeight,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
   inlineTab: { flexDirection: 'row', gap: SPACING.sm },
   shortTab: { minHeight: SIZES.touchTarget },
   selectedLabel: { fontFamily: FONTS.bold },

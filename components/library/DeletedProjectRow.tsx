@@ -52,6 +52,7 @@ export function DeletedProjectRow({ entry, now }: DeletedProjectRowProps): React
           icon="restore"
           isCompact
           label={t('library.restore')}
+          accessibilityLabel={joinDetails([t('library.restore'), entry.title])}
           onPress={handleRestore}
           style={styles.restoreButton}
         />
@@ -59,7 +60,7 @@ export function DeletedProjectRow({ entry, now }: DeletedProjectRowProps): React
           variant="outlined"
           icon="delete-outline"
           color="statusError"
-          label={t('common.delete')}
+          label={joinDetails([t('common.delete'), entry.title])}
           onPress={() => void confirmPurge(entry.id)}
         />
       </View>

@@ -20,6 +20,10 @@ import { LibraryCard } from './LibraryCard';
 import { ProjectActionSheet } from './ProjectActionSheet';
 import { ProjectThumbnail } from './ProjectThumbnail';
 
+/** Every space except the one after the dash, which is where a long range should wrap. */
+const SPACE_INSIDE_DATE_PATTERN = /([^–]) /g;
+const NO_BREAK_SPACE = '\u00A0';
+
 interface ProjectCardProps {
   readonly entry: ProjectEntry;
   readonly width: number;
@@ -56,7 +60,7 @@ export function ProjectCard({ entry, width, now }: ProjectCardProps): ReactNode 
       }
     >
       <Text variant="caption" color="foregroundSubtle" style={styles.span}>
-        {spanText}
+        {spanText.replace(SPACE_INSIDE_DATE_PATTERN, `$1${NO_BREAK_SPACE}`)}
       </Text>
       <View aria-hidden style={styles.progress}>
         <ProgressBar percent={percentDone} label={percentText} style={styles.progressBar} />

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
-import { SPACING } from '@/constants/theme';
+import { ANIMATION_DURATION_MS, SPACING } from '@/constants/theme';
 import { createTextMatcher } from '@/core/outline/searchText';
 import { useCloseSheet } from '@/hooks/useCloseSheet';
 
@@ -33,9 +33,21 @@ export function OptionSheet<Value>(props: OptionSheetProps<Value>): ReactNode {
   const { title, subtitle, options, selectedValue, onSelect, emptyMessage } = props;
   const { t } = useTranslation();
   const closeSheet = useCloseSheet();
+  const listRef = useRef<FlatList<Option<Value>>>(null);
   const [query, setQuery] = useState('');
   const matchingOptions = filterOptions(options, useDeferredValue(query));
   const hasSearch = options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH;
+  const selectedIndex = options.findIndex((option) => option.value === selectedValue);
+
+  // Rows vary in height, so only those of the first render have an offset to scroll to.
+  useEffect(() => {
+    if (query !== '' || selectedIndex <= 0 || selectedIndex >= INITIAL_ROW_COUNT) return undefined;
+    const timeout = setTimeout(
+      () => listRef.current?.scrollToItem({ item: options[selectedIndex], viewPosition: 0.5 }),
+      ANIMATION_DURATION_MS,
+    );
+    return () => clearTimeout(timeout);
+  }, [options, query, selectedIndex]);
 
   function selectValue(value: Value): void {
     closeSheet();
@@ -50,8 +62,12 @@ export function OptionSheet<Value>(props: OptionSheetProps<Value>): ReactNode {
         )}
         <Card role="radiogroup" style={styles.card}>
           <FlatList
+            ref={listRef}
             data={matchingOptions}
             keyboardShouldPersistTaps="handled"
+            onScrollToIndexFailed={({ index, averageItemLength }) =>
+              listRef.current?.scrollToOffset({ offset: index * averageItemLength })
+            }
             alwaysBounceVertical={false}
             initialNumToRender={INITIAL_ROW_COUNT}
             windowSize={RENDER_WINDOW_SIZE}

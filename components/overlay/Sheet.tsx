@@ -42,6 +42,7 @@ export function Sheet(props: SheetProps): ReactNode {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const titleRef = useRef<View>(null);
+  const hasEnteredRef = useRef(false);
   const { isActive, isClosing } = useSheetState();
   const dismissSheet = useDismissSheet(isDirty, onDismiss);
   const { scrimStyle, panelStyle, dragGesture, handlePanelLayout } = useSheetMotion({
@@ -53,14 +54,23 @@ export function Sheet(props: SheetProps): ReactNode {
   useAndroidBack(isActive, dismissSheet);
 
   useEffect(() => {
-    const timeout = setTimeout(() => moveAccessibilityFocus(titleRef), ANIMATION_DURATION_MS);
+    const timeout = setTimeout(() => {
+      hasEnteredRef.current = true;
+      moveAccessibilityFocus(titleRef);
+    }, ANIMATION_DURATION_MS);
     return () => clearTimeout(timeout);
   }, []);
+
+  function handleScrimPress(): void {
+    // During the entry animation, a press is the second half of a double tap on the opener.
+    if (hasEnteredRef.current) dismissSheet();
+  }
 
   return (
     <View
       role="dialog"
       aria-hidden={!isActive}
+      collapsable={false}
       onAccessibilityEscape={dismissSheet}
       style={styles.layer}
     >
@@ -69,7 +79,7 @@ export function Sheet(props: SheetProps): ReactNode {
           testID="sheet-scrim"
           tabIndex={-1}
           disabled={isBlocking || !isActive}
-          onPress={dismissSheet}
+          onPress={handleScrimPress}
           style={StyleSheet.absoluteFill}
         />
       </Animated.View>

@@ -1,7 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SHADOWS, SIZES } from '@/constants/theme';
+import { useIsSheetOpen } from '@/hooks/useIsSheetOpen';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
+import { useToastInset } from '@/hooks/useToastInset';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -16,16 +20,22 @@ interface FloatingActionButtonProps {
   readonly onPress: () => void;
 }
 
+/** For a tab screen. Toasts appear above it. */
 export function FloatingActionButton({
   icon,
   label,
   onPress,
 }: FloatingActionButtonProps): ReactNode {
   const styles = useThemedStyles(createStyles);
+  const isFocused = useIsFocused();
+  const isSheetOpen = useIsSheetOpen();
+  const bottomOffset = useSafeAreaInsets().bottom + SIZES.tabBarHeight + SIZES.pageGutter;
+  const handleLayout = useToastInset(isFocused && !isSheetOpen, bottomOffset);
   return (
     <Touchable
       label={label}
       onPress={() => onPress()}
+      onLayout={handleLayout}
       style={styles.button}
       pressedStyle={styles.pressed}
     >

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants/theme';
-
 import { Text } from './Text';
 
 const MAX_TITLE_LINE_COUNT = 3;
@@ -28,4 +26,4 @@ export function RowText({ title, subtitle }: RowTextProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ column: { flex: 1, paddingVertical: SPACING.xs } });
+const styles = StyleSheet.create({ column: { flex: 1, paddingVertical: 5 } });

@@ -1,11 +1,16 @@
-import NativeSlider from '@react-native-community/slider';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { View, type AccessibilityActionEvent } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { OPACITY, RADIUS, SHADOWS, SIZES } from '@/constants/theme';
+import { clamp } from '@/core/math';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 
 const THUMB_SIZE = 26;
+const DRAG_ACTIVATION_DISTANCE = 4;
+/** A screen reader crosses the whole range in at most this many adjustments. */
+const MAX_ADJUSTMENT_COUNT = 20;
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export interface SliderProps {
   readonly label: string;
@@ -20,54 +25,78 @@ export interface SliderProps {
   readonly track?: ReactNode;
 }
 
-/**
- * The platform's slider handles touch and accessibility. It is transparent and lies over our own
- * track and thumb, because its track height cannot be styled and cannot show a gradient.
- */
+/** Drawn here because the native slider has no gradient track, and a fixed height on Android. */
 export function Slider(props: SliderProps): ReactNode {
-  const { label, value, min, max, step = 1, valueText, onChange, isDisabled, track } = props;
+  const { label, value, min, max, step = 1, valueText, onChange, isDisabled = false } = props;
   const styles = useThemedStyles(createStyles);
-  const offset = `${((value - min) / (max - min)) * 100}%` as const;
+  const [width, setWidth] = useState(0);
+  const thumbTravel = Math.max(width - THUMB_SIZE, 1);
+  const thumbOffset = ((value - min) / (max - min)) * thumbTravel;
+
+  function changeValue(exactValue: number): void {
+    const nextValue = clamp(min + Math.round((exactValue - min) / step) * step, min, max);
+    if (!isDisabled && nextValue !== value) onChange(nextValue);
+  }
+
+  function handleTouch({ x }: { readonly x: number }): void {
+    changeValue(min + ((x - THUMB_SIZE / 2) / thumbTravel) * (max - min));
+  }
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    const delta = Math.max(step, (max - min) / MAX_ADJUSTMENT_COUNT);
+    changeValue(nativeEvent.actionName === 'increment' ? value + delta : value - delta);
+  }
+
+  const gesture = Gesture.Race(
+    Gesture.Pan()
+      .runOnJS(true)
+      .activeOffsetX([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE])
+      .onUpdate(handleTouch),
+    Gesture.Tap()
+      .runOnJS(true)
+      .maxDistance(2 * DRAG_ACTIVATION_DISTANCE)
+      .onStart(handleTouch),
+  );
+
   return (
-    <View style={[styles.container, isDisabled && styles.disabled]}>
-      <View style={styles.layer}>
-        {track ?? (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={label}
+        aria-disabled={isDisabled}
+        aria-valuemin={min}
+        aria-valuemax={max}
+        aria-valuenow={value}
+        aria-valuetext={valueText}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={handleAccessibilityAction}
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        style={[styles.container, isDisabled && styles.disabled]}
+      >
+        {props.track ?? (
           <View style={styles.track}>
-            <View style={[styles.fill, { width: offset }]} />
+            <View style={[styles.fill, { width: thumbOffset + THUMB_SIZE / 2 }]} />
           </View>
         )}
+        <View style={[styles.thumb, { left: thumbOffset }]} />
       </View>
-      <View style={[styles.layer, styles.thumbLayer]}>
-        <View style={[styles.thumb, { left: offset }]} />
-      </View>
-      <NativeSlider
-        accessibilityLabel={label}
-        accessibilityValue={{ text: valueText }}
-        value={value}
-        minimumValue={min}
-        maximumValue={max}
-        step={step}
-        disabled={isDisabled}
-        tapToSeek
-        thumbTintColor="transparent"
-        minimumTrackTintColor="transparent"
-        maximumTrackTintColor="transparent"
-        onValueChange={onChange}
-        style={styles.input}
-      />
-    </View>
+    </GestureDetector>
   );
 }
 
 const createStyles = defineStyles(({ colors }) => ({
-  container: { flexGrow: 1, flexShrink: 1, height: SIZES.touchTarget },
+  container: { flexGrow: 1, height: SIZES.touchTarget, justifyContent: 'center' },
   disabled: { opacity: OPACITY.disabled },
-  layer: { position: 'absolute', inset: 0, justifyContent: 'center', pointerEvents: 'none' },
-  thumbLayer: { right: THUMB_SIZE },
-  input: { position: 'absolute', inset: 0 },
-  track: { overflow: 'hidden', borderRadius: RADIUS.full, backgroundColor: colors.borderDefault },
-  fill: { height: 6, backgroundColor: colors.progressFill },
+  track: {
+    height: 6,
+    overflow: 'hidden',
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.borderDefault,
+  },
+  fill: { position: 'absolute', height: '100%', backgroundColor: colors.progressFill },
   thumb: {
+    position: 'absolute',
     width: THUMB_SIZE,
     height: THUMB_SIZE,
     borderRadius: RADIUS.full,
