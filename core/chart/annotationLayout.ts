@@ -63,7 +63,8 @@ function computeBox(
       ? (originRowIndex + annotation.y + height / ROW_HEIGHT) * rowHeight - height
       : (originRowIndex + annotation.y) * rowHeight;
   // Sorting or filtering can move the anchor up so far that the box would lie behind the header.
-  return { x: convertDayToX(scene, originDay + annotation.x), y: Math.max(y, 0), width, height };
+  const visibleY = y < -height / 2 ? (originRowIndex + 1) * rowHeight : Math.max(y, 0);
+  return { x: convertDayToX(scene, originDay + annotation.x), y: visibleY, width, height };
 }
 
 /** Returns the layout in chart coordinates, or null if the anchor task is hidden. */

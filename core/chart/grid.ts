@@ -4,7 +4,7 @@ import type { ChartPath, ChartScene, Rect } from '@/types/chart.types';
 import { getRowHeight, getRowsInWindow } from './barGeometry';
 import { traceVerticalAroundLabels } from './barLabels';
 import { formatPoint, traceRect } from './paths';
-import { listUpperPeriods } from './timeHeader';
+import { listGridPeriods } from './timeHeader';
 import { convertDayToX, getDaysInSpan } from './timeScale';
 
 export const TODAY_LINE_WIDTH = 1.5;
@@ -28,7 +28,7 @@ function traceNonWorkingDays(scene: ChartScene, window: Rect): string {
 }
 
 function tracePeriodLines(scene: ChartScene, window: Rect): string {
-  return listUpperPeriods(scene, getDaysInSpan(scene, window))
+  return listGridPeriods(scene, getDaysInSpan(scene, window))
     .map(({ start }) => convertDayToX(scene, start) - window.x)
     .filter((x) => x > -GRID_LINE_WIDTH)
     .map((x) => traceRect({ x, y: 0, width: GRID_LINE_WIDTH, height: window.height }))

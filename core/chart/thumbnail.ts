@@ -22,6 +22,7 @@ export const THUMBNAIL_HEIGHT = 200;
 
 const PADDING = 20;
 const MAX_BAR_COUNT = 12;
+const MIN_DAY_COUNT = 4;
 const MAX_ROW_HEIGHT = 26;
 const BAR_HEIGHT_RATIO = 0.72;
 const UNFINISHED_OPACITY = 0.45;
@@ -64,16 +65,16 @@ function listBars(schedule: Schedule): ThumbnailBar[] {
 }
 
 function layOutBars(bars: readonly ThumbnailBar[], range: DateRange): Rect[] {
-  const dayWidth = (THUMBNAIL_WIDTH - 2 * PADDING) / (range.end - range.start + 1);
+  const dayWidth =
+    (THUMBNAIL_WIDTH - 2 * PADDING) / Math.max(range.end - range.start + 1, MIN_DAY_COUNT);
   const rowHeight = Math.min((THUMBNAIL_HEIGHT - 2 * PADDING) / bars.length, MAX_ROW_HEIGHT);
-  const top = (THUMBNAIL_HEIGHT - bars.length * rowHeight) / 2;
   return bars.map(({ start, end, isMilestone }, barIndex) => {
     const spanWidth = (end - start + 1) * dayWidth;
     const height = isMilestone ? rowHeight : rowHeight * BAR_HEIGHT_RATIO;
     const width = isMilestone ? height : Math.max(spanWidth, height);
     return {
       x: PADDING + (start - range.start) * dayWidth + (spanWidth - width) / 2,
-      y: top + barIndex * rowHeight + (rowHeight - height) / 2,
+      y: PADDING + barIndex * rowHeight + (rowHeight - height) / 2,
       width,
       height,
     };

@@ -17,7 +17,7 @@ interface Tier {
   readonly formats: readonly { formatLabel: DayFormatter; formatDetail?: DayFormatter }[];
 }
 
-const MIN_WEEK_CELL_WIDTH = 20;
+const MIN_WEEK_CELL_WIDTH = 24;
 const MIN_MONTH_CELL_WIDTH = 32;
 const AVERAGE_MONTH_DAYS = 30;
 
@@ -102,11 +102,15 @@ const TIERS = {
   fiveYears: { getPeriod: createMonthPeriod(60), formats: [{ formatLabel: formatYear }] },
 } satisfies Record<string, Tier>;
 
+function canShowWeeks(dayWidth: number): boolean {
+  return dayWidth * DAYS_PER_WEEK >= MIN_WEEK_CELL_WIDTH;
+}
+
 function selectTiers({ dayWidth, schedule }: ChartScene): { upper: Tier; lower: Tier } {
   const zoomLevel = getZoomLevel(dayWidth);
   if (zoomLevel === 'day') return { upper: TIERS.week, lower: TIERS.dayOfMonth };
   if (zoomLevel === 'week') return { upper: TIERS.week, lower: TIERS.weekday };
-  if (dayWidth * DAYS_PER_WEEK >= MIN_WEEK_CELL_WIDTH) {
+  if (canShowWeeks(dayWidth)) {
     const lower = schedule.project.showWeekNumbers ? TIERS.weekNumber : TIERS.weekStart;
     return { upper: TIERS.monthAndYear, lower };
   }
@@ -161,9 +165,10 @@ export function measureUpperCell({ label, detail }: HeaderCell): number {
   return HEADER_LABEL_PADDING + estimateTextWidth(label + detail, font);
 }
 
-/** Returns the periods of the upper tier that overlap `dates`. Grid lines separate them. */
-export function listUpperPeriods(scene: ChartScene, dates: DateRange): DateRange[] {
-  return listPeriods(scene, selectTiers(scene).upper, dates);
+/** Returns the periods between grid lines that overlap `dates`. */
+export function listGridPeriods(scene: ChartScene, dates: DateRange): DateRange[] {
+  const { upper, lower } = selectTiers(scene);
+  return listPeriods(scene, canShowWeeks(scene.dayWidth) ? upper : lower, dates);
 }
 
 /** Returns the cells that overlap `dates`. The first and last may extend past them. */

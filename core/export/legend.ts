@@ -80,8 +80,8 @@ export function drawLegend(
     const center = { x: x + SYMBOL_WIDTH / 2, y: bounds.y + bounds.height / 2 };
     paths.push(...drawSymbol(symbol, center, scene.colors));
     texts.push({
-      ...SMALL_FONT,
       ...labelRect,
+      ...SMALL_FONT,
       text,
       alignment: 'left',
       color: scene.colors.foregroundSubtle,

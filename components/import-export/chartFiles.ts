@@ -1,0 +1,47 @@
+import { getPixelSize, layOutImage } from '@/core/export/imageLayout';
+import { renderHtml, renderPageSvg } from '@/core/export/pageMarkup';
+import { getPaperDimensions, layOutPdf } from '@/core/export/pdfLayout';
+import type {
+  ExportSource,
+  ImageEncoder,
+  ImageFormat,
+  PageSetup,
+  PrintingService,
+} from '@/types/export.types';
+import { runJobAsync } from '@/utils/runJobAsync';
+
+import type { ExportProgress } from './useCancelableExport';
+
+/** A layout makes an unknown number of passes over the rows, so its progress is indeterminate. */
+function ignoreProgress({ signal }: ExportProgress): ExportProgress {
+  return { signal, onProgress: () => undefined };
+}
+
+/** Resolves to the URI of a temporary file, or to null if `progress.signal` aborts first. */
+export async function createPdfFile(
+  printing: PrintingService,
+  source: ExportSource,
+  pageSetup: PageSetup,
+  progress: ExportProgress,
+): Promise<string | null> {
+  const layout = await runJobAsync(layOutPdf(source, pageSetup), ignoreProgress(progress));
+  const html = layout && (await runJobAsync(renderHtml(layout), progress));
+  if (html === null) return null;
+  const { width, height } = getPaperDimensions(pageSetup);
+  return printing.renderPdf({ html, pageWidth: width, pageHeight: height });
+}
+
+/** Resolves to the file content, or to null if `progress.signal` aborts first. */
+export async function createImageFile(
+  imageEncoder: ImageEncoder,
+  source: ExportSource,
+  format: ImageFormat,
+  progress: ExportProgress,
+): Promise<Uint8Array | null> {
+  const layout = await runJobAsync(layOutImage(source), ignoreProgress(progress));
+  if (layout === null) return null;
+  const svg = await runJobAsync(renderPageSvg(layout, 0), progress);
+  if (svg === null) return null;
+  const { width: pixelWidth, height: pixelHeight } = getPixelSize(layout.pageSize);
+  return imageEncoder.encodeImage({ svg, format, pixelWidth, pixelHeight }, progress.signal);
+}

@@ -1,0 +1,100 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatClipboardText, formatCsv } from '@/core/formats/export/delimitedText';
+import { formatMspdi } from '@/core/formats/export/mspdi';
+import { formatOutlineText } from '@/core/formats/export/outlineText';
+import { createExportFileName } from '@/core/storage/exportFileName';
+import { useOverlay } from '@/hooks/useOverlay';
+import { useServices } from '@/hooks/useServices';
+import { useShareFile } from '@/hooks/useShareFile';
+import { useShareProjectFile } from '@/hooks/useShareProjectFile';
+import type { ExportFormat, ExportSource, ImageFormat, PageSetup } from '@/types/export.types';
+import { runJobAsync } from '@/utils/runJobAsync';
+
+import { createImageFile, createPdfFile } from './chartFiles';
+import { FILE_TYPES } from './exportFormats';
+import { useCancelableExport } from './useCancelableExport';
+
+export interface ExportActions {
+  readonly exportProject: (format: ExportFormat) => void;
+  readonly printChart: () => void;
+}
+
+const TEXT_WRITERS = { csv: formatCsv, text: formatOutlineText };
+
+export function useExportActions(source: ExportSource, pageSetup: PageSetup): ExportActions {
+  const { t } = useTranslation();
+  const { showToast } = useOverlay();
+  const { clipboard, exportCache, imageEncoder, printing } = useServices();
+  const shareFile = useShareFile();
+  const shareProjectFile = useShareProjectFile();
+  const runExport = useCancelableExport();
+  const { project } = source.scene.schedule;
+  const { title } = project;
+
+  function createPdf(): Promise<string | null> {
+    return runExport((progress) => createPdfFile(printing, source, pageSetup, progress));
+  }
+
+  async function sharePdf(): Promise<void> {
+    const sourceUri = await createPdf();
+    if (sourceUri !== null) await shareFile({ ...FILE_TYPES.pdf, title, sourceUri });
+  }
+
+  async function printPdf(): Promise<void> {
+    const sourceUri = await createPdf();
+    if (sourceUri === null) return;
+    // The print job takes its name from the file.
+    const fileName = createExportFileName(title, source.scene.today, FILE_TYPES.pdf.extension);
+    await printing.printPdf(exportCache.moveFile(sourceUri, fileName), pageSetup.orientation);
+  }
+
+  async function shareImage(format: ImageFormat): Promise<void> {
+    const content = await runExport((progress) =>
+      createImageFile(imageEncoder, source, format, progress),
+    );
+    if (content !== null) await shareFile({ ...FILE_TYPES[format], title, content });
+  }
+
+  async function shareText(format: keyof typeof TEXT_WRITERS): Promise<void> {
+    await shareFile({ ...FILE_TYPES[format], title, content: TEXT_WRITERS[format](project) });
+  }
+
+  async function shareMspdi(): Promise<void> {
+    const content = await runExport((progress) => runJobAsync(formatMspdi(project), progress));
+    if (content !== null) await shareFile({ ...FILE_TYPES.mspdi, title, content });
+  }
+
+  async function copyTasks(): Promise<void> {
+    await clipboard.writeText(formatClipboardText(project));
+    showToast({ message: t('exporting.copied') });
+  }
+
+  function exportProject(format: ExportFormat): Promise<void> {
+    switch (format) {
+      case 'pdf':
+        return sharePdf();
+      case 'png':
+      case 'jpeg':
+      case 'tiff':
+        return shareImage(format);
+      case 'clipboard':
+        return copyTasks();
+      case 'projectFile':
+        return shareProjectFile(project.id);
+      case 'mspdi':
+        return shareMspdi();
+      default:
+        return shareText(format);
+    }
+  }
+
+  return {
+    exportProject: (format) => {
+      exportProject(format).catch(() => showToast({ message: t('exporting.failed') }));
+    },
+    printChart: () => {
+      printPdf().catch(() => showToast({ message: t('exporting.printFailed') }));
+    },
+  };
+}
