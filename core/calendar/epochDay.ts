@@ -1,4 +1,5 @@
 import { LIMITS } from '@/core/limits';
+import { memoize } from '@/core/memoize';
 import type { DateRange, EpochDay, Weekday } from '@/types/project.types';
 
 /** A Gregorian date. `month` is 1–12 and `day` is 1–31. */
@@ -56,9 +57,10 @@ export function parseIsoDate(text: string): EpochDay {
   return epochDay;
 }
 
-export function formatIsoDate(epochDay: EpochDay): string {
-  return new Date(epochDay * MILLISECONDS_PER_DAY).toISOString().slice(0, ISO_DATE_LENGTH);
-}
+/** Memoized, because each save formats the same few dates for every task. */
+export const formatIsoDate = memoize((epochDay: EpochDay): string =>
+  new Date(epochDay * MILLISECONDS_PER_DAY).toISOString().slice(0, ISO_DATE_LENGTH),
+);
 
 export function isSupportedDay(epochDay: EpochDay): boolean {
   return Number.isInteger(epochDay) && epochDay >= MIN_EPOCH_DAY && epochDay <= MAX_EPOCH_DAY;

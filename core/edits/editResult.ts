@@ -12,6 +12,7 @@ import type { Project, Task } from '@/types/project.types';
 import type { DependencyGraph, Schedule } from '@/types/schedule.types';
 
 import { reuseIfEqual } from './equality';
+import { setTaskStart } from './taskList';
 
 type EditDetails = Partial<Pick<EditSuccess, 'warnings' | 'createdTaskIds'>>;
 
@@ -44,7 +45,7 @@ function storeScheduledStarts({ project, calendar, outline, times }: Schedule): 
     const start = fromWorkdayIndex(calendar, times.starts[taskIndex]);
     if (task.start === start || subtreeEnds[taskIndex] > taskIndex + 1) continue;
     movedTasks ??= tasks.slice();
-    movedTasks[taskIndex] = { ...task, start };
+    movedTasks[taskIndex] = setTaskStart(task, start);
   }
   return movedTasks ?? tasks;
 }

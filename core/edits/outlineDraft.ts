@@ -1,5 +1,6 @@
 import { areNested, getChildIndices, hasChildren, NO_INDEX } from '@/core/outline/tree';
 import { computeSchedule, getDependencyGraph } from '@/core/schedule/computeSchedule';
+import { buildDependencyGraph } from '@/core/schedule/dependencyGraph';
 import { getTaskRange } from '@/core/schedule/scheduledTask';
 import type { EditResult } from '@/types/edit.types';
 import type { Link, Task } from '@/types/project.types';
@@ -104,5 +105,6 @@ export function applyOutlineDraft(draft: OutlineDraft, newTask?: Task): EditResu
   const schedule = computeSchedule({ ...project, links });
   delayNewChildren({ ...draft, schedule }, tasks, graph.outline);
   const warnings = [{ kind: 'linksRemoved', linkCount } as const];
-  return applyChangesAndCascade(project, { tasks, links }, { warnings, createdTaskIds });
+  const details = { graph: buildDependencyGraph(graph.outline, links), warnings, createdTaskIds };
+  return applyChangesAndCascade(project, { tasks, links }, details);
 }

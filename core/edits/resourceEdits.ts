@@ -118,6 +118,8 @@ export function changeAssignments(
   const knownIds = new Set(resources.map((resource) => resource.id));
   const addedIds = addedResourceIds.concat(resourceIds).filter((id) => knownIds.has(id));
   const removedIds = new Set(removedResourceIds);
+  if (addedIds.length + removedIds.size === 0)
+    return { resources, assignments: project.assignments };
 
   const missingIdsByTaskId = new Map(taskIds.map((taskId) => [taskId, new Set(addedIds)]));
   const assignments: Assignment[] = [];

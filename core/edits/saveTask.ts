@@ -129,7 +129,7 @@ export function saveTask(project: Project, args: SaveTaskArguments): EditResult 
     links: replaceIncomingLinks(project.links, task.id, args),
     ...changeAssignments(project, [task.id], {
       addedResourceIds: args.draft.resourceIds,
-      removedResourceIds: project.resources.map((resource) => resource.id),
+      removedResourceIds: current ? project.resources.map((resource) => resource.id) : [],
       newResourceNames: args.draft.newResourceNames,
       createId: args.createId,
     }),

@@ -3,7 +3,7 @@ import { LIMITS } from '@/core/limits';
 import { clamp } from '@/core/math';
 import { hasChildren, NO_INDEX } from '@/core/outline/tree';
 import { getScheduledTask } from '@/core/schedule/scheduledTask';
-import type { Task } from '@/types/project.types';
+import type { EpochDay, Task } from '@/types/project.types';
 import type { Schedule, WorkCalendar } from '@/types/schedule.types';
 
 export interface InsertionPoint {
@@ -48,8 +48,34 @@ export function getInsertionPoint(
   };
 }
 
+/** Lists every field, because a spread is four times slower on Hermes and dominates a cascade. */
+export function setTaskStart(task: Task, start: EpochDay): Task {
+  return {
+    id: task.id,
+    parentId: task.parentId,
+    name: task.name,
+    type: task.type,
+    start,
+    durationDays: task.durationDays,
+    percentDone: task.percentDone,
+    priority: task.priority,
+    color: task.color,
+    fontFamily: task.fontFamily,
+    fontSize: task.fontSize,
+    lineType: task.lineType,
+    shadow: task.shadow,
+    notes: task.notes,
+    customText: task.customText,
+    customInt: task.customInt,
+    customFloat: task.customFloat,
+    deadline: task.deadline,
+    baselineStart: task.baselineStart,
+    baselineEnd: task.baselineEnd,
+  };
+}
+
 export function shiftTaskStart(calendar: WorkCalendar, task: Task, dayCount: number): Task {
-  return { ...task, start: addWorkingDays(calendar, task.start, dayCount) };
+  return setTaskStart(task, addWorkingDays(calendar, task.start, dayCount));
 }
 
 /** Returns a task with its displayed values stored in it. A parent's own values are stale. */

@@ -1,6 +1,7 @@
 import { parseIsoDate } from '@/core/calendar/epochDay';
+import { shiftTasks } from '@/core/edits/dateEdits';
 import { computeSchedule } from '@/core/schedule/computeSchedule';
-import { buildProject } from '@/test/support/projectBuilders';
+import { buildProject, unwrapEdit } from '@/test/support/projectBuilders';
 import type { SortKey, TaskFilter, VisibleRows } from '@/types/view.types';
 
 import { EMPTY_FILTER, isFilterActive } from './filter';
@@ -124,4 +125,13 @@ describe('collapse', () => {
       0, -1, 0, -1,
     ]);
   });
+});
+
+test('returns the same rows after a date edit', () => {
+  const options = { collapsedTaskIds: new Set<string>() };
+  const rows = buildRows(options);
+
+  const shifted = unwrapEdit(shiftTasks(house, { taskIds: ['Roof'], dayCount: 1 }));
+
+  expect(buildRows(options, shifted)).toBe(rows);
 });

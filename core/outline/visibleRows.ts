@@ -1,5 +1,5 @@
 import type { EpochDay } from '@/types/project.types';
-import type { Schedule } from '@/types/schedule.types';
+import type { Outline, Schedule } from '@/types/schedule.types';
 import type { SortKey, TaskFilter, VisibleRow, VisibleRows } from '@/types/view.types';
 
 import { createTaskMatcher, isFilterActive } from './filter';
@@ -18,6 +18,12 @@ export interface VisibleRowOptions {
 const HIDDEN = 0;
 const ANCESTOR_OF_MATCH = 1;
 const MATCH = 2;
+
+/** Without a filter and a sort, the rows depend only on the outline and the collapsed groups. */
+const outlineRowsCache = new WeakMap<
+  Outline,
+  { collapsedTaskIds: ReadonlySet<string>; rows: VisibleRows }
+>();
 
 function applyFilter(
   schedule: Schedule,
@@ -43,8 +49,7 @@ function applyFilter(
   return { visibilities, matchCount };
 }
 
-/** Filters the tasks, sorts them within each parent and hides the content of collapsed groups. */
-export function buildVisibleRows(schedule: Schedule, options: VisibleRowOptions): VisibleRows {
+function collectRows(schedule: Schedule, options: VisibleRowOptions): VisibleRows {
   const { outline, project } = schedule;
   const { visibilities, matchCount } = applyFilter(schedule, options);
   const compareTasks = createTaskComparator(schedule, options.sortKey, options.language);
@@ -77,4 +82,19 @@ export function buildVisibleRows(schedule: Schedule, options: VisibleRowOptions)
 
   appendChildRows(NO_INDEX);
   return { items, rowIndexByTaskIndex, matchCount };
+}
+
+/**
+ * Filters the tasks, sorts them within each parent and hides the content of collapsed groups.
+ * Unfiltered rows in outline order keep their identity across date edits.
+ */
+export function buildVisibleRows(schedule: Schedule, options: VisibleRowOptions): VisibleRows {
+  const { collapsedTaskIds, filter, sortKey } = options;
+  if (isFilterActive(filter) || sortKey !== 'outline') return collectRows(schedule, options);
+
+  const cached = outlineRowsCache.get(schedule.outline);
+  if (cached?.collapsedTaskIds === collapsedTaskIds) return cached.rows;
+  const rows = collectRows(schedule, options);
+  outlineRowsCache.set(schedule.outline, { collapsedTaskIds, rows });
+  return rows;
 }

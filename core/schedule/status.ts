@@ -1,7 +1,8 @@
+import { fromWorkdayIndex } from '@/core/calendar/workCalendar';
 import type { EpochDay } from '@/types/project.types';
 import type { Schedule, ScheduledTask, TaskStatus } from '@/types/schedule.types';
 
-import { filterLeafIndices, getTaskRange } from './scheduledTask';
+import { filterLeafIndices } from './scheduledTask';
 
 type TaskProgress = Pick<ScheduledTask, 'end' | 'percentDone'>;
 
@@ -26,7 +27,7 @@ export function hasStatus(task: TaskProgress, status: TaskStatus, today: EpochDa
 }
 
 export function isTaskOverdue(schedule: Schedule, taskIndex: number, today: EpochDay): boolean {
-  const { end } = getTaskRange(schedule, taskIndex);
+  const end = fromWorkdayIndex(schedule.calendar, schedule.times.ends[taskIndex]);
   return isOverdue({ end, percentDone: schedule.percentDoneByTask[taskIndex] }, today);
 }
 
