@@ -5,7 +5,7 @@ import { assertWithinLimit, ImportError } from './importError';
 import { iterateLines, removeBullet } from './outlineReader';
 import { chooseDelimiter } from './table/delimitedReader';
 import type { HeaderMatcher } from './table/headerMatcher';
-import { MIN_HEADER_FIELD_COUNT } from './table/tableLayout';
+import { MIN_HEADER_FIELD_COUNT } from './table/headerRow';
 import { normalizeNewlines } from './values/text';
 
 const SAMPLE_LENGTH = 8 * 1024;

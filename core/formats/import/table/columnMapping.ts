@@ -1,79 +1,23 @@
-import type { ImportColumn, ImportField } from '@/types/import.types';
+import type { ImportColumn } from '@/types/import.types';
 
 import { hasValuesOfField, isMostlyUnique, sampleColumn } from './columnContent';
-import { MULTI_COLUMN_FIELDS, overrideColumn, type ColumnOverrides } from './columnOverrides';
-import type { HeaderMatch, HeaderMatcher } from './headerMatcher';
+import { overrideColumn, type ColumnOverrides } from './columnOverrides';
+import {
+  isFieldMapped,
+  mapByHeader,
+  type FieldByColumn,
+  type SampledColumn,
+} from './headerMapping';
+import type { HeaderMatcher } from './headerMatcher';
 import type { TableLayout } from './tableLayout';
 
-/** The fields that a part of a header can name, by precedence: `Task start` is a start. */
-const CONTAINED_MATCH_FIELDS: readonly ImportField[] = [
-  'start',
-  'end',
-  'predecessors',
-  'percentDone',
-  'duration',
-  'wbs',
-  'priority',
-  'resources',
-  'name',
-  'notes',
-];
-/** Headers that sheets also use for other content, such as a `Milestone` column of names. */
-const CONTENT_CHECKED_FIELDS: readonly ImportField[] = ['name', 'level', 'milestone', 'color'];
-/** Headers of derived values, as in `Total slack (days)` or `Baseline start`. */
-const DERIVED_HEADER_PATTERN =
-  /slack|float|variance|remaining|baseline|\blag\b|delay|elapsed|left/i;
+/** A key such as `US-001` or `A1070`. */
+const CODE_PATTERN = /^[A-Z]{1,8}[-_]?\d[\d.]*$/;
+/** Dates about the record in an issue tracker, rather than about the work. */
+const AUDIT_HEADER_PATTERN = /creat|updat|modif|edit|view|resol|closed|baseline/i;
 
-interface SampledColumn {
-  readonly index: number;
-  readonly header: string;
-  readonly values: readonly string[];
-}
-
-interface Candidate extends HeaderMatch {
-  readonly columnIndex: number;
-  readonly contentScore: number;
-}
-
-type FieldByColumn = Map<number, ImportField | null>;
-
-function listCandidates(column: SampledColumn, matcher: HeaderMatcher): Candidate[] {
-  return matcher.findMatches(column.header).flatMap((match) => {
-    const hasValidValues = hasValuesOfField(column.values, match.field);
-    const isAccepted = match.isExact
-      ? hasValidValues || !CONTENT_CHECKED_FIELDS.includes(match.field)
-      : hasValidValues &&
-        CONTAINED_MATCH_FIELDS.includes(match.field) &&
-        !DERIVED_HEADER_PATTERN.test(column.header);
-    const hasUniqueNames = match.field === 'name' && isMostlyUnique(column.values);
-    const contentScore = Number(hasValidValues) + Number(hasUniqueNames);
-    return isAccepted ? [{ ...match, columnIndex: column.index, contentScore }] : [];
-  });
-}
-
-function compareCandidates(first: Candidate, second: Candidate): number {
-  if (first.isExact !== second.isExact) return first.isExact ? -1 : 1;
-  return (
-    CONTAINED_MATCH_FIELDS.indexOf(first.field) - CONTAINED_MATCH_FIELDS.indexOf(second.field) ||
-    second.contentScore - first.contentScore ||
-    first.aliasIndex - second.aliasIndex
-  );
-}
-
-function isFieldMapped(fields: FieldByColumn, field: ImportField): boolean {
-  return [...fields.values()].includes(field);
-}
-
-function mapByHeader(columns: readonly SampledColumn[], matcher: HeaderMatcher): FieldByColumn {
-  const fields: FieldByColumn = new Map();
-  const candidates = columns.flatMap((column) => listCandidates(column, matcher));
-  for (const { columnIndex, field, isExact } of candidates.sort(compareCandidates)) {
-    const isRepeatable = isExact && MULTI_COLUMN_FIELDS.has(field);
-    if (!fields.has(columnIndex) && (isRepeatable || !isFieldMapped(fields, field))) {
-      fields.set(columnIndex, field);
-    }
-  }
-  return fields;
+function countDistinctValues({ values }: SampledColumn): number {
+  return new Set(values).size;
 }
 
 function findNameColumn(
@@ -89,17 +33,29 @@ function findNameColumn(
       (fields.get(index) ?? 'notes') === 'notes' && hasValuesOfField(values, 'name'),
   );
   return (
-    textColumns.find(({ values }) => isMostlyUnique(values)) ?? titledColumn ?? textColumns.at(0)
+    textColumns.find(
+      ({ values }) => isMostlyUnique(values) && !values.every((value) => CODE_PATTERN.test(value)),
+    ) ??
+    titledColumn ??
+    textColumns
+      .sort((first, second) => countDistinctValues(second) - countDistinctValues(first))
+      .at(0)
   );
 }
 
-/** Maps the first two unmapped columns of dates to the start and the end. */
+/** Finds the start and end among the columns of dates whose headers are unknown or absent. */
 function mapDatesByContent(columns: readonly SampledColumn[], fields: FieldByColumn): void {
-  const dateColumns = columns.filter(
-    ({ index, values }) => !fields.has(index) && hasValuesOfField(values, 'start'),
-  );
-  if (dateColumns.length > 0) fields.set(dateColumns[0].index, 'start');
-  if (dateColumns.length > 1) fields.set(dateColumns[1].index, 'end');
+  const dateIndices = columns
+    .filter(({ index, header }) => !fields.has(index) && !AUDIT_HEADER_PATTERN.test(header))
+    .filter(({ values }) => hasValuesOfField(values, 'start'))
+    .map(({ index }) => index);
+  const startColumn = columns.find(({ index }) => fields.get(index) === 'start');
+  if (startColumn) {
+    if (dateIndices.includes(startColumn.index + 1)) fields.set(startColumn.index + 1, 'end');
+    return;
+  }
+  if (dateIndices.length > 0) fields.set(dateIndices[0], 'start');
+  if (dateIndices.length > 1) fields.set(dateIndices[1], 'end');
 }
 
 function mapAutomatically(
@@ -107,17 +63,16 @@ function mapAutomatically(
   matcher: HeaderMatcher,
 ): FieldByColumn {
   const fields = mapByHeader(columns, matcher);
-  if (!isFieldMapped(fields, 'name')) {
-    const nameColumn = findNameColumn(columns, fields, matcher);
-    if (nameColumn) fields.set(nameColumn.index, 'name');
-    if (!isFieldMapped(fields, 'start') && !isFieldMapped(fields, 'end'))
-      mapDatesByContent(columns, fields);
-  }
+  const nameColumn = isFieldMapped(fields, 'name')
+    ? undefined
+    : findNameColumn(columns, fields, matcher);
+  if (nameColumn) fields.set(nameColumn.index, 'name');
+  if (isFieldMapped(fields, 'end')) return fields;
+
   // In a to-do list the deadline is the only statement of when a task ends.
   const deadlineColumn = columns.find(({ index }) => fields.get(index) === 'deadline');
-  if (deadlineColumn && !isFieldMapped(fields, 'end') && !isFieldMapped(fields, 'duration')) {
-    fields.set(deadlineColumn.index, 'end');
-  }
+  if (deadlineColumn && !isFieldMapped(fields, 'duration')) fields.set(deadlineColumn.index, 'end');
+  else mapDatesByContent(columns, fields);
   return fields;
 }
 

@@ -51,7 +51,10 @@ export function chooseDelimiter(text: string, matcher: HeaderMatcher): Delimiter
       second.headerFieldCount - first.headerFieldCount ||
       second.splitRowCount - first.splitRowCount,
   );
-  return scores[0];
+  const { delimiter, headerFieldCount } = scores[0];
+  // A quote opens a cell only directly after the delimiter, which must then include the space.
+  const isPadded = delimiter === ',' && text.includes(', "') && !/,(?! )/.test(text);
+  return { delimiter: isPadded ? ', ' : delimiter, headerFieldCount };
 }
 
 /** Returns the complete rows of `chunk`. Unless `isLastChunk`, its final row may be cut off. */

@@ -1,8 +1,11 @@
+import { normalizeSearchText } from '@/core/outline/searchText';
+
 import type { RowResolver } from '../values/predecessor';
 import type { ColumnCells, MappedTable } from './mappedTable';
 
 /** The number of references that decide which column they refer to. */
 export const REFERENCE_SAMPLE_SIZE = 200;
+const NORMALIZED_KEY_PATTERN = /^[\d.]*[1-9]$/;
 
 /** Returns the resolver for the references that the row at `rowIndex` makes. */
 export type ResolverFactory = (rowIndex: number) => RowResolver;
@@ -19,16 +22,36 @@ function findClosestPreceding(rowIndices: readonly number[], rowIndex: number): 
   return rowIndices[low];
 }
 
+/** `1`, `1.`, `1.0` and a full-width `１` are the same reference. */
+function normalizeReference(reference: string): string {
+  const text = normalizeSearchText(reference);
+  return text.endsWith('.') || text.endsWith('.0') ? text.replace(/(?:\.0){0,3}\.?$/, '') : text;
+}
+
+/** A spreadsheet with a decimal comma saves the key 1.2 as `1,2`. As a reference, that is a list. */
+export function normalizeKey(key: string): string {
+  return NORMALIZED_KEY_PATTERN.test(key)
+    ? key
+    : normalizeReference(key.replace(/^(\d+),(\d+)$/, '$1.$2'));
+}
+
 /** Resolves references to `keys`, ignoring case. A repeated key means the closest row above. */
 export function createKeyResolver(keys: ColumnCells): ResolverFactory {
   const rowIndicesByKey = new Map<string, number[]>();
-  keys.forEach((key, rowIndex) => {
-    const rowIndices = rowIndicesByKey.get(key.toLowerCase());
+  function addKey(key: string, rowIndex: number): void {
+    const rowIndices = rowIndicesByKey.get(key);
     if (rowIndices) rowIndices.push(rowIndex);
-    else if (key !== '') rowIndicesByKey.set(key.toLowerCase(), [rowIndex]);
+    else if (key !== '') rowIndicesByKey.set(key, [rowIndex]);
+  }
+
+  keys.forEach((key, rowIndex) => {
+    const normalizedKey = normalizeKey(key);
+    addKey(key, rowIndex);
+    if (normalizedKey !== key) addKey(normalizedKey, rowIndex);
   });
   return (rowIndex) => (reference) => {
-    const rowIndices = rowIndicesByKey.get(reference.toLowerCase());
+    const rowIndices =
+      rowIndicesByKey.get(reference) ?? rowIndicesByKey.get(normalizeReference(reference));
     return rowIndices ? findClosestPreceding(rowIndices, rowIndex) : null;
   };
 }

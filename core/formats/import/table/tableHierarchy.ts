@@ -18,6 +18,7 @@ import {
   createKeyResolver,
   iterateKeyResolvers,
   listReferenceCells,
+  normalizeKey,
   REFERENCE_SAMPLE_SIZE,
   type ReferenceCell,
 } from './rowResolvers';
@@ -40,13 +41,6 @@ function readLevels(table: MappedTable): Hierarchy | null {
   };
 }
 
-/** `1.`, `1.0` and `1` are one code, and a spreadsheet with a decimal comma writes `1,1`. */
-function normalizeCode(code: string): string {
-  const dottedCode = code.replace(',', '.');
-  const hasSuffix = dottedCode.endsWith('.') || dottedCode.endsWith('.0');
-  return hasSuffix ? dottedCode.replace(/(?:\.0){0,3}\.?$/, '') : dottedCode;
-}
-
 function findClosestAncestor(code: string, resolveRow: RowResolver): number | null {
   const parts = code.split('.', LIMITS.maxOutlineLevels + 1);
   for (let partCount = parts.length - 1; partCount > 0; partCount -= 1) {
@@ -57,7 +51,7 @@ function findClosestAncestor(code: string, resolveRow: RowResolver): number | nu
 }
 
 function findParentsByCode(values: ColumnCells): ParentIndices {
-  const codes = values.map(normalizeCode);
+  const codes = values.map(normalizeKey);
   const createResolver = createKeyResolver(codes);
   return codes.map((code, rowIndex) => findClosestAncestor(code, createResolver(rowIndex)));
 }

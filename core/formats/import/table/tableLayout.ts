@@ -1,11 +1,9 @@
-import { parseNumber } from '../values/number';
-import { cleanName } from '../values/text';
+import { cleanName, toKeyword } from '../values/text';
+import { TOTAL_LABELS } from '../values/vocabulary';
 import { isDateText } from './columnContent';
-import { countHeaderFields, type HeaderMatcher } from './headerMatcher';
+import type { HeaderMatcher } from './headerMatcher';
+import { findHeaderIndex, mergeHeaderRows } from './headerRow';
 import { HEADER_SEARCH_ROW_COUNT, isFilledCell, type TableRow } from './table';
-
-/** A data row can contain one header word by chance, as in a task named `Start`. */
-export const MIN_HEADER_FIELD_COUNT = 2;
 
 export interface TableLayout {
   /** Null if the table starts with data. */
@@ -13,59 +11,6 @@ export interface TableLayout {
   readonly dataRows: readonly TableRow[];
   /** True if a second table follows, as the resources do in a GanttProject export. */
   readonly hasTrailingTable: boolean;
-}
-
-function hasDateOrNumber(row: TableRow): boolean {
-  return row.cells.some((cell) => parseNumber(cell.trim()) !== null || isDateText(cell.trim()));
-}
-
-function countFilledCells(row: TableRow): number {
-  return row.cells.filter(isFilledCell).length;
-}
-
-/** Returns the cells before the first one that starts with a digit, such as a timeline heading. */
-function getLeadingLabels(row: TableRow): readonly string[] {
-  const valueIndex = row.cells.findIndex((cell) => /^\s*\d/.test(cell));
-  return valueIndex === -1 ? row.cells : row.cells.slice(0, valueIndex);
-}
-
-function scoreHeaderRow(row: TableRow, matcher: HeaderMatcher): number {
-  const fieldCount = countHeaderFields(row.cells, matcher);
-  const isWeakCandidate = fieldCount === MIN_HEADER_FIELD_COUNT;
-  return isWeakCandidate ? countHeaderFields(getLeadingLabels(row), matcher) : fieldCount;
-}
-
-function hasNameHeader(row: TableRow, matcher: HeaderMatcher): boolean {
-  return getLeadingLabels(row).some((cell) => matcher.findExactField(cell) === 'name');
-}
-
-/** Returns the index of the first row that is not a title, which fills far fewer cells. */
-function findFirstWideRow(rows: readonly TableRow[]): number {
-  const cellCounts = rows.map(countFilledCells);
-  const medianCount = [...cellCounts].sort((first, second) => first - second)[rows.length >> 1];
-  return cellCounts.findIndex((cellCount) => cellCount > medianCount / 2);
-}
-
-function findHeaderIndex(
-  rows: readonly TableRow[],
-  matcher: HeaderMatcher,
-  isHeaderRequired: boolean,
-): number | null {
-  const scores = rows.map((row) => scoreHeaderRow(row, matcher));
-  const bestScore = Math.max(...scores);
-  if (bestScore >= MIN_HEADER_FIELD_COUNT) return scores.indexOf(bestScore);
-
-  // With too few known headers, the header is a row of labels above the dates and numbers.
-  const firstWideIndex = findFirstWideRow(rows);
-  const firstValueIndex = rows.findIndex(
-    (row, index) => index >= firstWideIndex && hasDateOrNumber(row),
-  );
-  const nameHeaderIndex = rows
-    .slice(0, firstValueIndex === -1 ? rows.length : firstValueIndex + 1)
-    .findIndex((row, index) => index >= firstWideIndex && hasNameHeader(row, matcher));
-  if (nameHeaderIndex !== -1) return nameHeaderIndex;
-  const isLabelRow = firstValueIndex === -1 ? isHeaderRequired : firstValueIndex > firstWideIndex;
-  return isLabelRow ? firstWideIndex : null;
 }
 
 function isTrailingHeader(row: TableRow, previousRow: TableRow, matcher: HeaderMatcher): boolean {
@@ -78,12 +23,35 @@ function hasSameCells(row: TableRow, otherRow: TableRow): boolean {
   return row.cells.length > 1 && otherRow.cells.every((cell, index) => cell === row.cells[index]);
 }
 
-/** Separates the header and the data from title rows, repeated headers and a second table. */
-export function findTableLayout(
+function removeTotalRow(rows: readonly TableRow[]): readonly TableRow[] {
+  const cells = rows.at(-1)?.cells.filter(isFilledCell) ?? [];
+  const isTotal =
+    cells.length > 1 && TOTAL_LABELS.has(toKeyword(cells[0])) && !cells.some(isDateText);
+  return isTotal ? rows.slice(0, -1) : rows;
+}
+
+/** Removes the space that follows each delimiter in a file whose header is typed `Name, Start`. */
+function removePadding(
   rows: readonly TableRow[],
+  { cells: headers }: TableRow,
+): readonly TableRow[] {
+  const isPadded = headers.length > 1 && headers.slice(1).every((header) => header.startsWith(' '));
+  if (!isPadded) return rows;
+  return rows.map((row) => ({
+    ...row,
+    cells: row.cells.map((cell, index) =>
+      index > 0 && cell.startsWith(' ') ? cell.slice(1) : cell,
+    ),
+  }));
+}
+
+/** Separates the header and the data from titles, repeated headers, totals and a second table. */
+export function findTableLayout(
+  sourceRows: readonly TableRow[],
   matcher: HeaderMatcher,
   isHeaderRequired: boolean,
 ): TableLayout {
+  const rows = mergeHeaderRows(sourceRows, matcher);
   const headerIndex = findHeaderIndex(
     rows.slice(0, HEADER_SEARCH_ROW_COUNT),
     matcher,
@@ -96,9 +64,10 @@ export function findTableLayout(
   const trailingIndex = bodyRows.findIndex(
     (row, index) => index > 0 && isTrailingHeader(row, bodyRows[index - 1], matcher),
   );
+  const taskRows = trailingIndex === -1 ? bodyRows : bodyRows.slice(0, trailingIndex);
   return {
     headers: headerRow.cells.map(cleanName),
-    dataRows: trailingIndex === -1 ? bodyRows : bodyRows.slice(0, trailingIndex),
+    dataRows: removePadding(removeTotalRow(taskRows), headerRow),
     hasTrailingTable: trailingIndex !== -1,
   };
 }

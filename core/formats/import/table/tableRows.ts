@@ -8,7 +8,7 @@ import type { DateOrder, ImportField, ImportWarning } from '@/types/import.types
 import type { ImportRow, OptionalTaskFields } from '../importPlan';
 import { findRowError } from '../rowValidation';
 import { parseHexColor } from '../values/color';
-import { parseDate, parseSupportedDate } from '../values/date';
+import { parseDateCell, parseSupportedDate } from '../values/date';
 import { findHeaderUnit, parseDuration } from '../values/duration';
 import { parseInteger, parseNumber, type GroupSeparator } from '../values/number';
 import { isFractionalColumn, parsePercent, parseStatusPercent } from '../values/percent';
@@ -141,8 +141,8 @@ export function readTableRows(context: RowContext): Job<ImportRow[]> {
   const [starts, ends, durations] = (['start', 'end', 'duration'] as const).map(table.getValues);
   const durationHeader = table.columns.find(({ field }) => field === 'duration')?.header ?? '';
   const notation = { defaultUnit: findHeaderUnit(durationHeader), groupSeparator };
-  const readStart = createCellReader(table, 'start', (text) => parseDate(text, dateOrder));
-  const readEnd = createCellReader(table, 'end', (text) => parseDate(text, dateOrder));
+  const readStart = createCellReader(table, 'start', (text) => parseDateCell(text, dateOrder));
+  const readEnd = createCellReader(table, 'end', (text) => parseDateCell(text, dateOrder));
   const readDuration = createCellReader(table, 'duration', (text) => parseDuration(text, notation));
   const readIsMilestone = createMilestoneReader(table);
   const readResources = createResourcesReader(table);

@@ -1,4 +1,4 @@
-import { isSupportedDay, toCivilDate, toEpochDay } from '@/core/calendar/epochDay';
+import { isSupportedDay, toCivilDate, toEpochDay, tryParseIsoDate } from '@/core/calendar/epochDay';
 import type { DateOrder } from '@/types/import.types';
 import type { EpochDay } from '@/types/project.types';
 
@@ -10,6 +10,11 @@ const TWO_DIGIT_YEAR_BASE = 2000;
 const BUDDHIST_ERA_OFFSET = 543;
 /** Thai spreadsheets write 2000 to 2099 as these years, which are otherwise unsupported. */
 const BUDDHIST_YEARS = { min: 2543, max: 2642 };
+
+/** Day 0 of the serial numbers in which spreadsheets store dates. */
+export const SERIAL_EPOCH = toEpochDay(1899, 12, 30);
+/** 1982 to 2091, which no day count or year is mistaken for. */
+const SERIAL_PATTERN = /^([3-6]\d{4})(?:[.,]\d+)?$/;
 
 const TIME_PATTERN = /(?:T|\s)\d{1,2}(?::\d{2}.*|[.h]\d{2})$/;
 const ORDINAL_SUFFIX_PATTERN = /(\d)(?:st|nd|rd|th|er)\b/;
@@ -58,6 +63,10 @@ function buildDate(match: RegExpExecArray, order: DateOrder): EpochDay | null {
 /** Ignores the time of day. `order` applies only to spellings such as `01/03/27`. */
 export function parseDate(text: string, order: DateOrder = 'dayFirst'): EpochDay | null {
   if (text === '' || text.length > MAX_DATE_LENGTH) return null;
+  // The spelling of every export takes the cheapest path.
+  const isoDate = tryParseIsoDate(text.split('T', 1)[0]);
+  if (isoDate !== null) return isoDate;
+
   const dateText = text
     .normalize('NFKC')
     .replace(TIME_PATTERN, '')
@@ -71,8 +80,14 @@ export function parseDate(text: string, order: DateOrder = 'dayFirst'): EpochDay
   return match ? buildDate(match, order) : null;
 }
 
-/** `parseDate` for an optional field, where an unsupported year is only an invalid value. */
+/** `parseDate` for a cell known to hold a date, which may have lost its date format. */
+export function parseDateCell(text: string, order?: DateOrder): EpochDay | null {
+  const serial = SERIAL_PATTERN.exec(text)?.[1];
+  return serial === undefined ? parseDate(text, order) : SERIAL_EPOCH + Number(serial);
+}
+
+/** `parseDateCell` for an optional field, where an unsupported year is only an invalid value. */
 export function parseSupportedDate(text: string, order?: DateOrder): EpochDay | null {
-  const date = parseDate(text, order);
+  const date = parseDateCell(text, order);
   return date !== null && isSupportedDay(date) ? date : null;
 }

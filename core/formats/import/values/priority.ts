@@ -1,3 +1,4 @@
+import { DEFAULT_PRIORITY } from '@/core/defaults';
 import { fromMspdiPriority, MSPDI_PRIORITY } from '@/core/formats/mspdiCodes';
 import { LIMITS } from '@/core/limits';
 
@@ -14,5 +15,7 @@ export function parsePriority(text: string, isMspdiScale: boolean): number | nul
   const value = parseInteger(text);
   if (value === null) return PRIORITIES.get(toKeyword(text)) ?? null;
   if (isMspdiScale) return fromMspdiPriority(value);
+  // OmniPlan writes 0 for a task without a priority.
+  if (value === 0) return DEFAULT_PRIORITY;
   return value >= LIMITS.minPriority && value <= LIMITS.maxPriority ? value : null;
 }

@@ -102,6 +102,14 @@ export const MILESTONE_TERMS = `milestone, meilenstein, jalon, hito, marco, miln
 
 export const MILESTONE_TYPES = indexKeywords([[true, MILESTONE_TERMS]]);
 
+export const TOTAL_LABELS = indexKeywords([
+  [
+    true,
+    `total, totals, grand total, sum, summe, gesamt, totale, totaal, totalt, i alt, summa, suma,
+    celkem, razem, yhteensä, итого, всего, toplam, tổng, tổng cộng, รวม, 合計, 합계, 合计, 总计, 總計`,
+  ],
+]);
+
 /** Microsoft Project's codes in English, German, Spanish, French, Portuguese, Italian and more. */
 export const LINK_TYPES = indexKeywords<LinkType>([
   ['finishToStart', 'FS, EA, FC, FD, TI, FI, EB, ZR, ОН'],

@@ -3,6 +3,7 @@ import type { Job } from '@/core/progress';
 
 import { ImportError } from '../importError';
 import { appendRow, MAX_COLUMN_COUNT, type TableRow } from '../table/table';
+import { SERIAL_EPOCH } from '../values/date';
 import { normalizeNewlines } from '../values/text';
 import {
   getAttribute,
@@ -16,7 +17,7 @@ import type { CellStyle } from './cellStyles';
 const SHARED_STRING_ELEMENT_NAMES = listElementNames('si r t');
 const SHEET_ELEMENT_NAMES = listElementNames('sheetData row c v is r t');
 const ESCAPED_CHARACTER_PATTERN = /_x([\dA-F]{4})_/g;
-const SERIAL_EPOCHS = { 1900: toEpochDay(1899, 12, 30), 1904: toEpochDay(1904, 1, 1) };
+const SERIAL_EPOCHS = { 1900: SERIAL_EPOCH, 1904: toEpochDay(1904, 1, 1) };
 /** 31 December 9999. */
 const MAX_DATE_SERIAL = 2_958_465;
 const SIGNIFICANT_DIGIT_COUNT = 15;

@@ -11,13 +11,19 @@ const WEEKDAY_ATTRIBUTES = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 /** Recurring holidays continue past the plan, so that they still apply when it slips. */
 const EXTRA_YEAR_COUNT = 1;
 
+/** Older files wrap the settings in a `calendar` element. */
+function findWeekSetting(root: XmlElement, name: string): XmlElement | undefined {
+  return (
+    findElements(root, 'calendars', 'day-types', name).at(0) ??
+    findElements(root, 'calendars', 'day-types', 'calendar', name).at(0)
+  );
+}
+
 /** In `default-week`, 1 marks a day off. `only-show-weekends` shades those days but works them. */
 function readWorkingWeekdays(root: XmlElement): readonly Weekday[] {
-  const options = findElements(root, 'calendars', 'day-types', 'only-show-weekends');
-  if (options.some((option) => getAttribute(option, 'value') === 'true')) return ALL_WEEKDAYS;
-  const week =
-    findElements(root, 'calendars', 'day-types', 'default-week').at(0) ??
-    findElements(root, 'calendars', 'day-types', 'calendar', 'default-week').at(0);
+  const onlyShowWeekends = findWeekSetting(root, 'only-show-weekends');
+  if (onlyShowWeekends && getAttribute(onlyShowWeekends, 'value') === 'true') return ALL_WEEKDAYS;
+  const week = findWeekSetting(root, 'default-week');
   if (!week) return MONDAY_TO_FRIDAY;
   return ALL_WEEKDAYS.filter((weekday) => getAttribute(week, WEEKDAY_ATTRIBUTES[weekday]) !== '1');
 }

@@ -87,7 +87,9 @@ function readTask(
   const durationDays = isMilestone ? 0 : parseDuration(durationText);
   const end =
     start !== null && durationDays ? computeEndDate(calendar, start, durationDays) : start;
-  const timing = { start, end, durationDays };
+  // The stored duration of a parent is derived, and does not count a closing milestone.
+  const isParent = findElements(element, 'task').length > 0;
+  const timing = { start, end: isParent ? null : end, durationDays };
   const fields = {
     percentDone: parsePercent(getAttribute(element, 'complete')) ?? 0,
     priority:

@@ -1,0 +1,80 @@
+import type { ImportField } from '@/types/import.types';
+
+import { hasValuesOfField, isMostlyUnique } from './columnContent';
+import { MULTI_COLUMN_FIELDS } from './columnOverrides';
+import type { HeaderMatch, HeaderMatcher } from './headerMatcher';
+
+/** The fields that a part of a header can name, by precedence: `Task start` is a start. */
+const CONTAINED_MATCH_FIELDS: readonly ImportField[] = [
+  'start',
+  'end',
+  'predecessors',
+  'percentDone',
+  'duration',
+  'wbs',
+  'priority',
+  'resources',
+  'name',
+  'notes',
+];
+/** Headers that sheets also use for other content, such as a `Milestone` column of names. */
+const CONTENT_CHECKED_FIELDS: readonly ImportField[] = ['name', 'level', 'milestone', 'color'];
+/** Headers of derived values, as in `Total slack (days)` or `Baseline start`. */
+const DERIVED_HEADER_PATTERN =
+  /slack|float|variance|remaining|baseline|\blag\b|delay|elapsed|left/i;
+
+export interface SampledColumn {
+  readonly index: number;
+  readonly header: string;
+  readonly values: readonly string[];
+}
+
+interface Candidate extends HeaderMatch {
+  readonly columnIndex: number;
+  readonly contentScore: number;
+}
+
+export type FieldByColumn = Map<number, ImportField | null>;
+
+function listCandidates(column: SampledColumn, matcher: HeaderMatcher): Candidate[] {
+  return matcher.findMatches(column.header).flatMap((match) => {
+    const hasValidValues = hasValuesOfField(column.values, match.field);
+    const isAccepted = match.isExact
+      ? hasValidValues || !CONTENT_CHECKED_FIELDS.includes(match.field)
+      : hasValidValues &&
+        CONTAINED_MATCH_FIELDS.includes(match.field) &&
+        !DERIVED_HEADER_PATTERN.test(column.header);
+    const hasUniqueNames = match.field === 'name' && isMostlyUnique(column.values);
+    const contentScore = Number(hasValidValues) + Number(hasUniqueNames);
+    return isAccepted ? [{ ...match, columnIndex: column.index, contentScore }] : [];
+  });
+}
+
+function compareCandidates(first: Candidate, second: Candidate): number {
+  if (first.isExact !== second.isExact) return first.isExact ? -1 : 1;
+  return (
+    CONTAINED_MATCH_FIELDS.indexOf(first.field) - CONTAINED_MATCH_FIELDS.indexOf(second.field) ||
+    second.contentScore - first.contentScore ||
+    first.aliasIndex - second.aliasIndex
+  );
+}
+
+export function isFieldMapped(fields: FieldByColumn, field: ImportField): boolean {
+  return [...fields.values()].includes(field);
+}
+
+/** An exact match beats a contained one; among equals, the content of the column decides. */
+export function mapByHeader(
+  columns: readonly SampledColumn[],
+  matcher: HeaderMatcher,
+): FieldByColumn {
+  const fields: FieldByColumn = new Map();
+  const candidates = columns.flatMap((column) => listCandidates(column, matcher));
+  for (const { columnIndex, field, isExact } of candidates.sort(compareCandidates)) {
+    const isRepeatable = isExact && MULTI_COLUMN_FIELDS.has(field);
+    if (!fields.has(columnIndex) && (isRepeatable || !isFieldMapped(fields, field))) {
+      fields.set(columnIndex, field);
+    }
+  }
+  return fields;
+}
