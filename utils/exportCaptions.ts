@@ -20,8 +20,9 @@ function describeVariance(dayCount: number, t: TFunction): string {
 function getLegendLabel(symbol: LegendSymbol, t: TFunction): string {
   switch (symbol) {
     case 'criticalPath':
+      return t('editor.commands.criticalPath');
     case 'baseline':
-      return t(`exporting.legend.${symbol}`);
+      return t('exporting.page.baseline');
     case 'deadline':
       return t('fields.names.deadline');
     case 'today':
@@ -43,7 +44,7 @@ export function createExportCaptions(
     language,
     summary: joinDetails([
       formatter.formatDateRange(schedule.range),
-      t('exporting.page.percentDone', { percent: formatter.formatPercent(schedule.percentDone) }),
+      t('editor.header.percentDone', { percent: formatter.formatPercent(schedule.percentDone) }),
       t('exporting.page.statusDate', { date: formatter.formatDate(today) }),
     ]),
     variance:

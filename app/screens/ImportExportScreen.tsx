@@ -8,6 +8,7 @@ import { ExportPreview } from '@/components/import-export/ExportPreview';
 import { SidePaneLayout } from '@/components/import-export/SidePaneLayout';
 import { useExportActions } from '@/components/import-export/useExportActions';
 import { useExportState } from '@/components/import-export/useExportState';
+import { ImportSourceList } from '@/components/import/ImportSourceList';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -72,6 +73,7 @@ export function ImportExportScreen({ route: { params } }: ScreenProps<'ImportExp
             />
           </EmptyState>
         )}
+        {tab === 'import' && <ImportSourceList />}
       </FormScreen>
       <imageEncoder.Host />
     </SidePaneLayout>

@@ -45,10 +45,10 @@ function PreviewContent({ state }: ExportPreviewProps): ReactNode {
   }
   if (problem === 'noRows') {
     return (
-      <EmptyState icon="filter-list" title={t('exporting.noMatches')}>
+      <EmptyState icon="filter-list" title={t('editor.filter.noResults')}>
         <Button
           variant="text"
-          label={t('exporting.clearFilter')}
+          label={t('editor.filter.clear')}
           onPress={() => updateViewState({ filter: EMPTY_FILTER })}
         />
       </EmptyState>

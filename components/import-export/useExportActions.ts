@@ -67,7 +67,7 @@ export function useExportActions(source: ExportSource, pageSetup: PageSetup): Ex
 
   async function copyTasks(): Promise<void> {
     await clipboard.writeText(formatClipboardText(project));
-    showToast({ message: t('exporting.copied') });
+    showToast({ message: t('editor.clipboard.copied', { count: project.tasks.length }) });
   }
 
   function exportProject(format: ExportFormat): Promise<void> {

@@ -1,5 +1,13 @@
 import { clamp } from '@/core/math';
-import type { BarLabel, ChartScene, ChartText, Point, Rect, RowLayout } from '@/types/chart.types';
+import type {
+  BarLabel,
+  ChartColors,
+  ChartScene,
+  ChartText,
+  Point,
+  Rect,
+  RowLayout,
+} from '@/types/chart.types';
 
 import { routeArrow } from './arrowRoute';
 import { listOutgoingLinks } from './linkLookup';
