@@ -64,7 +64,7 @@ export function OutlinePane({
   if (width === 0) return null;
 
   return (
-    <View style={{ width }}>
+    <View testID="outline" style={{ width }}>
       <OutlineHeader viewport={viewport} layout={layout} />
       <View style={styles.body}>
         <RowLayer viewport={viewport} height={scene.rows.items.length * ROW_HEIGHT}>

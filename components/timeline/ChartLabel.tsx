@@ -14,6 +14,7 @@ export function ChartLabel({ label }: { readonly label: ChartText }): ReactNode 
     left: x - SPARE_WIDTH * LEADING_SPARE_RATIOS[alignment],
     top: y,
     width: width + SPARE_WIDTH,
+    maxWidth: width + SPARE_WIDTH,
     lineHeight: height,
     textAlign: alignment,
     color,

@@ -16,7 +16,7 @@ import type {
   Selection,
   ViewportMetrics,
 } from '@/types/canvas.types';
-import type { ChartScene, Rect } from '@/types/chart.types';
+import type { ChartScene } from '@/types/chart.types';
 
 import { ChartAccessibility } from './ChartAccessibility';
 import { TimeHeader } from './TimeHeader';
@@ -47,7 +47,9 @@ export function ChartPanes({
   pressHandlers,
 }: ChartPanesProps): ReactNode {
   const visibleRect = useVisibleRect(viewport, scene, metrics);
-  const window = useMountedWindow(visibleRect);
+  // React Compiler memoizes the copy by value, so `window` keeps its identity until a tile enters.
+  const { x, y, width, height } = getMountedWindow(visibleRect);
+  const window = { x, y, width, height };
 
   useEffect(() => {
     viewport.hitMap.set(buildHitMap(scene, window, outlineLayout, selection));
@@ -66,7 +68,7 @@ export function ChartPanes({
       />
       {metrics.timelineWidth > 0 && (
         <View aria-hidden style={styles.timeline}>
-          <TimeHeader scene={scene} viewport={viewport} x={window.x} width={window.width} />
+          <TimeHeader scene={scene} viewport={viewport} x={x} width={width} />
           <TimelineBody
             scene={scene}
             viewport={viewport}
@@ -89,12 +91,6 @@ export function ChartPanes({
       />
     </>
   );
-}
-
-/** React Compiler memoizes the copy by value, so it keeps its identity until a tile enters. */
-function useMountedWindow(visibleRect: Rect): Rect {
-  const { x, y, width, height } = getMountedWindow(visibleRect);
-  return { x, y, width, height };
 }
 
 const styles = StyleSheet.create({

@@ -27,7 +27,11 @@ export function RowLayer({
   const scrollStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: -roundToPixel(top.get()) }],
   }));
-  return <Animated.View style={[styles.rows, { height }, scrollStyle]}>{children}</Animated.View>;
+  return (
+    <Animated.View testID="row-layer" style={[styles.rows, { height }, scrollStyle]}>
+      {children}
+    </Animated.View>
+  );
 }
 
 /** Scrolls sideways with the columns of the outline. */
@@ -56,7 +60,7 @@ export function TimeLayer({
     ],
   }));
   return (
-    <Animated.View style={[styles.origin, scrollStyle]}>
+    <Animated.View testID="time-layer" style={[styles.origin, scrollStyle]}>
       <View style={[styles.origin, { transform: [{ scaleX: 1 / scale.dayWidth }] }]}>
         {children}
       </View>

@@ -52,7 +52,7 @@ export function TileBand({
   handleTaskId,
 }: TileContentProps & { readonly width: number }): ReactNode {
   return (
-    <View style={[styles.band, { top: y }]}>
+    <View testID="tile-band" style={[styles.band, { top: y }]}>
       {listTileLefts({ x, width }).map((tileX, slotIndex) => (
         <Tile
           key={slotIndex}

@@ -51,7 +51,6 @@ function UpperCell({ cell, dayWidth, leftDay }: UpperCellProps): ReactNode {
       <View style={[styles.periodLine, { left: x }]} />
       <Animated.Text
         allowFontScaling={false}
-        numberOfLines={1}
         style={[styles.upperLabel, { left: x + HEADER_LABEL_PADDING }, stickyStyle]}
       >
         {label}

@@ -1,5 +1,6 @@
 import { HEADER_HEIGHT, ROW_HEIGHT } from '@/core/chart/metrics';
 import { clamp } from '@/core/math';
+import type { Limits } from '@/core/viewport/scrollLimits';
 import type { CanvasTouch, Drag, HitTarget, ViewportMetrics } from '@/types/canvas.types';
 import type { Point } from '@/types/chart.types';
 
@@ -23,6 +24,10 @@ const AUTO_SCROLL_EDGE_SIZE = 40;
 /** Points per second. */
 const MAX_AUTO_SCROLL_SPEED = 600;
 const MIN_FLING_SPEED = 80;
+/** A fling covers the distance of this many seconds at its initial speed. */
+const FLING_SECONDS = 0.5;
+/** A cubic ease-out starts at this multiple of its average speed. */
+const CUBIC_INITIAL_SLOPE = 3;
 /** A fling drops the axis whose speed is below this fraction of the other. */
 const MIN_FLING_AXIS_RATIO = 0.35;
 
@@ -111,4 +116,17 @@ export function getFlingVelocity(pointerVelocity: Point): Point {
     x: speedX < minSpeed ? 0 : -pointerVelocity.x,
     y: speedY < minSpeed ? 0 : -pointerVelocity.y,
   };
+}
+
+/** Returns the cubic ease-out that starts at `velocity`, per second, and stops within the limits. */
+export function computeDecay(
+  value: number,
+  velocity: number,
+  [min, max]: Limits,
+): { target: number; durationMs: number } {
+  'worklet';
+  if (velocity === 0) return { target: value, durationMs: 0 };
+  const target = clamp(value + velocity * FLING_SECONDS, min, max);
+  const seconds = CUBIC_INITIAL_SLOPE * Math.abs((target - value) / velocity);
+  return { target, durationMs: seconds * 1000 };
 }

@@ -1,5 +1,3 @@
-import type { ScheduledTask } from '@/types/schedule.types';
-
 /** The screen reader actions that replace the gestures on a row and its bar. */
 export const ROW_ACTION_NAMES = [
   'edit',
@@ -16,17 +14,19 @@ export const ROW_ACTION_NAMES = [
 
 export type RowActionName = (typeof ROW_ACTION_NAMES)[number];
 
-export function listRowActionNames(
-  { task, isParent, durationDays }: ScheduledTask,
-  {
-    isSelected,
-    isCollapsed,
-    isDimmed,
-  }: { isSelected: boolean; isCollapsed: boolean; isDimmed: boolean },
-): RowActionName[] {
-  const names: RowActionName[] = isParent ? [isCollapsed ? 'expand' : 'collapse'] : [];
-  if (isDimmed) return names;
-  names.push('edit', isSelected ? 'deselect' : 'select', 'moveEarlier', 'moveLater', 'link');
-  if (isParent || task.type === 'milestone') return names;
-  return durationDays > 1 ? [...names, 'lengthen', 'shorten'] : [...names, 'lengthen'];
+export interface RowState {
+  readonly isParent: boolean;
+  readonly isCollapsed: boolean;
+  readonly isDimmed: boolean;
+  readonly isSelected: boolean;
+  readonly durationDays: number;
+}
+
+export function listRowActionNames(row: RowState): RowActionName[] {
+  const names: RowActionName[] = row.isParent ? [row.isCollapsed ? 'expand' : 'collapse'] : [];
+  if (row.isDimmed) return names;
+  names.push('edit', row.isSelected ? 'deselect' : 'select', 'moveEarlier', 'moveLater', 'link');
+  if (!row.isParent && row.durationDays > 0) names.push('lengthen');
+  if (!row.isParent && row.durationDays > 1) names.push('shorten');
+  return names;
 }

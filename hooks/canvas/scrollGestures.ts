@@ -6,12 +6,13 @@ import {
 } from 'react-native-gesture-handler';
 import {
   cancelAnimation,
+  Easing,
   ReduceMotion,
-  withDecay,
+  withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
 
-import { choosePanMode, getFlingVelocity, type PanMode } from '@/core/gestures/pan';
+import { choosePanMode, computeDecay, getFlingVelocity, type PanMode } from '@/core/gestures/pan';
 import { clamp } from '@/core/math';
 import {
   getLeftDayLimits,
@@ -25,7 +26,6 @@ import type { DragTracker } from './useDragTracker';
 import { locateViewportTouch, TOUCH_SLOP, type TouchState } from './useTouchState';
 import { getPosition, offsetPosition, setPosition, type Viewport } from './useViewport';
 
-const FLING_DECELERATION = 0.9985;
 /** A pinch stretches the rendered chart by up to this ratio before React renders it again. */
 const MAX_STRETCH_RATIO = 1.08;
 
@@ -38,18 +38,24 @@ function scrollWithPointer(viewport: Viewport, mode: PanMode, change: Point): vo
   }
 }
 
+/** `withDecay` slows down per frame, so its distance would depend on the refresh rate. */
 function startDecay(
   value: SharedValue<number>,
-  motion: { velocity: number; clamp: Limits; velocityFactor?: number },
+  velocity: number,
+  limits: Limits,
   decayCount: SharedValue<number>,
 ): void {
   'worklet';
-  if (motion.velocity === 0) return;
+  const { target, durationMs } = computeDecay(value.get(), velocity, limits);
+  if (durationMs === 0) return;
   // The system's scroll views also keep their momentum under Reduce Motion.
-  const reduceMotion = ReduceMotion.Never;
-  const config = { ...motion, deceleration: FLING_DECELERATION, reduceMotion };
+  const config = {
+    duration: durationMs,
+    easing: Easing.out(Easing.cubic),
+    reduceMotion: ReduceMotion.Never,
+  };
   decayCount.set(decayCount.get() + 1);
-  value.set(withDecay(config, () => decayCount.set(Math.max(decayCount.get() - 1, 0))));
+  value.set(withTiming(target, config, () => decayCount.set(Math.max(decayCount.get() - 1, 0))));
 }
 
 function startFling(viewport: Viewport, state: TouchState, pointerVelocity: Point): void {
@@ -59,18 +65,11 @@ function startFling(viewport: Viewport, state: TouchState, pointerVelocity: Poin
   const mode = state.panMode.get();
   const metrics = viewport.metrics.get();
   const dayWidth = viewport.dayWidth.get();
-  startDecay(viewport.top, { velocity: y, clamp: getTopLimits(metrics) }, decayCount);
+  startDecay(viewport.top, y, getTopLimits(metrics), decayCount);
   if (mode === 'timeline') {
-    // The decay ends at a fixed speed, so the velocity stays in points and the factor converts it.
-    const limits = getLeftDayLimits(metrics, dayWidth);
-    const motion = { velocity: x, velocityFactor: 1 / dayWidth, clamp: limits };
-    startDecay(viewport.leftDay, motion, decayCount);
+    startDecay(viewport.leftDay, x / dayWidth, getLeftDayLimits(metrics, dayWidth), decayCount);
   } else if (mode === 'table') {
-    startDecay(
-      viewport.tableOffset,
-      { velocity: x, clamp: [0, metrics.maxTableOffset] },
-      decayCount,
-    );
+    startDecay(viewport.tableOffset, x, [0, metrics.maxTableOffset], decayCount);
   }
 }
 
@@ -82,7 +81,6 @@ function beginTouch(viewport: Viewport, state: TouchState, canvasPoint: Point): 
   cancelAnimation(viewport.top);
   cancelAnimation(viewport.tableOffset);
   viewport.isFollowingTask.set(false);
-  state.isAfterLongPress.set(false);
   state.origin.set(locateViewportTouch(viewport, canvasPoint));
 }
 
@@ -127,7 +125,8 @@ export function createPanGesture(
       const hasMomentum = isCompleted && pointerType !== PointerType.OTHER;
       if (state.panMode.get() === 'drag') endDrag(isCompleted);
       else if (hasMomentum) startFling(viewport, state, { x: velocityX, y: velocityY });
-    });
+    })
+    .onFinalize(() => state.isAfterLongPress.set(false));
 }
 
 export function createPinchGesture(viewport: Viewport, state: TouchState): PinchGesture {

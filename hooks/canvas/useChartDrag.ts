@@ -25,6 +25,11 @@ interface ChartDrag {
   readonly dragHandlers: DragHandlers;
 }
 
+function useStoredSelection(): Selection {
+  const { selectedTaskIds, selectedAnnotationId, selectionMode } = useOpenProject().viewState;
+  return { selectedTaskIds, selectedAnnotationId, selectionMode };
+}
+
 function useDragHandlers(scene: ChartScene, setDrag: (drag: Drag | null) => void): DragHandlers {
   const { t } = useTranslation();
   const { haptics, createId } = useServices();
@@ -69,8 +74,7 @@ function useDragHandlers(scene: ChartScene, setDrag: (drag: Drag | null) => void
 
 /** The preview is computed during render, so React skips the steps that it cannot keep up with. */
 export function useChartDrag(scene: ChartScene): ChartDrag {
-  const { selectedTaskIds, selectedAnnotationId, selectionMode } = useOpenProject().viewState;
-  const storedSelection = { selectedTaskIds, selectedAnnotationId, selectionMode };
+  const storedSelection = useStoredSelection();
   const [drag, setDrag] = useState<Drag | null>(null);
   const dragHandlers = useDragHandlers(scene, setDrag);
   return {

@@ -5,7 +5,7 @@ import { addWorkingDays } from '@/core/calendar/workCalendar';
 import { resizeTask, shiftTasks } from '@/core/edits/dateEdits';
 import { ROW_ACTION_NAMES, type RowActionName } from '@/core/gestures/rowActions';
 import { selectTask, toggleTaskSelection } from '@/core/gestures/selection';
-import { getTaskRange } from '@/core/schedule/scheduledTask';
+import { findScheduledTask, getTaskRange } from '@/core/schedule/scheduledTask';
 import { useApplyEdit } from '@/hooks/useApplyEdit';
 import { useProjectActions } from '@/hooks/useProjectActions';
 import type { Edit } from '@/types/edit.types';
@@ -17,7 +17,7 @@ import type { PressHandlers } from './usePressHandlers';
 export interface RowAccessibility {
   readonly getLabel: (scheduledTask: ScheduledTask, status: TaskStatus) => string;
   readonly getActions: (names: readonly RowActionName[]) => AccessibilityActionInfo[];
-  readonly performAction: (name: string, scheduledTask: ScheduledTask) => void;
+  readonly performAction: (name: string, taskId: string) => void;
 }
 
 function usePerformAction(
@@ -44,8 +44,9 @@ function usePerformAction(
     editDates(taskIndex, (project) => resizeTask(project, { taskId: task.id, edge: 'end', date }));
   }
 
-  return (name, scheduledTask) => {
-    const { id } = scheduledTask.task;
+  return (name, id) => {
+    const scheduledTask = findScheduledTask(getState().schedule, id);
+    if (!scheduledTask) return;
     switch (name) {
       case 'activate':
         return onTap({ kind: 'row', id }, false);

@@ -6,7 +6,7 @@ import { getVisibleRect } from '@/core/viewport/scrollLimits';
 import { getInitialLeftDay } from '@/core/viewport/scrollTargets';
 import { getFirstBandIndex } from '@/core/viewport/tiles';
 import { useProjectActions } from '@/hooks/useProjectActions';
-import type { ViewportMetrics } from '@/types/canvas.types';
+import type { ScrollPosition, ViewportMetrics } from '@/types/canvas.types';
 import type { ChartScene, Rect } from '@/types/chart.types';
 
 import type { Viewport } from './useViewport';
@@ -14,37 +14,45 @@ import type { Viewport } from './useViewport';
 /** The horizontal distance between two renders, which bounds the error of the edge markers. */
 const HORIZONTAL_STEP = 16;
 
-/**
- * Returns the visible part of the chart, updated per band and per `HORIZONTAL_STEP`. It also stores
- * a changed zoom in the view state, so that the position and the zoom arrive in one render.
- */
+/** The zoom goes to the view state in the same render as the position that belongs to it. */
+function usePositionState(
+  scene: ChartScene,
+  timelineWidth: number,
+): [ScrollPosition, (position: ScrollPosition) => void] {
+  const { getState, updateViewState } = useProjectActions();
+  const [leftDay, setLeftDay] = useState(() => getInitialLeftDay(scene, timelineWidth));
+  const [top, setTop] = useState(0);
+
+  function storePosition(position: ScrollPosition): void {
+    const { dayWidth } = position;
+    setLeftDay(position.leftDay);
+    setTop(position.top);
+    if (dayWidth !== getState().viewState.dayWidth) updateViewState({ dayWidth });
+  }
+
+  return [{ leftDay, top, dayWidth: scene.dayWidth }, storePosition];
+}
+
+/** Returns the visible part of the chart, updated per band and per `HORIZONTAL_STEP`. */
 export function useVisibleRect(
   viewport: Viewport,
   scene: ChartScene,
   metrics: ViewportMetrics,
 ): Rect {
-  const { getState, updateViewState } = useProjectActions();
-  const [leftDay, setLeftDay] = useState(() => getInitialLeftDay(scene, metrics.timelineWidth));
-  const [top, setTop] = useState(0);
-
-  function storePosition(nextLeftDay: number, nextTop: number, dayWidth: number): void {
-    setLeftDay(nextLeftDay);
-    setTop(nextTop);
-    if (dayWidth !== getState().viewState.dayWidth) updateViewState({ dayWidth });
-  }
+  const [position, storePosition] = usePositionState(scene, metrics.timelineWidth);
+  const { leftDay, top, layoutDayWidth } = viewport;
 
   useAnimatedReaction(
     () => {
-      const dayWidth = viewport.layoutDayWidth.get();
-      const horizontalIndex = Math.floor((viewport.leftDay.get() * dayWidth) / HORIZONTAL_STEP);
-      return `${horizontalIndex} ${getFirstBandIndex(viewport.top.get())} ${dayWidth}`;
+      const horizontalIndex = Math.floor((leftDay.get() * layoutDayWidth.get()) / HORIZONTAL_STEP);
+      return `${horizontalIndex} ${getFirstBandIndex(top.get())} ${layoutDayWidth.get()}`;
     },
     (stepKey, previousStepKey) => {
       if (stepKey === previousStepKey) return;
-      const dayWidth = viewport.layoutDayWidth.get();
-      scheduleOnRN(storePosition, viewport.leftDay.get(), viewport.top.get(), dayWidth);
+      const dayWidth = layoutDayWidth.get();
+      scheduleOnRN(storePosition, { leftDay: leftDay.get(), top: top.get(), dayWidth });
     },
   );
 
-  return getVisibleRect({ leftDay, top, dayWidth: scene.dayWidth }, metrics);
+  return getVisibleRect(position, metrics);
 }

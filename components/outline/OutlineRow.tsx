@@ -1,0 +1,103 @@
+import type { ReactNode } from 'react';
+import { Text, View } from 'react-native';
+
+import { MAX_COMPACT_FONT_SCALE } from '@/components/ui/Text';
+import { FONTS, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { ROW_HEIGHT } from '@/core/chart/metrics';
+import { listRowActionNames, type RowState } from '@/core/gestures/rowActions';
+import { TABLE_PADDING } from '@/core/viewport/outlineLayout';
+import type { RowAccessibility } from '@/hooks/canvas/useRowAccessibility';
+import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
+
+import { RowIcon, type RowIconKind } from './RowIcon';
+
+/** The props are plain values, so an edit of another task does not update this row's views. */
+interface OutlineRowProps extends RowState {
+  readonly taskId: string;
+  readonly name: string;
+  readonly accessibilityLabel: string;
+  readonly iconKind: RowIconKind;
+  readonly indent: number;
+  readonly leadingCells: ReactNode;
+  readonly accessibility: RowAccessibility;
+}
+
+/** The gestures of the canvas handle touches, so the row itself only serves screen readers. */
+export function OutlineRow({
+  taskId,
+  name,
+  accessibilityLabel,
+  iconKind,
+  indent,
+  leadingCells,
+  accessibility,
+  isParent,
+  isCollapsed,
+  isDimmed,
+  isSelected,
+  durationDays,
+}: OutlineRowProps): ReactNode {
+  const styles = useThemedStyles(createStyles);
+  const actionNames = listRowActionNames({
+    isParent,
+    isCollapsed,
+    isDimmed,
+    isSelected,
+    durationDays,
+  });
+
+  function performAction(actionName: string): void {
+    // A dimmed heading cannot be opened, so activating it runs its only action.
+    accessibility.performAction(isDimmed ? actionNames[0] : actionName, taskId);
+  }
+
+  return (
+    <View
+      accessible
+      testID="outline-row"
+      role="button"
+      aria-label={accessibilityLabel}
+      aria-selected={isSelected}
+      aria-expanded={isParent ? !isCollapsed : undefined}
+      accessibilityActions={accessibility.getActions(actionNames)}
+      onAccessibilityAction={({ nativeEvent }) => performAction(nativeEvent.actionName)}
+      onAccessibilityTap={() => performAction('activate')}
+      style={[
+        styles.row,
+        leadingCells !== null && styles.paddedRow,
+        isSelected && styles.selectedRow,
+      ]}
+    >
+      {leadingCells}
+      <RowIcon kind={iconKind} indent={indent} />
+      <Text
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={[styles.name, isParent && styles.parentName, isDimmed && styles.dimmedName]}
+      >
+        {name}
+      </Text>
+    </View>
+  );
+}
+
+const createStyles = defineStyles(({ colors }) => ({
+  row: {
+    height: ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: 1,
+    borderColor: colors.gridLine,
+  },
+  paddedRow: { paddingLeft: TABLE_PADDING },
+  selectedRow: { backgroundColor: colors.actionTint },
+  name: {
+    ...TYPOGRAPHY.outline,
+    flex: 1,
+    paddingHorizontal: SPACING.xs,
+    lineHeight: 16,
+    color: colors.foreground,
+  },
+  parentName: { fontFamily: FONTS.bold },
+  dimmedName: { fontFamily: FONTS.medium, color: colors.foregroundSubtle },
+}));
