@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { ImportSourceSheet } from '@/components/import/ImportSourceSheet';
 import { TabScreen } from '@/components/layout/TabScreen';
 import { EmptyLibrary } from '@/components/library/EmptyLibrary';
 import { queryLibraryEntries } from '@/components/library/libraryEntries';
@@ -13,6 +14,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useLibrary } from '@/hooks/useLibrary';
+import { useOverlay } from '@/hooks/useOverlay';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useSettings } from '@/hooks/useSettings';
 import { useWindowClass } from '@/hooks/useWindowClass';
@@ -20,6 +22,7 @@ import { useWindowClass } from '@/hooks/useWindowClass';
 export function LibraryScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const { showSheet } = useOverlay();
   const { isWide } = useWindowClass();
   const language = useLanguage();
   const sortKey = useSettings().settings.librarySortKey;
@@ -34,7 +37,7 @@ export function LibraryScreen(): ReactNode {
 
   function showImportSheet(): void {
     setSearchText('');
-    navigation.navigate('ImportReview', { target: 'newProject' });
+    showSheet(<ImportSourceSheet />);
   }
 
   const importButton = (

@@ -40,7 +40,8 @@ export function StepperRow(props: StepperRowProps): ReactNode {
   const text = draftText ?? String(value);
 
   function handleChangeText(nextText: string): void {
-    setDraftText(nextText);
+    // Further digits can raise a number to `min`, but cannot bring it back below `max`.
+    setDraftText(Number(nextText) > max ? null : nextText);
     if (INTEGER_PATTERN.test(nextText)) onChange(clamp(Number(nextText), min, max));
   }
 
