@@ -2,6 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { getAdjustableProps } from '@/components/timeline/adjustableProps';
 import { RADIUS, SIZES } from '@/constants/theme';
@@ -18,7 +20,7 @@ interface OutlineDividerProps {
 }
 
 const GRIP_WIDTH = 5;
-const GRIP_EDGE_MARGIN = 3;
+const GRIP_EDGE_MARGIN = 2;
 /** Most of the touch target lies over the outline, where it covers no bar. */
 const TARGET_OUTLINE_OVERLAP = 30;
 const ADJUST_STEP = 100;
@@ -32,27 +34,30 @@ export function OutlineDivider({
   const { t } = useTranslation();
   const formatter = useFormatter();
   const styles = useThemedStyles(createStyles);
-  const [widthAtPress, setWidthAtPress] = useState<number | null>(null);
-  const startWidth = widthAtPress ?? outlineWidth;
+  const [isPressed, setIsPressed] = useState(false);
+  const grabOffset = useSharedValue(0);
 
-  // The width determines which columns React lays out, so both gestures run on the JS thread.
+  function snapOutline(width: number): void {
+    onResize(snapOutlineWidth(width, canvasWidth));
+  }
+
+  // The divider moves with the finger, so only window coordinates are stable.
   const pan = Gesture.Pan()
     .withTestId('outline-divider-pan')
-    .runOnJS(true)
     .minDistance(GRIP_WIDTH)
-    .onBegin(() => setWidthAtPress(outlineWidth))
-    .onUpdate(({ translationX }) => onResize(startWidth + translationX))
-    .onEnd(({ translationX }) => onResize(snapOutlineWidth(startWidth + translationX, canvasWidth)))
-    .onFinalize(() => setWidthAtPress(null));
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .onStart(() => onResize(null));
+    .onBegin(({ absoluteX }) => {
+      grabOffset.set(absoluteX - outlineWidth);
+      scheduleOnRN(setIsPressed, true);
+    })
+    .onUpdate(({ absoluteX }) => scheduleOnRN(onResize, absoluteX - grabOffset.get()))
+    .onEnd(({ absoluteX }) => scheduleOnRN(snapOutline, absoluteX - grabOffset.get()))
+    .onFinalize(() => scheduleOnRN(setIsPressed, false));
+  const tap = Gesture.Tap().onStart(() => scheduleOnRN(onResize, null));
 
   const adjustableProps = getAdjustableProps({
     label: t('chart.divider'),
     valueText: formatter.formatPercent(Math.round((100 * outlineWidth) / canvasWidth)),
-    onAdjust: (direction) =>
-      onResize(snapOutlineWidth(outlineWidth + direction * ADJUST_STEP, canvasWidth)),
+    onAdjust: (direction) => snapOutline(outlineWidth + direction * ADJUST_STEP),
   });
   const left = clamp(outlineWidth - TARGET_OUTLINE_OVERLAP, 0, canvasWidth - SIZES.touchTarget);
   const maxGripX = canvasWidth - GRIP_WIDTH - GRIP_EDGE_MARGIN;
@@ -61,9 +66,7 @@ export function OutlineDivider({
   return (
     <GestureDetector gesture={Gesture.Race(pan, tap)}>
       <View {...adjustableProps} style={[styles.target, { left }]}>
-        <View
-          style={[styles.grip, widthAtPress !== null && styles.pressedGrip, { left: gripX - left }]}
-        />
+        <View style={[styles.grip, isPressed && styles.pressedGrip, { left: gripX - left }]} />
       </View>
     </GestureDetector>
   );

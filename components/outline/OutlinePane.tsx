@@ -60,7 +60,7 @@ export function OutlinePane({
   const styles = useThemedStyles(createStyles);
   const accessibility = useRowAccessibility(scene.formatter, pressHandlers);
   const bandTops = listBandTops({ y: window.y, height: window.height });
-  const { width, tableWidth, scrollingColumns } = layout;
+  const { width, tableWidth, scrollingColumns, maxTableOffset } = layout;
   if (width === 0) return null;
 
   return (
@@ -92,6 +92,7 @@ export function OutlinePane({
           </View>
         )}
       </View>
+      {maxTableOffset > 0 && <View style={[styles.edge, { right: tableWidth }]} />}
       <View style={styles.edge} />
     </View>
   );

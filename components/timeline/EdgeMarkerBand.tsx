@@ -3,7 +3,7 @@ import { Text } from 'react-native';
 
 import { FONTS, SPACING } from '@/constants/theme';
 import { ROW_HEIGHT } from '@/core/chart/metrics';
-import { findEdgeMarker, type EdgeMarker } from '@/core/viewport/edgeMarkers';
+import { findEdgeMarker, type Side } from '@/core/viewport/edgeMarkers';
 import { BAND_HEIGHT, listRowIndices } from '@/core/viewport/tiles';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import type { ChartScene, Point } from '@/types/chart.types';
@@ -14,7 +14,7 @@ interface EdgeMarkerBandProps extends Point {
 }
 
 interface MarkerTextProps {
-  readonly side: EdgeMarker['side'];
+  readonly side: Side;
   readonly date: string;
   readonly rowIndex: number;
 }

@@ -18,6 +18,7 @@ interface SelectionProps {
   readonly scene: ChartScene;
   readonly window: Rect;
   readonly selection: Selection;
+  readonly preview: DragPreview | null;
 }
 
 interface BarHandlesProps {
@@ -41,12 +42,7 @@ function listSelectedRows(
 }
 
 /** Tints the selected rows and the row under a dragged link handle. */
-export function RowTints({
-  scene,
-  window,
-  selection,
-  preview,
-}: SelectionProps & { readonly preview: DragPreview | null }): ReactNode {
+export function RowTints({ scene, window, selection, preview }: SelectionProps): ReactNode {
   const styles = useThemedStyles(createStyles);
   return (
     <>
@@ -93,15 +89,13 @@ function BarHandles({ scene, rowIndex, hasLinkHandle }: BarHandlesProps): ReactN
   );
 }
 
-export function SelectionRings({
-  scene,
-  window,
-  selection,
-  hasLinkHandle,
-}: SelectionProps & { readonly hasLinkHandle: boolean }): ReactNode {
+export function SelectionRings({ scene, window, selection, preview }: SelectionProps): ReactNode {
   const styles = useThemedStyles(createStyles);
   const rowIndices = listSelectedRows(scene, window, selection);
-  const hasHandles = getHandleTaskId(selection) !== null && rowIndices.length > 0;
+  const hasHandles =
+    getHandleTaskId(selection) !== null &&
+    rowIndices.length > 0 &&
+    (preview === null || preview.type === 'dates');
   return (
     <>
       {rowIndices.map((rowIndex) => (
@@ -116,7 +110,7 @@ export function SelectionRings({
         />
       ))}
       {hasHandles && (
-        <BarHandles scene={scene} rowIndex={rowIndices[0]} hasLinkHandle={hasLinkHandle} />
+        <BarHandles scene={scene} rowIndex={rowIndices[0]} hasLinkHandle={preview === null} />
       )}
     </>
   );

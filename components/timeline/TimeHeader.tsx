@@ -35,7 +35,7 @@ interface LowerCellProps {
 const TIER_HEIGHT = 20;
 const UPPER_TIER_TOP = 4;
 const LOWER_TIER_TOP = 24;
-const MIN_LABEL_WIDTH = 16;
+const MIN_LABEL_WIDTH = 15;
 const MAX_PILL_WIDTH = 24;
 const TODAY_DOT_SIZE = 7;
 
@@ -132,8 +132,8 @@ const createStyles = defineStyles(({ colors }) => ({
     lineHeight: TIER_HEIGHT,
     textAlign: 'center',
   },
-  default: { color: colors.foregroundSubtle },
-  nonWorking: { color: colors.foregroundDisabled },
+  default: { color: colors.foreground },
+  nonWorking: { fontFamily: FONTS.regular, color: colors.foregroundSubtle },
   today: {
     zIndex: 1,
     overflow: 'hidden',

@@ -12,6 +12,7 @@ import type { ChartScene, Rect } from '@/types/chart.types';
 import { Annotations } from './Annotations';
 import { DragGhosts, LiftedBar } from './DateDragOverlay';
 import { EdgeMarkerBand } from './EdgeMarkerBand';
+import { LabelBand } from './LabelBand';
 import { LinkDragOverlay } from './LinkDragOverlay';
 import { RowLineBand } from './RowLineBand';
 import { RowLayer, TimeLayer } from './ScrollLayers';
@@ -62,12 +63,15 @@ export function TimelineBody({
             <DragGhosts scene={scene} window={window} preview={preview} />
           )}
           {bandTops.map((y, slotIndex) => (
-            <TileBand
+            <TileBand key={slotIndex} scene={scene} x={window.x} y={y} width={window.width} />
+          ))}
+          {bandTops.map((y, slotIndex) => (
+            <LabelBand
               key={slotIndex}
               scene={scene}
-              x={window.x}
+              x={visibleRect.x}
               y={y}
-              width={window.width}
+              width={visibleRect.width}
               handleTaskId={handleTaskId}
             />
           ))}
@@ -80,12 +84,7 @@ export function TimelineBody({
           {isMovingBar ? (
             <LiftedBar scene={scene} window={window} preview={preview} motion={dragMotion} />
           ) : (
-            <SelectionRings
-              scene={scene}
-              window={window}
-              selection={selection}
-              hasLinkHandle={preview === null}
-            />
+            <SelectionRings scene={scene} window={window} selection={selection} preview={preview} />
           )}
           {preview?.type === 'link' && (
             <LinkDragOverlay scene={scene} window={window} preview={preview} motion={dragMotion} />

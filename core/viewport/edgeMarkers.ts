@@ -1,41 +1,35 @@
 import { getBarRect } from '@/core/chart/barGeometry';
-import { computeBarLabels } from '@/core/chart/barLabels';
-import { computeRowLayout } from '@/core/chart/chartLayout';
 import { getTaskRange } from '@/core/schedule/scheduledTask';
 import type { ChartScene, Rect } from '@/types/chart.types';
 import type { EpochDay } from '@/types/project.types';
 
+export type Side = 'left' | 'right';
+
 export interface EdgeMarker {
-  readonly side: 'left' | 'right';
+  readonly side: Side;
   /** The date of the bar that is nearest to the viewport. */
   readonly day: EpochDay;
 }
 
 type Span = Pick<Rect, 'x' | 'width'>;
 
-export const EDGE_MARKER_WIDTH = 88;
-/** No label extends farther than this from its bar. */
-const MAX_LABEL_DISTANCE = 360;
+const EDGE_MARKER_WIDTH = 88;
 
-function getGap(first: Span, second: Span): number {
-  return Math.max(first.x - (second.x + second.width), second.x - (first.x + first.width));
+/** Returns the side of `visibleSpan` beyond which `bar` lies, or null if any of it is visible. */
+export function getOffScreenSide(bar: Span, visibleSpan: Span): Side | null {
+  if (bar.x + bar.width <= visibleSpan.x) return 'left';
+  return bar.x >= visibleSpan.x + visibleSpan.width ? 'right' : null;
 }
 
-/** Returns the marker of a row whose bar and labels lie outside `visibleSpan`, otherwise null. */
 export function findEdgeMarker(
   scene: ChartScene,
   rowIndex: number,
   visibleSpan: Span,
 ): EdgeMarker | null {
-  const bar = getBarRect(scene, rowIndex);
-  const gap = getGap(bar, visibleSpan);
-  if (gap < 0) return null;
-  if (gap < MAX_LABEL_DISTANCE) {
-    const labels = computeBarLabels(scene, computeRowLayout(scene, rowIndex));
-    if (labels.some((label) => getGap(label, visibleSpan) < 0)) return null;
-  }
+  const side = getOffScreenSide(getBarRect(scene, rowIndex), visibleSpan);
+  if (side === null) return null;
   const { start, end } = getTaskRange(scene.schedule, scene.rows.items[rowIndex].taskIndex);
-  return bar.x < visibleSpan.x ? { side: 'left', day: end } : { side: 'right', day: start };
+  return { side, day: side === 'left' ? end : start };
 }
 
 /** Returns whether the chart coordinate `x` lies on the edge marker of a row. */

@@ -6,6 +6,8 @@ const WIDE_NAME_WIDTH = 168;
 const MAX_DEFAULT_WIDTH_RATIO = 0.45;
 /** The name takes at least this fraction of the outline, so a wider outline shows more of it. */
 const MIN_NAME_RATIO = 0.36;
+/** The name gives up this much if that saves the table from scrolling. */
+const MAX_NAME_SHRINKAGE = 20;
 /** The space before the first and after the last column. */
 export const TABLE_PADDING = 6;
 /** A pane that is narrower than this closes when the divider is released. */
@@ -60,7 +62,9 @@ export function computeOutlineLayout(
   const scrollingColumns = otherColumns.slice(leadingColumns.length);
   const nameX = getPaddedWidth(leadingColumns);
   const contentWidth = getPaddedWidth(scrollingColumns);
-  const nameWidth = Math.min(Math.max(width - nameX - contentWidth, minNameWidth), width - nameX);
+  const remainingWidth = width - nameX - contentWidth;
+  const canFitAll = remainingWidth >= minNameWidth - MAX_NAME_SHRINKAGE;
+  const nameWidth = canFitAll ? remainingWidth : Math.min(minNameWidth, width - nameX);
   const tableWidth = width - nameX - nameWidth;
   const maxTableOffset = tableWidth > 0 ? contentWidth - tableWidth : 0;
   return { width, leadingColumns, nameX, nameWidth, scrollingColumns, tableWidth, maxTableOffset };

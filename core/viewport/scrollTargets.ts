@@ -1,14 +1,17 @@
+import { doRangesOverlap } from '@/core/calendar/epochDay';
 import { getAnnotationBounds, listAnnotationLayouts } from '@/core/chart/annotationLayout';
 import { getContentDates } from '@/core/chart/contentBounds';
 import { ROW_HEIGHT } from '@/core/chart/metrics';
 import { getDaysInSpan, MAX_DAY_WIDTH, MIN_DAY_WIDTH } from '@/core/chart/timeScale';
 import { clamp } from '@/core/math';
+import { hasChildren, NO_INDEX } from '@/core/outline/tree';
+import { getTaskRange } from '@/core/schedule/scheduledTask';
 import type { ScrollPosition, ViewportMetrics } from '@/types/canvas.types';
 import type { ChartScene } from '@/types/chart.types';
 import type { DateRange, EpochDay } from '@/types/project.types';
-import type { VisibleRange } from '@/types/view.types';
+import type { VisibleRange, VisibleRow } from '@/types/view.types';
 
-import { getVisibleRect, zoomPosition } from './scrollLimits';
+import { clampPosition, getVisibleRect, zoomPosition } from './scrollLimits';
 
 /** The fraction of the timeline that lies before today. */
 const TODAY_POSITION_RATIO = 0.4;
@@ -34,18 +37,46 @@ export function measureContent(
   return { contentDates: { start, end }, contentHeight };
 }
 
-export function getTodayLeftDay(today: EpochDay, dayWidth: number, timelineWidth: number): number {
-  return today + 0.5 - (timelineWidth * TODAY_POSITION_RATIO) / dayWidth;
+/** Keeps `top` if a visible row has a task in the visible dates, else moves to the first that has. */
+function moveToOccupiedRows(
+  { schedule, rows }: ChartScene,
+  position: ScrollPosition,
+  metrics: ViewportMetrics,
+): ScrollPosition {
+  const { dates, firstRowIndex, lastRowIndex } = computeVisibleRange(
+    position,
+    metrics,
+    rows.items.length,
+  );
+  const isOccupied = ({ taskIndex, isCollapsed }: VisibleRow): boolean =>
+    (isCollapsed || !hasChildren(schedule.outline, taskIndex)) &&
+    doRangesOverlap(getTaskRange(schedule, taskIndex), dates);
+  if (rows.items.slice(firstRowIndex, lastRowIndex + 1).some(isOccupied)) return position;
+
+  const rowIndex = rows.items.findIndex(isOccupied);
+  if (rowIndex === NO_INDEX) return position;
+  return clampPosition({ ...position, top: (rowIndex - 1) * ROW_HEIGHT }, metrics);
+}
+
+export function getTodayPosition(
+  scene: ChartScene,
+  top: number,
+  metrics: ViewportMetrics,
+): ScrollPosition {
+  const { today, dayWidth } = scene;
+  const leftDay = today + 0.5 - (metrics.timelineWidth * TODAY_POSITION_RATIO) / dayWidth;
+  return moveToOccupiedRows(scene, { leftDay, top, dayWidth }, metrics);
 }
 
 /** A project opens at today, or at its start if today lies outside it or near its start. */
-export function getInitialLeftDay(scene: ChartScene, timelineWidth: number): number {
+export function getInitialPosition(scene: ChartScene, metrics: ViewportMetrics): ScrollPosition {
   const { today, dayWidth } = scene;
   const { start, end } = scene.schedule.range;
-  const startLeftDay = start - START_MARGIN / dayWidth;
-  const isFullyVisible = (end + 1 - startLeftDay) * dayWidth <= timelineWidth;
-  if (today < start || today > end || isFullyVisible) return startLeftDay;
-  return Math.max(getTodayLeftDay(today, dayWidth, timelineWidth), startLeftDay);
+  const startPosition = { leftDay: start - START_MARGIN / dayWidth, top: 0, dayWidth };
+  const isFullyVisible = (end + 1 - startPosition.leftDay) * dayWidth <= metrics.timelineWidth;
+  if (today < start || today > end || isFullyVisible) return startPosition;
+  const todayPosition = getTodayPosition(scene, 0, metrics);
+  return todayPosition.leftDay > startPosition.leftDay ? todayPosition : startPosition;
 }
 
 export function getFitPosition(dates: DateRange, timelineWidth: number): ScrollPosition {

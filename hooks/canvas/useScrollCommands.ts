@@ -8,7 +8,7 @@ import {
   getFitPosition,
   getPresetZoomPosition,
   getRevealPosition,
-  getTodayLeftDay,
+  getTodayPosition,
 } from '@/core/viewport/scrollTargets';
 import type { GanttCanvasHandle, ScrollPosition, ViewportMetrics } from '@/types/canvas.types';
 import type { ChartScene } from '@/types/chart.types';
@@ -57,9 +57,9 @@ export function useScrollCommands(
       setRevealRequest({ taskId });
     },
     scrollToToday: () => {
-      const leftDay = getTodayLeftDay(scene.today, scene.dayWidth, metrics.timelineWidth);
+      const position = getTodayPosition(scene, viewport.top.get(), metrics);
       viewport.isFollowingTask.set(false);
-      scheduleOnUI(animatePosition, viewport, { ...getPosition(viewport), leftDay });
+      scheduleOnUI(animatePosition, viewport, position);
     },
     fitProject: () => {
       scheduleOnUI(

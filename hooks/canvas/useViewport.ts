@@ -4,12 +4,13 @@ import { scheduleOnUI } from 'react-native-worklets';
 
 import { ANIMATION_DURATION_MS } from '@/constants/theme';
 import { clampPosition } from '@/core/viewport/scrollLimits';
-import { getInitialLeftDay } from '@/core/viewport/scrollTargets';
+import { getInitialPosition } from '@/core/viewport/scrollTargets';
 import type { HitMap, ScrollPosition, ViewportMetrics } from '@/types/canvas.types';
 import type { ChartScene } from '@/types/chart.types';
 
-/** The state of the UI thread. It holds only shared values, so a worklet may capture it. */
+/** The state of the UI thread. It is small and never replaced, so a worklet may capture it. */
 export interface Viewport {
+  readonly initialPosition: ScrollPosition;
   readonly leftDay: SharedValue<number>;
   readonly top: SharedValue<number>;
   readonly dayWidth: SharedValue<number>;
@@ -62,8 +63,9 @@ function applyMetrics(viewport: Viewport, metrics: ViewportMetrics): void {
 
 /** Creates the scroll state and keeps it within `metrics`. `scene` gives the initial position. */
 export function useViewport(scene: ChartScene, metrics: ViewportMetrics): Viewport {
-  const leftDay = useSharedValue(getInitialLeftDay(scene, metrics.timelineWidth));
-  const top = useSharedValue(0);
+  const [initialPosition] = useState(() => getInitialPosition(scene, metrics));
+  const leftDay = useSharedValue(initialPosition.leftDay);
+  const top = useSharedValue(initialPosition.top);
   const dayWidth = useSharedValue(scene.dayWidth);
   const layoutDayWidth = useSharedValue(scene.dayWidth);
   const tableOffset = useSharedValue(0);
@@ -71,6 +73,7 @@ export function useViewport(scene: ChartScene, metrics: ViewportMetrics): Viewpo
   const hitMap = useSharedValue(EMPTY_HIT_MAP);
   const isFollowingTask = useSharedValue(false);
   const [viewport] = useState<Viewport>({
+    initialPosition,
     leftDay,
     top,
     dayWidth,

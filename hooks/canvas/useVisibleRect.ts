@@ -3,7 +3,6 @@ import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { getVisibleRect } from '@/core/viewport/scrollLimits';
-import { getInitialLeftDay } from '@/core/viewport/scrollTargets';
 import { getFirstBandIndex } from '@/core/viewport/tiles';
 import { useProjectActions } from '@/hooks/useProjectActions';
 import type { ScrollPosition, ViewportMetrics } from '@/types/canvas.types';
@@ -12,16 +11,16 @@ import type { ChartScene, Rect } from '@/types/chart.types';
 import type { Viewport } from './useViewport';
 
 /** The horizontal distance between two renders, which bounds the error of the edge markers. */
-const HORIZONTAL_STEP = 16;
+const HORIZONTAL_STEP = 8;
 
 /** The zoom goes to the view state in the same render as the position that belongs to it. */
 function usePositionState(
   scene: ChartScene,
-  timelineWidth: number,
+  initialPosition: ScrollPosition,
 ): [ScrollPosition, (position: ScrollPosition) => void] {
   const { getState, updateViewState } = useProjectActions();
-  const [leftDay, setLeftDay] = useState(() => getInitialLeftDay(scene, timelineWidth));
-  const [top, setTop] = useState(0);
+  const [leftDay, setLeftDay] = useState(initialPosition.leftDay);
+  const [top, setTop] = useState(initialPosition.top);
 
   function storePosition(position: ScrollPosition): void {
     const { dayWidth } = position;
@@ -39,7 +38,7 @@ export function useVisibleRect(
   scene: ChartScene,
   metrics: ViewportMetrics,
 ): Rect {
-  const [position, storePosition] = usePositionState(scene, metrics.timelineWidth);
+  const [position, storePosition] = usePositionState(scene, viewport.initialPosition);
   const { leftDay, top, layoutDayWidth } = viewport;
 
   useAnimatedReaction(

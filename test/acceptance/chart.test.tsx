@@ -63,8 +63,8 @@ async function resizeCanvas(height: number) {
   await advanceTime();
 }
 
-async function dragDivider(translationX: number) {
-  await emitGesture('outline-divider-pan', [{ translationX: 0 }, { translationX }]);
+async function dragDivider(offsetX: number) {
+  await emitGesture('outline-divider-pan', [{ absoluteX: 140 }, { absoluteX: 140 + offsetX }]);
   await advanceTime();
 }
 
