@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { parseProjectArchive } from '@/core/formats/backupFile';
 import { JSON_FILE_TYPE } from '@/core/formats/versionedJson';
-import { LIMITS } from '@/core/limits';
 import { createBackupJob, createRestoreJob, type RestoreResult } from '@/core/storage/backupJobs';
 import type { ImportedProject } from '@/types/library.types';
 import { joinDetails } from '@/utils/joinDetails';
@@ -12,11 +11,9 @@ import { joinDetails } from '@/utils/joinDetails';
 import { useLibraryActions } from './useLibraryActions';
 import { useLibraryStore } from './useLibraryStore';
 import { useOverlay } from './useOverlay';
+import { MAX_IMPORT_MEGABYTES, useReadPickedFile } from './useReadPickedFile';
 import { useRunJob } from './useRunJob';
-import { useServices } from './useServices';
 import { useShareFile } from './useShareFile';
-
-const MAX_MEGABYTES = LIMITS.maxImportBytes / 1024 ** 2;
 
 /** Each action shows its own progress and reports its result in a toast. */
 interface BackupActions {
@@ -42,7 +39,7 @@ function describeRestore(
 export function useBackup(): BackupActions {
   const { t } = useTranslation();
   const { showToast } = useOverlay();
-  const { filePicker } = useServices();
+  const readPickedFile = useReadPickedFile();
   const library = useLibraryStore();
   const { importDocument } = useLibraryActions();
   const runJob = useRunJob();
@@ -54,7 +51,7 @@ export function useBackup(): BackupActions {
     if (backup?.status === 'empty') {
       showToast({ message: t('storage.nothingToBackUp') });
     } else if (backup?.status === 'tooLarge') {
-      showToast({ message: t('storage.backupTooLarge', { megabytes: MAX_MEGABYTES }) });
+      showToast({ message: t('storage.backupTooLarge', { megabytes: MAX_IMPORT_MEGABYTES }) });
     } else if (backup) {
       const { bytes, unreadableCount } = backup;
       if (unreadableCount > 0) {
@@ -80,20 +77,14 @@ export function useBackup(): BackupActions {
   }
 
   async function restoreBackup(): Promise<void> {
-    const file = await filePicker.pickFile();
-    if (file === null) return;
-    if (file.byteCount > LIMITS.maxImportBytes) {
-      showToast({ message: t('storage.fileTooLarge', { megabytes: MAX_MEGABYTES }) });
-    } else {
-      await restoreText(legacyHookDecode(await file.readBytes(), 'utf-8'));
-    }
+    const file = await readPickedFile();
+    if (file) await restoreText(legacyHookDecode(file.bytes, 'utf-8'));
   }
 
   return {
     shareBackup: () =>
       shareBackup().catch(() => showToast({ message: t('storage.libraryUnreadable') })),
-    restoreBackup: () =>
-      restoreBackup().catch(() => showToast({ message: t('storage.readFailed') })),
+    restoreBackup,
     restoreText,
   };
 }

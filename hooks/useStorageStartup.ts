@@ -9,6 +9,8 @@ import { useOverlay } from './useOverlay';
 import { useServices } from './useServices';
 import { useSettingsStore } from './useSettingsStore';
 
+const RELOAD_DELAY_MS = 2000;
+
 /** At launch: deletes the previous run's exports, loads the Library and reports read failures. */
 export function useStorageStartup(library: LibraryStore): void {
   const { t } = useTranslation();
@@ -17,16 +19,16 @@ export function useStorageStartup(library: LibraryStore): void {
   const settingsStore = useSettingsStore();
 
   const startStorage = useEffectEvent((signal: AbortSignal) => {
-    function loadLibrary(): void {
+    function loadLibrary(failureCount: number): void {
       runJobAsync(library.loadEntries(), { signal, onProgress: () => {} }).catch(() => {
-        const action = { label: t('common.retry'), onPress: loadLibrary };
-        showToast({ message: t('storage.libraryUnreadable'), action });
+        if (failureCount === 0) showToast({ message: t('storage.libraryUnreadable') });
+        setTimeout(() => loadLibrary(failureCount + 1), RELOAD_DELAY_MS);
       });
     }
 
     tryOperation(exportCache.deleteAllFiles);
     if (settingsStore.hasLoadFailed) showToast({ message: t('storage.settingsUnreadable') });
-    loadLibrary();
+    loadLibrary(0);
   });
 
   useEffect(() => {

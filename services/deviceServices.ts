@@ -11,14 +11,14 @@ import { HtmlPreview } from './htmlPreview.service';
 import { imageEncoderService } from './imageEncoder.service';
 import { localizationService } from './localization.service';
 import { printingService } from './printing.service';
-import { sharingService } from './sharing.service';
+import { createSharingService } from './sharing.service';
 import { ShortcutListener } from './shortcutListener.service';
 import { systemUiService } from './systemUi.service';
 
 export const deviceServices: Services = {
   fileStorage: fileStorageService,
   exportCache: exportCacheService,
-  sharing: sharingService,
+  sharing: createSharingService(),
   printing: printingService,
   imageEncoder: imageEncoderService,
   clipboard: clipboardService,

@@ -8,14 +8,18 @@ const DEBOUNCE_INTERVAL_MS = 1000;
 /** Points the iPad's popover at the docked buttons. */
 const ANCHOR_BOTTOM_OFFSET = 80;
 
-let lastRequestTime = -Infinity;
-
-export const sharingService: SharingService = {
-  isAvailable: isAvailableAsync,
-  shareFile: async (uri, mimeType) => {
-    if (performance.now() - lastRequestTime < DEBOUNCE_INTERVAL_MS) return;
-    lastRequestTime = performance.now();
-    const { width, height } = Dimensions.get('window');
-    await shareAsync(uri, { mimeType, anchor: { x: width / 2, y: height - ANCHOR_BOTTOM_OFFSET } });
-  },
-};
+export function createSharingService(): SharingService {
+  let lastRequestTime = -Infinity;
+  return {
+    isAvailable: isAvailableAsync,
+    shareFile: async (uri, mimeType) => {
+      if (performance.now() - lastRequestTime < DEBOUNCE_INTERVAL_MS) return;
+      lastRequestTime = performance.now();
+      const { width, height } = Dimensions.get('window');
+      await shareAsync(uri, {
+        mimeType,
+        anchor: { x: width / 2, y: height - ANCHOR_BOTTOM_OFFSET },
+      });
+    },
+  };
+}

@@ -1,5 +1,6 @@
 import { formatIsoDate } from '@/core/calendar/epochDay';
 import { getZoomLevel } from '@/core/chart/timeScale';
+import { memoize } from '@/core/memoize';
 import { computeSchedule } from '@/core/schedule/computeSchedule';
 import { summarizeSchedule } from '@/core/storage/projectSummary';
 import type { ProjectSummary } from '@/types/library.types';
@@ -7,20 +8,23 @@ import type { EpochDay, Project, ProjectDocument, Timestamp } from '@/types/proj
 
 import { PROJECT_SIGNATURE, type ProjectFileJson } from './projectFileSchema';
 
+/** Many tasks share a date, and every save formats the same dates again. */
+const encodeDate = memoize(formatIsoDate);
+
 function encodeTimestamp(timestamp: Timestamp): string {
   return new Date(timestamp).toISOString();
 }
 
 function encodeOptionalDate(day: EpochDay | null): string | null {
-  return day === null ? null : formatIsoDate(day);
+  return day === null ? null : encodeDate(day);
 }
 
 function encodeSummary(summary: ProjectSummary): ProjectFileJson['summary'] {
   return {
     ...summary,
-    span: { start: formatIsoDate(summary.span.start), end: formatIsoDate(summary.span.end) },
+    span: { start: encodeDate(summary.span.start), end: encodeDate(summary.span.end) },
     dueCounts: summary.dueCounts.map(({ date, taskCount }) => ({
-      date: formatIsoDate(date),
+      date: encodeDate(date),
       taskCount,
     })),
   };
@@ -35,7 +39,7 @@ function encodeTasks({ project, viewState }: ProjectDocument): ProjectFileJson['
     order,
     name: task.name,
     type: task.type,
-    start: formatIsoDate(task.start),
+    start: encodeDate(task.start),
     durationDays: task.durationDays,
     percentDone: task.percentDone,
     priority: task.priority,
@@ -73,9 +77,9 @@ export function encodeProjectFile(document: ProjectDocument): ProjectFileJson {
     ...PROJECT_SIGNATURE,
     id: projectId,
     title: project.title,
-    startDate: formatIsoDate(project.startDate),
+    startDate: encodeDate(project.startDate),
     workingWeekdays: [...project.workingWeekdays],
-    extraWorkingDates: project.extraWorkingDates.map(formatIsoDate),
+    extraWorkingDates: project.extraWorkingDates.map(encodeDate),
     dateFormat: project.dateFormat,
     showWeekNumbers: project.showWeekNumbers,
     leftLabelField: project.leftLabelField,
@@ -93,8 +97,8 @@ export function encodeProjectFile(document: ProjectDocument): ProjectFileJson {
     holidays: project.holidays.map((holiday) => ({
       ...holiday,
       projectId,
-      startDate: formatIsoDate(holiday.startDate),
-      endDate: formatIsoDate(holiday.endDate),
+      startDate: encodeDate(holiday.startDate),
+      endDate: encodeDate(holiday.endDate),
     })),
     tasks: encodeTasks(document),
     links: encodeLinks(project),
