@@ -15,6 +15,7 @@ export function OfflineWebView({ html, ...props }: WebViewProps & { html: string
       originWhitelist={ALL_ORIGINS}
       onShouldStartLoadWithRequest={({ url }) => url === INLINE_HTML_URL}
       textZoom={100}
+      minimumFontSize={1}
     />
   );
 }

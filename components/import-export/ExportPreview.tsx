@@ -62,7 +62,7 @@ function PreviewContent({ state }: ExportPreviewProps): ReactNode {
 
 const createStyles = defineStyles(({ colors }) => ({
   panel: {
-    minHeight: 280,
+    minHeight: 290,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.card,

@@ -20,7 +20,7 @@ import { estimateTextWidth, getLineHeight, ellipsizeText } from './text';
 const LABEL_GAP = 8;
 const MAX_LABEL_WIDTH = 260;
 /** A label skips an arrow bend up to this far from its bar. Otherwise it sits above the arrow. */
-const MAX_BEND_DISTANCE = 80;
+const MAX_BEND_DISTANCE = 110;
 
 function getRightLabelText(scene: ChartScene, { scheduledTask, appearance }: RowLayout): string {
   const { leftLabelField, rightLabelField } = scene.schedule.project;

@@ -86,12 +86,12 @@ function paintBar(pixels: Uint8Array, bar: ThumbnailBar, rect: Rect, paletteOffs
   const center = getCenter(rect);
   const radius = rect.height / 2;
   const progressX = rect.x + (rect.width * bar.percentDone) / 100;
-  for (let y = Math.floor(rect.y); y < rect.y + rect.height; y++) {
-    for (let x = Math.floor(rect.x); x < rect.x + rect.width; x++) {
-      const offsetX = Math.max(Math.abs(x + 0.5 - center.x) - (rect.width / 2 - radius), 0);
+  for (let x = Math.floor(rect.x); x < rect.x + rect.width; x++) {
+    const offsetX = Math.max(Math.abs(x + 0.5 - center.x) - (rect.width / 2 - radius), 0);
+    const isSolid = bar.isMilestone || (bar.percentDone > 0 && x < progressX);
+    for (let y = Math.floor(rect.y); y < rect.y + rect.height; y++) {
       const offsetY = Math.abs(y + 0.5 - center.y);
       const distance = bar.isMilestone ? offsetX + offsetY : Math.hypot(offsetX, offsetY);
-      const isSolid = bar.isMilestone || (bar.percentDone > 0 && x < progressX);
       const opacity = clamp(radius + 0.5 - distance, 0, 1) * (isSolid ? 1 : UNFINISHED_OPACITY);
       const level = Math.round(opacity * (OPACITY_LEVEL_COUNT - 1));
       if (level > 0) pixels[y * THUMBNAIL_WIDTH + x] = paletteOffset + level;

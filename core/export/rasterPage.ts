@@ -8,6 +8,9 @@ export type RasterMessage =
 
 const CONTENT_SECURITY_POLICY = "default-src 'none'; img-src data:; script-src 'unsafe-inline'";
 
+/** The start of each sequence that can end a script element or change how it is parsed. */
+const SCRIPT_DELIMITER_PATTERN = /<(?=\/script|!--)/gi;
+
 // This is source text because Hermes does not keep the source of a function for `toString`.
 const PAGE_SCRIPT = `
 const CHUNK_LENGTH = 512 * 1024;
@@ -76,8 +79,7 @@ async function rasterizeSvg(request) {
  * the chunks hold only the compressed RGB strip; `buildTiffFile` adds the header.
  */
 export function buildRasterPage(request: ImageRequest): string {
-  // With every "<" escaped, the request cannot close the script element.
-  const requestLiteral = JSON.stringify(request).replace(/</g, '\\u003c');
+  const requestLiteral = JSON.stringify(request).replace(SCRIPT_DELIMITER_PATTERN, '\\u003c');
   return (
     '<!DOCTYPE html><meta charset="utf-8">' +
     `<meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">` +

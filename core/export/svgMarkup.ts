@@ -95,6 +95,7 @@ export function renderSvgDocument(
     height,
     viewBox: `0 0 ${roundCoordinate(width)} ${roundCoordinate(height)}`,
     'font-family': FONT_STACKS.sans,
+    'text-rendering': 'geometricPrecision',
   };
   return renderElement('svg', attributes, content);
 }
