@@ -5,10 +5,10 @@ import { FlatList, StyleSheet } from 'react-native';
 import { ContentColumn } from '@/components/layout/ContentColumn';
 import { Sheet } from '@/components/overlay/Sheet';
 import { describeTask } from '@/components/task/taskOptions';
-import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { ColorMark } from '@/components/ui/ColorMark';
 import { Divider } from '@/components/ui/Divider';
+import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
@@ -41,16 +41,16 @@ export function ResourceTasksSheet({ workload, onOpenTask }: ResourceTasksSheetP
 
   function renderTask(taskIndex: number): ReactElement {
     const { id, name, color } = project.tasks[taskIndex];
+    const isOverlapping = overlappingIndices.has(taskIndex);
     return (
       <ListRow
         leading={<ColorMark color={color} />}
         title={name}
-        subtitle={describeTask(schedule, taskIndex, formatter)}
-        trailing={
-          overlappingIndices.has(taskIndex) && (
-            <Badge tone="error" label={t('resources.overbooked')} />
-          )
-        }
+        subtitle={joinDetails([
+          describeTask(schedule, taskIndex, formatter),
+          isOverlapping && t('resources.overbooked'),
+        ])}
+        trailing={isOverlapping && <Icon name="error" size={18} color="statusError" />}
         onPress={() => openTask(id)}
       />
     );

@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
 
+import { ChartLabel } from '@/components/timeline/ChartLabel';
+import { PathSurface } from '@/components/timeline/PathSurface';
 import { Card } from '@/components/ui/Card';
-import { CHART_FONTS, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import type { Drawing, Size } from '@/types/chart.types';
 
 const PADDING = SPACING.sm;
@@ -34,30 +35,9 @@ export function DrawingPreview({ drawing, size, height }: DrawingPreviewProps): 
       style={[styles.card, { height }]}
     >
       <View style={[size, { transform: [{ scale }] }]}>
-        <Svg {...size}>
-          {drawing.paths.map((path, index) => (
-            <Path key={index} {...path} />
-          ))}
-        </Svg>
+        <PathSurface x={0} y={0} {...size} paths={drawing.paths} />
         {drawing.texts.map((line, index) => (
-          <Text
-            key={index}
-            allowFontScaling={false}
-            numberOfLines={1}
-            style={{
-              position: 'absolute',
-              left: line.x,
-              top: line.y,
-              width: line.width,
-              lineHeight: line.height,
-              textAlign: line.alignment,
-              color: line.color,
-              fontSize: line.fontSize,
-              fontFamily: CHART_FONTS[line.fontFamily][line.isBold ? 'bold' : 'regular'],
-            }}
-          >
-            {line.text}
-          </Text>
+          <ChartLabel key={index} label={line} />
         ))}
       </View>
     </Card>

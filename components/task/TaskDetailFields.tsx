@@ -47,7 +47,10 @@ export function TaskDetailFields({ state }: { readonly state: TaskFormState }): 
         value={form.notes}
         onChangeText={(notes) => updateForm({ notes })}
       />
-      <Section label={t('style.title')}>
+      <Section
+        label={t('style.title')}
+        footnote={kind === 'summary' ? t('task.parentStyleHint') : undefined}
+      >
         <BarPreview
           kind={kind}
           style={form.style}

@@ -1,4 +1,5 @@
 import { measureAnnotation } from '@/core/chart/annotationLayout';
+import { ROW_HEIGHT } from '@/core/chart/metrics';
 import { EMPTY_FILTER } from '@/core/outline/filter';
 import { buildVisibleRows } from '@/core/outline/visibleRows';
 import { computeSchedule } from '@/core/schedule/computeSchedule';
@@ -32,6 +33,16 @@ describe('finalizeAnnotation', () => {
     const edited = finalizeAnnotation(original, { ...original, text: 'Call the plumber' });
 
     expect(edited.width).toBeGreaterThan(original.width);
+  });
+
+  test('keeps a high annotation clear of the anchor below it', () => {
+    const { y, height } = createFitted({
+      taskId: 'A',
+      y: -1.5,
+      text: 'Cabinets arrive. '.repeat(10),
+    });
+
+    expect(y * ROW_HEIGHT + height).toBeLessThan(0);
   });
 
   test('keeps a size that was set on the chart', () => {

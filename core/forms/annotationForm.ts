@@ -1,4 +1,5 @@
 import { measureAnnotation } from '@/core/chart/annotationLayout';
+import { ROW_HEIGHT } from '@/core/chart/metrics';
 import { estimateTextWidth } from '@/core/chart/text';
 import { BAR_PALETTE, DEFAULT_FONT_SIZE } from '@/core/defaults';
 import { NO_INDEX } from '@/core/outline/tree';
@@ -22,7 +23,8 @@ export const FILL_PALETTE: readonly HexColor[] = [
 export const BORDER_PALETTE: readonly HexColor[] = ['#E2B93B', ...BAR_PALETTE.slice(0, -1)];
 
 const MIN_FITTED_SIZE: Size = { width: 56, height: 32 };
-const MAX_FITTED_WIDTH = 200;
+/** The fitted width is limited both in multiples of the font size and in points. */
+const MAX_FITTED_WIDTH = { ems: 14, points: 240 };
 /** Keeps rounding from wrapping the longest line again. */
 const FITTED_WIDTH_MARGIN = 2;
 /** Below the bar, where the first row also has room. */
@@ -45,10 +47,11 @@ export function createAnnotation(id: string, placement: AnnotationPlacement): An
 
 /** Returns the smallest box that holds the text when it wraps at `MAX_FITTED_WIDTH`. */
 function computeFittedSize(annotation: Annotation): Size {
-  const widest = { ...annotation, width: MAX_FITTED_WIDTH, height: MIN_FITTED_SIZE.height };
+  const maxWidth = Math.min(MAX_FITTED_WIDTH.ems * annotation.fontSize, MAX_FITTED_WIDTH.points);
+  const widest = { ...annotation, width: maxWidth, height: MIN_FITTED_SIZE.height };
   const { font, lines, textWidth, boxSize } = measureAnnotation(widest);
   const lineWidth = Math.max(0, ...lines.map((line) => estimateTextWidth(line, font)));
-  const width = Math.ceil(MAX_FITTED_WIDTH - (textWidth - lineWidth)) + FITTED_WIDTH_MARGIN;
+  const width = Math.ceil(maxWidth - (textWidth - lineWidth)) + FITTED_WIDTH_MARGIN;
   return { width: Math.max(width, MIN_FITTED_SIZE.width), height: boxSize.height };
 }
 
@@ -57,7 +60,12 @@ export function finalizeAnnotation(original: Annotation, draft: Annotation): Ann
   const trimmed = { ...draft, text: draft.text.trim() };
   const fittedSize = computeFittedSize(original);
   const isResized = original.width !== fittedSize.width || original.height !== fittedSize.height;
-  return isResized ? trimmed : { ...trimmed, ...computeFittedSize(trimmed) };
+  if (isResized) return trimmed;
+  const size = computeFittedSize(trimmed);
+  // A box above its anchor grows upward, so that it does not cover the bar.
+  const isAboveAnchor = draft.taskId !== null && draft.y < 0;
+  const y = isAboveAnchor ? draft.y - (size.height - draft.height) / ROW_HEIGHT : draft.y;
+  return { ...trimmed, ...size, y };
 }
 
 /** A new anchor moves the annotation to that bar. A `taskId` of null keeps its chart position. */
