@@ -30,14 +30,17 @@ export function getWideOutlineWidth(
   canvasWidth: number,
 ): number {
   let columnsWidth = 2 * TABLE_PADDING;
-  let outlineWidth = WIDE_NAME_WIDTH;
+  let outlineWidth = COMPACT_OUTLINE_WIDTH;
   for (const { width } of columns.filter(({ field }) => field !== 'name')) {
     columnsWidth += width;
-    const nextWidth = Math.max(columnsWidth + WIDE_NAME_WIDTH, columnsWidth / (1 - MIN_NAME_RATIO));
-    if (nextWidth > canvasWidth * MAX_DEFAULT_WIDTH_RATIO) break;
-    outlineWidth = Math.ceil(nextWidth);
+    const nextWidth = Math.max(
+      columnsWidth + COMPACT_OUTLINE_WIDTH,
+      columnsWidth / (1 - MIN_NAME_RATIO),
+    );
+    if (nextWidth > canvasWidth * MAX_DEFAULT_WIDTH_RATIO) return outlineWidth;
+    outlineWidth = Math.floor(nextWidth);
   }
-  return outlineWidth;
+  return Math.max(outlineWidth, columnsWidth + WIDE_NAME_WIDTH);
 }
 
 export function snapOutlineWidth(width: number, canvasWidth: number): number {

@@ -1,0 +1,80 @@
+import { buildScene } from '@/test/support/chartScene';
+import { buildAnnotation, buildProject } from '@/test/support/projectBuilders';
+import { ORIGIN_DAY, PHONE_METRICS } from '@/test/support/viewportMetrics';
+
+import {
+  computeVisibleRange,
+  getFitPosition,
+  getInitialPosition,
+  getRevealPosition,
+  measureContent,
+} from './scrollTargets';
+
+const START_POSITION = { leftDay: ORIGIN_DAY, top: 0, dayWidth: 10 };
+
+describe('getInitialPosition', () => {
+  const marchTasks = Array.from({ length: 20 }, (_, index) => ({ id: `March ${index}` }));
+  const project = buildProject({
+    tasks: [...marchTasks, { id: 'June', start: '2027-06-01', durationDays: 20 }],
+  });
+  const getPosition = (today: number) =>
+    getInitialPosition(buildScene(project, { today, dayWidth: 10 }), PHONE_METRICS);
+
+  test('shows today if it lies within the project', () => {
+    expect(getPosition(ORIGIN_DAY + 100).leftDay).toBe(ORIGIN_DAY + 90.5);
+  });
+
+  test('scrolls down to the first task near today', () => {
+    expect(getPosition(ORIGIN_DAY + 100).top).toBe(19 * 44);
+  });
+
+  test.each([-30, 2, 400])('shows the start if today is %i days from it', (dayOffset) => {
+    expect(getPosition(ORIGIN_DAY + dayOffset)).toMatchObject({
+      leftDay: ORIGIN_DAY - 1.6,
+      top: 0,
+    });
+  });
+});
+
+describe('getRevealPosition', () => {
+  test('does not move for a visible task', () => {
+    const task = { rowIndex: 3, start: ORIGIN_DAY + 5 };
+
+    expect(getRevealPosition(START_POSITION, PHONE_METRICS, task)).toEqual(START_POSITION);
+  });
+
+  test('lifts a row above the bottom inset', () => {
+    const metrics = { ...PHONE_METRICS, bottomInset: 100 };
+
+    const { top } = getRevealPosition(START_POSITION, metrics, { rowIndex: 9, start: ORIGIN_DAY });
+
+    expect(top).toBe(122);
+  });
+});
+
+test('fitting shows the first and the last day', () => {
+  const { contentDates, timelineWidth } = PHONE_METRICS;
+
+  const { dates } = computeVisibleRange(
+    getFitPosition(contentDates, timelineWidth),
+    PHONE_METRICS,
+    1,
+  );
+
+  expect(dates.start).toBeLessThan(contentDates.start);
+  expect(dates.end).toBeGreaterThan(contentDates.end);
+});
+
+test('the visible range includes partly visible rows', () => {
+  expect(computeVisibleRange({ ...START_POSITION, top: 50 }, PHONE_METRICS, 100)).toEqual({
+    dates: { start: ORIGIN_DAY, end: ORIGIN_DAY + 24 },
+    firstRowIndex: 1,
+    lastRowIndex: 11,
+  });
+});
+
+test('the content extends to an annotation below the last row', () => {
+  const project = buildProject({ tasks: [{ id: 'A' }], annotations: [buildAnnotation({ y: 30 })] });
+
+  expect(measureContent(buildScene(project)).contentHeight).toBeGreaterThan(31 * 44);
+});
