@@ -7,6 +7,7 @@ import { App } from '@/app/App';
 import { FULL_WIDTH_PARAMETER, PhoneFrame } from './PhoneFrame';
 import { addSampleProjects } from './samples/sampleProjects';
 import { createBrowserServices } from './standIns/createBrowserServices';
+import { discardRetargetedMouseEvents } from './touchEvents';
 import { installWheelScrolling } from './wheelEvents';
 
 const DESKTOP_MEDIA_QUERY = '(pointer: fine) and (min-width: 700px)';
@@ -18,6 +19,7 @@ async function startPreview(): Promise<void> {
     return;
   }
   installWheelScrolling();
+  discardRetargetedMouseEvents();
   const services = await createBrowserServices();
   if (parameters.has('sample')) addSampleProjects(services);
   registerRootComponent(() => <App services={services} />);
