@@ -31,28 +31,29 @@ export const DEFAULT_STORED_VIEW_STATE: StoredViewState = {
   showBaseline: true,
 };
 
+export const DEFAULT_TASK_FIELDS: Omit<Task, 'id' | 'name' | 'start'> = {
+  parentId: null,
+  type: 'task',
+  durationDays: 1,
+  percentDone: 0,
+  priority: DEFAULT_PRIORITY,
+  color: BAR_PALETTE[0],
+  fontFamily: 'sans',
+  fontSize: DEFAULT_FONT_SIZE,
+  lineType: 'solid',
+  shadow: false,
+  notes: '',
+  customText: '',
+  customInt: null,
+  customFloat: null,
+  deadline: null,
+  baselineStart: null,
+  baselineEnd: null,
+};
+
 /** Returns a top-level, one-day task with `fields` applied. */
 export function createTask(fields: Pick<Task, 'id' | 'name' | 'start'> & Partial<Task>): Task {
-  return {
-    parentId: null,
-    type: 'task',
-    durationDays: 1,
-    percentDone: 0,
-    priority: DEFAULT_PRIORITY,
-    color: BAR_PALETTE[0],
-    fontFamily: 'sans',
-    fontSize: DEFAULT_FONT_SIZE,
-    lineType: 'solid',
-    shadow: false,
-    notes: '',
-    customText: '',
-    customInt: null,
-    customFloat: null,
-    deadline: null,
-    baselineStart: null,
-    baselineEnd: null,
-    ...fields,
-  };
+  return { ...DEFAULT_TASK_FIELDS, ...fields };
 }
 
 /** Returns an empty Monday-to-Friday project with `fields` applied. */

@@ -1,5 +1,5 @@
 import { fromWorkdayIndex, snapForward } from '@/core/calendar/workCalendar';
-import { createTask } from '@/core/defaults';
+import { DEFAULT_TASK_FIELDS } from '@/core/defaults';
 import { getChildIndices, NO_INDEX } from '@/core/outline/tree';
 import { getTaskResources } from '@/core/schedule/assignments';
 import { computeSchedule } from '@/core/schedule/computeSchedule';
@@ -24,16 +24,14 @@ export function createTaskDraft(
   { name, type = 'task', belowTaskId = null, linkToPrevious = false }: NewTaskOptions,
 ): TaskDraft {
   const { calendar, outline, times } = computeSchedule(project);
-  const fields = createTask({
-    // `saveTask` assigns the id.
-    id: '',
-    name,
-    type,
-    start: snapForward(calendar, project.startDate),
-    durationDays: type === 'task' ? 1 : 0,
-  });
+  const fields = { ...DEFAULT_TASK_FIELDS, name, type, durationDays: type === 'task' ? 1 : 0 };
   const emptyLists = { resourceIds: [], newResourceNames: [], predecessors: [] };
-  if (outline.taskCount === 0) return { ...emptyLists, fields };
+  if (outline.taskCount === 0) {
+    return {
+      ...emptyLists,
+      fields: { ...fields, start: snapForward(calendar, project.startDate) },
+    };
+  }
 
   const belowIndex = belowTaskId === null ? undefined : outline.taskIndexById.get(belowTaskId);
   const [lastTopLevelIndex] = getChildIndices(outline, NO_INDEX).slice(-1);
