@@ -33,6 +33,8 @@ export function unescapeFormula(text: string): string {
 
 /** Joins `items` into one cell, quoting an item that contains the separator or a quote. */
 export function joinList(items: readonly string[]): string {
+  const needsQuotes = items.some((item) => item.includes(LIST_SEPARATOR) || item.includes('"'));
+  if (!needsQuotes) return items.join(LIST_SEPARATOR);
   return Papa.unparse([[...items]], { delimiter: LIST_SEPARATOR });
 }
 

@@ -41,12 +41,11 @@ function classifyPlainText(text: string, fileName: string, matcher: HeaderMatche
   return isTable ? { format: 'delimited', text, delimiter: '\t' } : { format: 'outline', text };
 }
 
-function classifyText(rawText: string, fileName: string, matcher: HeaderMatcher): SourceContent {
-  const sample = rawText.trimStart().slice(0, SAMPLE_LENGTH);
-  if (sample === '') throw new ImportError({ reason: 'nothingToImport' });
-  if (JSON_OBJECT_PATTERN.test(sample)) return { format: 'json', text: rawText };
-  const text = normalizeNewlines(rawText);
-  if (!XML_PATTERN.test(sample)) return classifyPlainText(text, fileName, matcher);
+function classifyText(text: string, fileName: string, matcher: HeaderMatcher): SourceContent {
+  const sample = text.slice(0, SAMPLE_LENGTH).trimStart();
+  if (JSON_OBJECT_PATTERN.test(sample)) return { format: 'json', text };
+  if (!XML_PATTERN.test(sample))
+    return classifyPlainText(normalizeNewlines(text), fileName, matcher);
   const rootName = PROJECT_ELEMENT_PATTERN.exec(sample)?.[1];
   if (rootName === undefined) throw new ImportError({ reason: 'unsupportedFile' });
   return { format: rootName === 'Project' ? 'mspdi' : 'ganttProject', text };

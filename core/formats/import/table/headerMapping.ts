@@ -36,18 +36,27 @@ interface Candidate extends HeaderMatch {
 
 export type FieldByColumn = Map<number, ImportField | null>;
 
+function isAcceptedMatch({ field, isExact }: HeaderMatch, column: SampledColumn): boolean {
+  const { header, values } = column;
+  if (isExact) return !CONTENT_CHECKED_FIELDS.includes(field) || hasValuesOfField(values, field);
+  return (
+    CONTAINED_MATCH_FIELDS.includes(field) &&
+    !DERIVED_HEADER_PATTERN.test(header) &&
+    hasValuesOfField(values, field) &&
+    (field !== 'name' || isMostlyUnique(values))
+  );
+}
+
 function listCandidates(column: SampledColumn, matcher: HeaderMatcher): Candidate[] {
-  return matcher.findMatches(column.header).flatMap((match) => {
-    const hasValidValues = hasValuesOfField(column.values, match.field);
-    const isAccepted = match.isExact
-      ? hasValidValues || !CONTENT_CHECKED_FIELDS.includes(match.field)
-      : hasValidValues &&
-        CONTAINED_MATCH_FIELDS.includes(match.field) &&
-        !DERIVED_HEADER_PATTERN.test(column.header);
-    const hasUniqueNames = match.field === 'name' && isMostlyUnique(column.values);
-    const contentScore = Number(hasValidValues) + Number(hasUniqueNames);
-    return isAccepted ? [{ ...match, columnIndex: column.index, contentScore }] : [];
-  });
+  const { index, header, values } = column;
+  return matcher
+    .findMatches(header)
+    .filter((match) => isAcceptedMatch(match, column))
+    .map((match) => {
+      const hasUniqueNames = match.field === 'name' && isMostlyUnique(values);
+      const contentScore = Number(hasValuesOfField(values, match.field)) + Number(hasUniqueNames);
+      return { ...match, columnIndex: index, contentScore };
+    });
 }
 
 function compareCandidates(first: Candidate, second: Candidate): number {

@@ -16,6 +16,8 @@ import {
   type ResolverFactory,
 } from './rowResolvers';
 
+const MAX_SAMPLED_LIST_LENGTH = 256;
+
 /** A reference from a row to itself counts as unresolved. */
 function measureResolvedShare(
   cells: readonly ReferenceCell[],
@@ -39,7 +41,9 @@ function choosePredecessorResolver(
   table: MappedTable,
   cells: readonly ReferenceCell[],
 ): ResolverFactory {
-  const sample = cells.slice(0, REFERENCE_SAMPLE_SIZE);
+  const sample = cells
+    .slice(0, REFERENCE_SAMPLE_SIZE)
+    .map(({ rowIndex, text }) => ({ rowIndex, text: text.slice(0, MAX_SAMPLED_LIST_LENGTH) }));
   const byKey = chooseResolver(iterateKeyResolvers(table), (candidate) =>
     measureResolvedShare(sample, candidate),
   );
@@ -62,13 +66,14 @@ export function* readTableLinks(
   if (cells.length === 0) return [];
   const createResolver = choosePredecessorResolver(table, cells);
   const links: ImportLink[] = [];
+  let referenceCount = 0;
 
   function readCell({ rowIndex: toIndex, text: listText }: ReferenceCell): void {
     const row = rows[toIndex];
-    for (const { text, rowIndex, type, lagDays } of parsePredecessors(
-      listText,
-      createResolver(toIndex),
-    )) {
+    const predecessors = parsePredecessors(listText, createResolver(toIndex));
+    referenceCount += predecessors.length;
+    assertWithinLimit('linkCount', referenceCount);
+    for (const { text, rowIndex, type, lagDays } of predecessors) {
       if (rowIndex === null) {
         if (text !== '0')
           warnings.push(createRowWarning(row, { kind: 'unknownPredecessor', predecessor: text }));
@@ -81,7 +86,6 @@ export function* readTableLinks(
       }
       links.push({ fromIndex: rowIndex, toIndex, type, lagDays: lagDays ?? 0 });
     }
-    assertWithinLimit('linkCount', links.length);
   }
 
   yield* mapInBatches(cells, readCell);

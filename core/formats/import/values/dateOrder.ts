@@ -10,6 +10,7 @@ import { splitWords } from './text';
 
 interface DateReadings {
   readonly text: string;
+  readonly words: readonly string[];
   readonly dates: Record<DateOrder, EpochDay | null>;
 }
 
@@ -20,7 +21,7 @@ const ORDER_BY_DATE_FORMAT: Partial<Record<DateFormat, DateOrder>> = {
 
 function readInEachOrder(text: string): DateReadings {
   const [dayFirst, monthFirst, yearFirst] = DATE_ORDERS.map((order) => parseDate(text, order));
-  return { text, dates: { dayFirst, monthFirst, yearFirst } };
+  return { text, words: splitWords(text), dates: { dayFirst, monthFirst, yearFirst } };
 }
 
 function hasDifferentDates({ dates }: DateReadings, orders: readonly DateOrder[]): boolean {
@@ -32,16 +33,15 @@ function listValidDates(readings: readonly DateReadings[], order: DateOrder): Ep
 }
 
 function countWeekdayMatches(readings: readonly DateReadings[], order: DateOrder): number {
-  return readings.filter(({ text, dates }) => {
+  return readings.filter(({ words, dates }) => {
     const date = dates[order];
-    if (date === null || /^\d/.test(text)) return false;
-    return isWeekdayAbbreviation(splitWords(text)[0], getWeekday(date));
+    return date !== null && words.some((word) => isWeekdayAbbreviation(word, getWeekday(date)));
   }).length;
 }
 
 function measureSpan(readings: readonly DateReadings[], order: DateOrder): number {
   const dates = listValidDates(readings, order).sort((first, second) => first - second);
-  return dates[dates.length - 1] - dates[0];
+  return dates.length === 0 ? 0 : dates[dates.length - 1] - dates[0];
 }
 
 function keepHighestScoring(
@@ -53,15 +53,17 @@ function keepHighestScoring(
 }
 
 function findPlausibleOrders(readings: readonly DateReadings[]): DateOrder[] {
-  const validOrders = keepHighestScoring(
-    DATE_ORDERS,
-    (order) => listValidDates(readings, order).length,
-  );
-  const orders = keepHighestScoring(validOrders, (order) => countWeekdayMatches(readings, order));
-  // Nearly every `dd/MM/yy` date is also a valid `yy/MM/dd` date. The rare order stays plausible
-  // only if it gives the plan a shorter span than the others do.
-  const [shortestOrder] = keepHighestScoring(orders, (order) => -measureSpan(readings, order));
-  return orders.filter((order) => order !== 'yearFirst' || shortestOrder === 'yearFirst');
+  const countValid = (order: DateOrder): number => listValidDates(readings, order).length;
+  const countWeekdays = (order: DateOrder): number => countWeekdayMatches(readings, order);
+  const validOrders = keepHighestScoring(['dayFirst', 'monthFirst'], countValid);
+  const orders = keepHighestScoring(validOrders, countWeekdays);
+
+  // Nearly every `dd/MM/yy` date, and even 31/02/27, is a valid `yy/MM/dd` date. That rare order
+  // therefore needs further evidence: the weekdays settle it, and a shorter plan suggests it.
+  if (countValid('yearFirst') < countValid(orders[0])) return orders;
+  if (countWeekdays('yearFirst') > countWeekdays(orders[0])) return ['yearFirst'];
+  const isShorter = measureSpan(readings, 'yearFirst') < measureSpan(readings, orders[0]);
+  return isShorter ? ['yearFirst', ...orders] : orders;
 }
 
 /** Decides one order for all of `dateTexts`. Returns null if none of them depends on it. */

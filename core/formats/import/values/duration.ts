@@ -8,6 +8,7 @@ const DAYS_PER_UNIT: Record<DurationUnit, number> = {
   minute: 1 / (60 * HOURS_PER_DAY),
   hour: 1 / HOURS_PER_DAY,
   day: 1,
+  elapsedDay: 5 / 7,
   week: 5,
   month: 20,
 };

@@ -20,8 +20,8 @@ export type RowResolver = (reference: string) => number | null;
 const LIST_SEPARATORS = [/[;；\n|]/, /[,，、]/];
 const CODE_LIST_PATTERN = /^[\d. ]+$/;
 const MAX_ITEM_LENGTH = 256;
-/** `3FS+2d`, or GanttProject's `3-FS=P2D`. */
-const LAG_PATTERNS = [/^(.+)[=>]P(-?)(\d+D)$/, /^(.+)([+-])\s*(\d[^,;+-]*(?:,\d+ ?[^\d,;+-]+)?)$/];
+/** `3FS+2d`, `3EA+1,5 Tage`, or GanttProject's `3-FS=P2D`. */
+const LAG_PATTERNS = [/^(.+)[=>]P(-?)(\d+D)$/, /^(.+)([+-])\s*(\d[^,;+-]*(?:,\d+ [^\d,;+-]+)?)$/];
 
 function parseTypedReference(
   text: string,

@@ -1,6 +1,7 @@
 import { normalizeSearchText } from '@/core/outline/searchText';
 
 const TAB_WIDTH = 4;
+const MAX_INDENT_LENGTH = 1024;
 const INVISIBLE_MARK_PATTERN = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 const PLACEHOLDER_PATTERN = /^(?:[-–—]+|none|null|nan|n\/?a)$/i;
 const WORD_PATTERN = /[%#]|[\p{L}\p{M}]+|\d+/gu;
@@ -27,7 +28,7 @@ export function normalizeNewlines(text: string): string {
 
 /** Returns the width of the leading whitespace of `text`, in spaces. */
 export function measureIndent(text: string): number {
-  const indent = text.slice(0, text.length - text.trimStart().length);
+  const indent = text.slice(0, Math.min(text.length - text.trimStart().length, MAX_INDENT_LENGTH));
   return indent.replace(/\t/g, ' '.repeat(TAB_WIDTH)).length;
 }
 

@@ -3,7 +3,7 @@ import type { LinkType } from '@/types/import.types';
 
 import { indexKeywords } from './text';
 
-export type DurationUnit = 'minute' | 'hour' | 'day' | 'week' | 'month';
+export type DurationUnit = 'minute' | 'hour' | 'day' | 'elapsedDay' | 'week' | 'month';
 
 export const DURATION_UNITS = indexKeywords<DurationUnit>([
   [
@@ -13,6 +13,7 @@ export const DURATION_UNITS = indexKeywords<DurationUnit>([
     dagar, pv, päivä, päivää, g, gg, giorno, giorni, dzień, dniach, dn, д, дн, день, дня, дней, дни, gün,
     ngày, วัน, 日, 日間, 일, 天, 工作日, 个工作日`,
   ],
+  ['elapsedDay', 'ed, eday, edays'],
   [
     'hour',
     `h, hr, hrs, hs, hour, hours, std, stunde, stunden, heure, heures, hora, horas, hod, hodin,

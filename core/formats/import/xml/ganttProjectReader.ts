@@ -15,7 +15,7 @@ import { parseDate, parseSupportedDate } from '../values/date';
 import { parseDuration } from '../values/duration';
 import { parseInteger } from '../values/number';
 import { parsePercent } from '../values/percent';
-import { cleanName } from '../values/text';
+import { cleanName, normalizeNewlines } from '../values/text';
 import { readGanttProjectCalendar } from './ganttProjectCalendar';
 import {
   findElements,
@@ -95,7 +95,7 @@ function readTask(
     priority:
       PRIORITIES[Number.parseInt(getAttribute(element, 'priority'), 10)] ?? DEFAULT_PRIORITY,
     color: parseHexColor(getAttribute(element, 'color')) ?? BAR_PALETTE[0],
-    notes: getChildText(element, 'notes').trim(),
+    notes: normalizeNewlines(getChildText(element, 'notes').trim()),
   };
   const error = findRowError({ name, start: startText, end: '', duration: durationText }, timing);
   return {
@@ -127,9 +127,10 @@ function listUnsupportedFeatures(
 /** Reads a GanttProject `.gan` file. */
 export function* readGanttProject(text: string): Job<ImportPlan> {
   let taskCount = 0;
+  let linkCount = 0;
   function consumeElement({ name }: XmlElement): boolean {
-    if (name === 'task') taskCount += 1;
-    assertWithinLimit('taskCount', taskCount);
+    if (name === 'task') assertWithinLimit('taskCount', ++taskCount);
+    if (name === 'depend') assertWithinLimit('linkCount', ++linkCount);
     return false;
   }
 

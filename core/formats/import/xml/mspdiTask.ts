@@ -14,7 +14,7 @@ import { roundUpDays } from '../values/duration';
 import { parseNumber } from '../values/number';
 import { parsePercent } from '../values/percent';
 import { parsePriority } from '../values/priority';
-import { cleanName } from '../values/text';
+import { cleanName, normalizeNewlines } from '../values/text';
 import { readFlag, readNumber } from './mspdiValues';
 import { findElements, getChildText, type XmlElement } from './xmlParser';
 import type { XmlLink, XmlTask } from './xmlPlan';
@@ -89,7 +89,7 @@ function readFields(task: XmlElement): OptionalTaskFields {
   return {
     percentDone: parsePercent(getChildText(task, 'PercentComplete')) ?? 0,
     priority: parsePriority(getChildText(task, 'Priority'), true) ?? DEFAULT_PRIORITY,
-    notes: getChildText(task, 'Notes'),
+    notes: normalizeNewlines(getChildText(task, 'Notes')),
     deadline: parseSupportedDate(getChildText(task, 'Deadline')),
     ...readCustomFields(task),
     ...readBaseline(task),

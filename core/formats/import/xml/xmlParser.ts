@@ -5,7 +5,11 @@ import type { Job } from '@/core/progress';
 import { ImportError } from '../importError';
 
 const CHUNK_LENGTH = 128 * 1024;
+// No valid plan or workbook comes near these bounds, which keep time and memory linear.
 const MAX_ELEMENT_DEPTH = 256;
+const MAX_CHILD_COUNT = 250_000;
+/** saxen scans an unfinished tag again with each chunk. */
+const MAX_CHUNKS_WITHOUT_ELEMENT = 32;
 const MAX_CODE_POINT = 0x10ffff;
 const ENTITY_PATTERN = /&(?:#(\d+|x[\da-f]+)|\w+);/gi;
 
@@ -40,12 +44,17 @@ function refuseMalformedFile(): never {
 }
 
 /** Returns a parser that appends the root element to `container`. */
-function createTreeParser(container: XmlElement, options: XmlParseOptions): Parser {
+function createTreeParser(
+  container: XmlElement,
+  options: XmlParseOptions,
+  onElement: () => void,
+): Parser {
   const ancestors: XmlElement[] = [];
   let current = container;
   let skippedDepth = 0;
 
   function openElement(qualifiedName: string, getAttributes: () => Record<string, string>): void {
+    onElement();
     if (ancestors.length + skippedDepth > MAX_ELEMENT_DEPTH) {
       throw new ImportError({ reason: 'limitExceeded', limit: 'outlineLevels' });
     }
@@ -66,6 +75,7 @@ function createTreeParser(container: XmlElement, options: XmlParseOptions): Pars
     const element = current;
     current = ancestors.pop() ?? container;
     if (!options.consumeElement?.(element)) current.children.push(element);
+    if (current.children.length > MAX_CHILD_COUNT) refuseMalformedFile();
   }
 
   return new Parser()
@@ -77,15 +87,21 @@ function createTreeParser(container: XmlElement, options: XmlParseOptions): Pars
     .on('cdata', (text) => {
       if (skippedDepth === 0) current.text += text;
     })
-    .on('warn', refuseMalformedFile)
+    .on('warn', () => {
+      // Outside the root element, saxen also warns about the end of a valid DOCTYPE.
+      if (current !== container) refuseMalformedFile();
+    })
     .on('error', refuseMalformedFile);
 }
 
 /** Returns the root element of `text`. */
 export function* parseXml(text: string, options: XmlParseOptions): Job<XmlElement> {
   const container: XmlElement = { name: '', rawAttributes: {}, children: [], text: '' };
-  const parser = createTreeParser(container, options);
+  let chunksWithoutElement = 0;
+  const parser = createTreeParser(container, options, () => (chunksWithoutElement = 0));
   for (let offset = 0; offset < text.length; offset += CHUNK_LENGTH) {
+    chunksWithoutElement += 1;
+    if (chunksWithoutElement > MAX_CHUNKS_WITHOUT_ELEMENT) refuseMalformedFile();
     parser.write(text.slice(offset, offset + CHUNK_LENGTH));
     yield offset / text.length;
   }

@@ -1,0 +1,304 @@
+import { getColumnTitlesInAllLanguages } from '@/locales/columnTitles';
+import {
+  getRefusal,
+  importTasks,
+  listNamedLinks,
+  listResourceNames,
+  listTaskDates,
+  readImportFixture,
+} from '@/test/support/importHelpers';
+import { formatOutline } from '@/test/support/projectBuilders';
+import { IMPORT_FIELDS, type ColumnTitles, type ImportOptions } from '@/types/import.types';
+
+import { overrideColumn } from './columnOverrides';
+import { createHeaderMatcher } from './headerMatcher';
+
+async function readMappedFields(csv: string, options?: Partial<ImportOptions>) {
+  return (await importTasks(csv, options)).columns.map(({ field }) => field);
+}
+
+async function readOutline(csv: string) {
+  return formatOutline((await importTasks(csv)).project);
+}
+
+async function readLinks(csv: string) {
+  return listNamedLinks((await importTasks(csv)).project);
+}
+
+describe('layout', () => {
+  test('reads every export column', async () => {
+    const { project } = await importTasks(readImportFixture('kitchen.csv'));
+
+    expect(project.tasks[1]).toMatchObject({
+      name: 'Measure up',
+      durationDays: 2,
+      percentDone: 100,
+      customText: 'Room A',
+      customInt: 1200,
+      customFloat: 1250.5,
+      notes: 'Walls, floor and ceiling',
+    });
+  });
+
+  test.each([
+    ['semicolons', 'Name;Start;Duration\nSand, paint;2027-03-02;2'],
+    ['tabs', 'Name\tStart\tDuration\nSand, paint\t2027-03-02\t2\n'],
+    ['a sep line', 'sep=;\r\nName;Start;Duration\r\nSand, paint;2027-03-02;1,5\r\n'],
+    ['carriage returns', 'Name,Start,Duration\r"Sand, paint",2027-03-02,2\r'],
+    ['spaces after commas', 'Start, Name, Duration\n2027-03-02, "Sand, paint", 2'],
+    ['any header order and case', ' DURATION ,start_date,task name\n2,2027-03-02,"Sand, paint"'],
+    [
+      'title rows',
+      'Site plan\nStart,2027-01-04,End,2027-09-01\n\nName,Start,Duration\n"Sand, paint",2027-03-02,2',
+    ],
+    ['a two-row header', 'Task,Planned,\n,Start,End\n"Sand, paint",2027-03-02,2027-03-03'],
+    ['a repeated header', 'Name,Start,Days\n"Sand, paint",2027-03-02,2\nName,Start,Days'],
+    ['a total row', 'Name,Start,Duration\n"Sand, paint",2027-03-02,2\nTotal,,2'],
+    ['unknown headers', 'Feladat,Kezdés,Vége\n"Sand, paint",2027-03-02,2027-03-03'],
+    ['direction marks', 'Name,Start,Duration\n"\u200e Sand, paint\u200f ",\u200e2027-03-02,2'],
+  ])('gives the same task for a file with %s', async (_trait, csv) => {
+    const { project, skippedRows } = await importTasks(csv);
+
+    expect(listTaskDates(project)).toEqual(['Sand, paint 2027-03-02 2027-03-03']);
+    expect(skippedRows).toEqual([]);
+  });
+
+  test('stops at a second table and reports it', async () => {
+    const result = await importTasks(
+      'ID,Name,Duration\n1,A,2\n\nID,Name,e-mail\n0,Ann,a@example.com',
+    );
+
+    expect(result).toMatchObject({ taskCount: 1, warnings: [{ feature: 'otherTables' }] });
+  });
+
+  test('reads quoted line breaks across parsing steps', async () => {
+    const notes = 'line\n'.repeat(100);
+    const { project } = await importTasks(`Name,Notes\n${`A,"${notes}"\n`.repeat(2500)}`);
+
+    expect(project.tasks.filter((task) => task.name === 'A' && task.notes === notes)).toHaveLength(
+      2500,
+    );
+  });
+
+  test('numbers unquoted rows across parsing steps', async () => {
+    const { skippedRows } = await importTasks(
+      `Name,Notes\n${`A,${'x'.repeat(500)}\n`.repeat(2500)},x`,
+    );
+
+    expect(skippedRows).toMatchObject([{ rowNumber: 2502 }]);
+  });
+
+  test('refuses a file without a header row', async () => {
+    expect(await getRefusal('Paint,2027-03-01,2\nTile,2027-03-03,1')).toEqual({
+      reason: 'missingHeader',
+    });
+  });
+
+  test('refuses a stray quote instead of merging rows', async () => {
+    expect(await getRefusal('Name,Duration\nA,1\n"B,2\nC,3')).toEqual({
+      reason: 'unbalancedQuote',
+      rowNumber: 3,
+    });
+  });
+
+  test('reports a cell beyond the last header', async () => {
+    const { warnings } = await importTasks('Name,Notes\nA,walls,floor');
+
+    expect(warnings).toEqual([{ kind: 'extraCells', rowNumber: 2, taskName: 'A', value: 'floor' }]);
+  });
+});
+
+describe('column mapping', () => {
+  test.each([
+    'Vorgangsname,Anfang,Ende',
+    'Nombre de tarea,Comienzo,Fin',
+    'Aktivitet,Start_dato,Slut_dato',
+    'Título,Hora de inicio,Hora de finalización',
+    'Summary,Custom field (Start date),Due date',
+    'タスク名,予定開始日,予定終了日',
+    'Задача,Дата начала,Дата окончания',
+    'Task,Start,Deadline',
+  ])('maps %s to the name, start and end', async (headers) => {
+    expect(await readMappedFields(`${headers}\nA,2027-03-01,2027-03-02`)).toEqual([
+      'name',
+      'start',
+      'end',
+    ]);
+  });
+
+  test('maps a translated column title that has no built-in alias', async () => {
+    const columnTitles = { customText: ['Freitext'] };
+
+    expect(await readMappedFields('Name,Freitext\nA,x', { columnTitles })).toEqual([
+      'name',
+      'customText',
+    ]);
+  });
+
+  test("matches each of the app's column titles to its own field", () => {
+    const columnTitles: ColumnTitles = getColumnTitlesInAllLanguages();
+    const { findExactField } = createHeaderMatcher(columnTitles);
+
+    const mismatches = IMPORT_FIELDS.flatMap((field) =>
+      (columnTitles[field] ?? []).filter((title) => findExactField(title) !== field),
+    );
+
+    expect(mismatches).toEqual([]);
+  });
+
+  test('prefers an exact header to a contained word', async () => {
+    expect(
+      await readMappedFields('Project name,Actual start,Name,Start\nP,2027-03-01,A,2027-03-02'),
+    ).toEqual([null, null, 'name', 'start']);
+  });
+
+  test('takes the first mostly unique text column as the name', async () => {
+    expect(await readOutline('Project name,Step\nBuild,Sand\nBuild,Prime\nBuild,Paint')).toEqual([
+      '1 Sand',
+      '2 Prime',
+      '3 Paint',
+    ]);
+  });
+
+  test('does not take a creation date as the start', async () => {
+    expect(await readMappedFields('Summary,Created\nA,2027-01-04')).toEqual(['name', null]);
+  });
+
+  test('moves a field to the column that the user chose', async () => {
+    const columnOverrides = overrideColumn(undefined, 1, 'name');
+
+    expect(await readMappedFields('Name,Label\nA,Paint', { columnOverrides })).toEqual([
+      null,
+      'name',
+    ]);
+  });
+
+  test('applies the date order that the user chose', async () => {
+    const { project } = await importTasks('Name,Start\nA,03/02/2027', { dateOrder: 'monthFirst' });
+
+    expect(listTaskDates(project)).toEqual(['A 2027-03-02 2027-03-02']);
+  });
+});
+
+describe('rows', () => {
+  test.each([
+    [',2027-03-01,,1', 'missingName', 'name', ''],
+    ['B,31/02/2027,,1', 'invalidDate', 'start', '31/02/2027'],
+    ['B,2027-03-01,soon,', 'invalidDate', 'end', 'soon'],
+    ['B,2027-03-01,,-2', 'invalidDuration', 'duration', '-2'],
+    ['B,2027-03-02,2027-03-01,', 'endBeforeStart', 'end', '2027-03-01'],
+  ])("skips %s as %s, with the spreadsheet's row number", async (line, reason, field, value) => {
+    const result = await importTasks(`Plan\nName,Start,End,Duration\n"Two\nlines",,,1\n\n${line}`);
+
+    expect(result).toMatchObject({
+      taskCount: 1,
+      skippedRows: [{ rowNumber: 5, reason, field, value }],
+    });
+  });
+
+  test('takes the default for an invalid optional value and reports it', async () => {
+    const { project, warnings } = await importTasks('Name,Priority\nA,9');
+
+    expect(project.tasks[0].priority).toBe(3);
+    expect(warnings).toEqual([
+      { kind: 'invalidValue', rowNumber: 2, taskName: 'A', field: 'priority', value: '9' },
+    ]);
+  });
+
+  test.each([
+    'Name,Duration\nA,0',
+    'Name,Type\nA,Milestone',
+    'Name,Duration,Milestone\nA,1,Yes',
+    'Name,Meilenstein\nA,Ja',
+    'Name,Start,End,Duration\nA,2027-03-01 12:00,2027-03-01 12:00,',
+  ])('reads %j as a milestone', async (csv) => {
+    expect((await importTasks(csv)).project.tasks[0]).toMatchObject({
+      type: 'milestone',
+      durationDays: 0,
+    });
+  });
+
+  test.each([
+    ['Name,Completion\nA,1\nB,0.8', [100, 80]],
+    ['Name,Status\nA,Done\nB,In review', [100, 0]],
+    ['Name,Completed At\nA,2027-03-01\nB,', [100, 0]],
+  ])('reads the progress of %j', async (csv, expected) => {
+    expect((await importTasks(csv)).project.tasks.map((task) => task.percentDone)).toEqual(
+      expected,
+    );
+  });
+
+  test.each([
+    ['Ann; Ben', ['Ann', 'Ben']],
+    ['Ann[50%], Ben', ['Ann', 'Ben']],
+    ['Lee, Ann;Ben', ['Lee, Ann', 'Ben']],
+    ['Ann;ann', ['Ann']],
+  ])('reads the people in %s', async (cell, expected) => {
+    expect(listResourceNames((await importTasks(`Name,Assigned\nA,"${cell}"`)).project)).toEqual([
+      expected,
+    ]);
+  });
+});
+
+describe('hierarchy', () => {
+  test.each([
+    ['WBS codes', 'WBS,Name\n7,P\n7.1,C\n8,Q'],
+    ['codes that end in .0', 'WBS,Name\n1.0,P\n1.1,C\n2.0,Q'],
+    ['codes with a missing ancestor', 'WBS,Name\n1,P\n1.4.2,C\n2.1,Q'],
+    ['dotted IDs', 'ID,Name\n1,P\n1.1,C\n2,Q'],
+    ['a level column that overrides WBS', 'WBS,Level,Name\n1,1,P\n2,2,C\n2.1,1,Q'],
+    ['indented names', 'Name\nP\n   C\nQ'],
+    [
+      'a parent listed after its child',
+      'Issue key,Issue id,Summary,Parent\nK-2,11,C,10\nK-1,10,P,\nK-3,12,Q,',
+    ],
+    ['parent names', 'Name,Parent Task\nP,\nQ,\nC,P'],
+    ['a skipped parent', 'WBS,Name\n1,P\n1.1,\n1.1.1,C\n2,Q'],
+  ])('nests by %s', async (_notation, csv) => {
+    expect(await readOutline(csv)).toEqual(['1 P', '1.1 C', '2 Q']);
+  });
+
+  test('cuts a cycle of parent keys and reports it', async () => {
+    const result = await importTasks('ID,Name,Parent\n1,A,2\n2,B,1');
+
+    expect(result).toMatchObject({
+      taskCount: 2,
+      warnings: [{ kind: 'invalidValue', field: 'parent' }],
+    });
+  });
+});
+
+describe('predecessors', () => {
+  test.each([
+    ['a later ID', 'ID,Name,Predecessors\n5,B,9\n9,A,-'],
+    ['a WBS code, as text', 'WBS,Name,Predecessors\n1.1,X,\n1.10,A,\n2,B,1.10'],
+    ['a WBS code saved with a decimal comma', 'WBS;Name;Predecessors\n1,1;A;\n1,2;B;1.1'],
+    ['an ID saved as a decimal', 'ID,Name,Predecessors\n7,A,\n8,B,7.0'],
+    ['a name', 'Task,Depends On\nA,None\nB,a'],
+    ['a first column with an unknown header', 'Jalon,Tache,Dependance\nJ1,A,\nJ2,B,J1'],
+    ['a row number from 1', 'Name,Predecessors\nA,0\nB,1'],
+    ['a row number from 0', 'Name,Predecessors\nA,\nB,0'],
+    ['a row number beside a WBS column', 'WBS,Name,Predecessors\n1,P,\n1.1,A,\n1.2,B,2'],
+    ['a row number where 0 means none', 'Name,Predecessors\nX,0\nA,0\nB,2'],
+  ])('resolves %s', async (_reference, csv) => {
+    expect(await readLinks(csv)).toEqual([['A', 'B', 0]]);
+  });
+
+  test("reads each of Jira's repeated link columns", async () => {
+    const headers = 'Issue key,Summary,Inward issue link (Blocks),Inward issue link (Blocks)';
+
+    expect(await readLinks(`${headers}\nK-1,A,,\nK-2,B,,\nK-3,C,K-1,K-2`)).toEqual([
+      ['A', 'C', 0],
+      ['B', 'C', 0],
+    ]);
+  });
+
+  test.each([
+    ['points nowhere', 'ID,Name,Predecessors\n1,A,\n2,B,9', 'unknownPredecessor', 0],
+    ['points to a skipped row', 'ID,Name,Predecessors\n1,A,\n2,B,3\n3,,', 'unknownPredecessor', 0],
+    ['closes a loop', 'ID,Name,Predecessors\n1,A,2\n2,B,1', 'loopingLink', 1],
+    ['points to the parent', 'WBS,Name,Predecessors\n1,A,\n1.1,B,1', 'loopingLink', 0],
+  ])('drops and reports a link that %s', async (_fault, csv, kind, linkCount) => {
+    expect(await importTasks(csv)).toMatchObject({ taskCount: 2, linkCount, warnings: [{ kind }] });
+  });
+});

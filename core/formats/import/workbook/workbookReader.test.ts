@@ -1,0 +1,88 @@
+import { zipSync } from 'fflate';
+
+import {
+  buildWorkbook,
+  createFileSource,
+  getRefusal,
+  importTasks,
+  listTaskDates,
+  renderTextCells,
+} from '@/test/support/importHelpers';
+import { formatOutline } from '@/test/support/projectBuilders';
+
+const HEADER_ROW = `<row>${renderTextCells('Name', 'Start', 'Progress')}</row>`;
+const NAME_CELL = renderTextCells('A');
+
+function importWorkbook({ rows, ...spec }: Parameters<typeof buildWorkbook>[0]) {
+  return importTasks(
+    createFileSource('plan.xlsx', buildWorkbook({ ...spec, rows: HEADER_ROW + rows })),
+  );
+}
+
+test('reads the first tab and reports the others', async () => {
+  expect(await importWorkbook({ rows: `<row>${NAME_CELL}</row>` })).toMatchObject({
+    taskCount: 1,
+    warnings: [{ feature: 'otherTables' }],
+  });
+});
+
+test.each([
+  ['a built-in format', '<c s="1"><v>46448.75</v></c>', ''],
+  ['a custom format', '<c s="4"><f>B1+1</f><v>46448</v></c>', ''],
+  ['the 1904 date system', '<c s="4"><v>44986</v></c>', 'date1904="1"'],
+])('reads a date in %s', async (_format, cell, properties) => {
+  const { project } = await importWorkbook({ rows: `<row>${NAME_CELL}${cell}</row>`, properties });
+
+  expect(listTaskDates(project)).toEqual(['A 2027-03-02 2027-03-02']);
+});
+
+test('reads 1 as complete in a percent cell that follows an omitted cell', async () => {
+  const { project } = await importWorkbook({
+    rows: `<row>${NAME_CELL}<c r="C2" s="2"><v>1</v></c></row>`,
+  });
+
+  expect(project.tasks[0].percentDone).toBe(100);
+});
+
+test('joins rich text and leaves out its phonetic guide', async () => {
+  const sharedStrings = [
+    '<r><t>設計</t></r><r><t xml:space="preserve"> v2</t></r><rPh><t>セッケイ</t></rPh>',
+  ];
+  const { project } = await importWorkbook({
+    rows: '<row><c t="s"><v>0</v></c></row>',
+    sharedStrings,
+  });
+
+  expect(project.tasks[0].name).toBe('設計 v2');
+});
+
+test('nests by cell indentation', async () => {
+  const { project } = await importWorkbook({
+    rows: `<row>${NAME_CELL}</row><row><c s="3" t="str"><v>B</v></c></row>`,
+  });
+
+  expect(formatOutline(project)).toEqual(['1 A', '1.1 B']);
+});
+
+test("reports the sheet's own row numbers", async () => {
+  const { skippedRows } = await importWorkbook({
+    rows: `<row r="9">${renderTextCells('A', 'soon')}</row>`,
+  });
+
+  expect(skippedRows).toMatchObject([{ rowNumber: 9, reason: 'invalidDate' }]);
+});
+
+test('refuses an archive that is not a workbook', async () => {
+  const source = createFileSource(
+    'letter.docx',
+    zipSync({ 'word/document.xml': new Uint8Array(1) }),
+  );
+
+  expect(await getRefusal(source)).toEqual({ reason: 'unsupportedFile' });
+});
+
+test('refuses a truncated workbook', async () => {
+  const source = createFileSource('plan.xlsx', buildWorkbook({ rows: HEADER_ROW }).slice(0, 300));
+
+  expect(await getRefusal(source)).toEqual({ reason: 'malformedFile' });
+});
