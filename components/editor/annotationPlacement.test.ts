@@ -10,7 +10,7 @@ const PROJECT = buildProject({
   tasks: [{ id: 'A' }, { id: 'B' }, { id: 'C' }, { id: 'D', start: '2027-03-19' }],
 });
 const VISIBLE_RANGE = {
-  dates: { start: parseIsoDate('2027-03-01'), end: parseIsoDate('2027-03-25') },
+  dates: { start: parseIsoDate('2027-03-01'), end: parseIsoDate('2027-03-28') },
   firstRowIndex: 0,
   lastRowIndex: 3,
 };

@@ -6,7 +6,7 @@ import type { Annotation } from '@/types/project.types';
 import type { VisibleRange } from '@/types/view.types';
 
 /** Points between the left edge of a new annotation and the right edge of the viewport. */
-const RESERVED_WIDTH = 170;
+const RESERVED_WIDTH = 200;
 /** Points between the start of the anchor's bar and the left edge of a new annotation. */
 const ANCHOR_OFFSET = 24;
 const ROWS_ABOVE_ANCHOR = -1.5;

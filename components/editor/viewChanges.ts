@@ -1,13 +1,14 @@
+import { EMPTY_SELECTION } from '@/core/gestures/selection';
 import { createTaskMatcher, EMPTY_FILTER, isFilterActive } from '@/core/outline/filter';
 import { getTaskIndices } from '@/core/outline/selection';
 import { NO_INDEX } from '@/core/outline/tree';
+import type { Selection } from '@/types/canvas.types';
 import type { OpenProjectState } from '@/types/openProject.types';
 import type { EpochDay } from '@/types/project.types';
 import type { Schedule } from '@/types/schedule.types';
 import type { TaskFilter, ViewState } from '@/types/view.types';
 
 type ChartState = Pick<OpenProjectState, 'schedule' | 'viewState'>;
-type Selection = Pick<ViewState, 'selectedTaskIds' | 'selectedAnnotationId' | 'selectionMode'>;
 
 export function createSelection(taskIds: readonly string[]): Selection {
   return {
@@ -16,8 +17,6 @@ export function createSelection(taskIds: readonly string[]): Selection {
     selectionMode: taskIds.length > 1 ? 'multiple' : 'single',
   };
 }
-
-export const EMPTY_SELECTION = createSelection([]);
 
 export function findMatchingIndices(
   schedule: Schedule,

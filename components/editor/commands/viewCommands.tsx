@@ -1,15 +1,31 @@
 import { ColumnsSheet } from '@/components/editor/sheets/ColumnsSheet';
 import { FilterSheet } from '@/components/editor/sheets/FilterSheet';
 import {
+  computeFilterPatch,
   createSelection,
-  EMPTY_SELECTION,
   getSelectableTaskIds,
 } from '@/components/editor/viewChanges';
+import { EMPTY_SELECTION } from '@/core/gestures/selection';
 import { EMPTY_FILTER, isFilterActive } from '@/core/outline/filter';
 import { getParentIds } from '@/core/outline/tree';
+import { buildVisibleRows } from '@/core/outline/visibleRows';
+import type { SortKey, TaskFilter } from '@/types/view.types';
 
-import type { Command } from './command.types';
+import type { Command, CommandEnvironment } from './command.types';
 import { hasGroups, hasTasks, isSorted } from './selectors';
+
+/** Scrolls to the first match, because the previous scroll position may show none. */
+function applyFilterAndSort(
+  { state, actions, canvas, today, language }: CommandEnvironment,
+  filter: TaskFilter,
+  sortKey: SortKey,
+): void {
+  actions.updateViewState({ ...computeFilterPatch(state, filter, today), sortKey });
+  const { project, schedule, viewState } = actions.getState();
+  const rows = buildVisibleRows(schedule, { ...viewState, today, language });
+  const firstMatch = rows.items.find((row) => !row.isDimmed);
+  if (firstMatch) canvas.scrollToTask(project.tasks[firstMatch.taskIndex].id);
+}
 
 export const VIEW_COMMANDS = {
   select: {
@@ -76,7 +92,12 @@ export const VIEW_COMMANDS = {
     icon: 'filter-list',
     getLabel: (t) => t('editor.commands.filter'),
     isActive: (state) => isFilterActive(state.viewState.filter) || isSorted(state),
-    execute: ({ overlay }) => overlay.showSheet(<FilterSheet />),
+    execute: (environment) =>
+      environment.overlay.showSheet(
+        <FilterSheet
+          onApply={(filter, sortKey) => applyFilterAndSort(environment, filter, sortKey)}
+        />,
+      ),
   },
   clearFilter: {
     icon: 'filter-list-off',

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 
 import { BottomBar } from '@/components/layout/BottomBar';
 import { Button } from '@/components/ui/Button';
@@ -27,6 +27,11 @@ export function QuickEntry({
   const isSingleRow = isWide || isShort;
   const isMilestone = draft.type === 'milestone';
 
+  const inputRef = useRef<TextInput>(null);
+
+  // Typing continues after each toggle and each added task, also if the keyboard was dismissed.
+  useEffect(() => inputRef.current?.focus(), [draft.type, draft.linkToPrevious, isDirty]);
+
   function finishEntry(): void {
     if (!isDirty || submitDraft()) closeEntry();
   }
@@ -45,6 +50,7 @@ export function QuickEntry({
             style={styles.fieldButton}
           />
           <TextField
+            ref={inputRef}
             label={t(isMilestone ? 'editor.entry.milestoneName' : 'editor.entry.taskName')}
             isLabelHidden
             autoFocus

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
-import { EMPTY_SELECTION } from '@/components/editor/viewChanges';
 import { addTask } from '@/core/edits/saveTask';
+import { EMPTY_SELECTION } from '@/core/gestures/selection';
 import { getRootIndices } from '@/core/outline/selection';
 import { useApplyEdit } from '@/hooks/useApplyEdit';
 import { useProjectActions } from '@/hooks/useProjectActions';

@@ -1,7 +1,7 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { computeFilterPatch, findMatchingIndices } from '@/components/editor/viewChanges';
+import { findMatchingIndices } from '@/components/editor/viewChanges';
 import { FormActions } from '@/components/layout/FormActions';
 import { Section } from '@/components/layout/Section';
 import { Sheet } from '@/components/overlay/Sheet';
@@ -10,23 +10,25 @@ import { ChipGroup } from '@/components/ui/ChipGroup';
 import { EMPTY_FILTER } from '@/core/outline/filter';
 import { useCloseSheet } from '@/hooks/useCloseSheet';
 import { useOpenProject } from '@/hooks/useOpenProject';
-import { useProjectActions } from '@/hooks/useProjectActions';
 import { useToday } from '@/hooks/useToday';
-import { SORT_KEYS } from '@/types/view.types';
+import { SORT_KEYS, type SortKey, type TaskFilter } from '@/types/view.types';
 
 import { FilterFields } from './FilterFields';
 
+interface FilterSheetProps {
+  readonly onApply: (filter: TaskFilter, sortKey: SortKey) => void;
+}
+
 /** Edits a draft of the filter and the sort, and counts its matches before they are applied. */
-export function FilterSheet(): ReactNode {
+export function FilterSheet({ onApply }: FilterSheetProps): ReactNode {
   const { t } = useTranslation();
-  const state = useOpenProject();
-  const { updateViewState } = useProjectActions();
+  const { schedule, viewState } = useOpenProject();
   const today = useToday();
   const closeSheet = useCloseSheet();
-  const [filter, setFilter] = useState(state.viewState.filter);
-  const [sortKey, setSortKey] = useState(state.viewState.sortKey);
+  const [filter, setFilter] = useState(viewState.filter);
+  const [sortKey, setSortKey] = useState(viewState.sortKey);
   const deferredFilter = useDeferredValue(filter);
-  const matchCount = findMatchingIndices(state.schedule, deferredFilter, today).length;
+  const matchCount = findMatchingIndices(schedule, deferredFilter, today).length;
 
   function resetDraft(): void {
     setFilter(EMPTY_FILTER);
@@ -35,7 +37,7 @@ export function FilterSheet(): ReactNode {
 
   function applyDraft(): void {
     closeSheet();
-    updateViewState({ ...computeFilterPatch(state, filter, today), sortKey });
+    onApply(filter, sortKey);
   }
 
   return (
