@@ -12,6 +12,7 @@ import { ContentColumn } from './ContentColumn';
 import { KeyboardAvoider } from './KeyboardAvoider';
 import { ScrollBody } from './ScrollBody';
 import { TitleBar } from './TitleBar';
+import { useScreenPadding } from './useScreenPadding';
 
 interface FormScreenProps {
   readonly title: string;
@@ -38,11 +39,11 @@ export function FormScreen({
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const styles = useThemedStyles(createStyles);
-  const { top, left, right } = useSafeAreaInsets();
+  const screenPadding = useScreenPadding();
   const { isShort } = useWindowClass();
   return (
     <KeyboardAvoider style={[styles.screen, !isFocused && styles.inert]}>
-      <View style={[styles.body, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      <View style={[styles.body, screenPadding]}>
         <TitleBar
           title={title}
           subtitle={subtitle}

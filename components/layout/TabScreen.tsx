@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { SIZES, SPACING } from '@/constants/theme';
@@ -8,6 +7,7 @@ import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import { useWindowClass } from '@/hooks/useWindowClass';
 
 import { ContentColumn } from './ContentColumn';
+import { useScreenPadding } from './useScreenPadding';
 
 interface TabScreenProps {
   readonly title: string;
@@ -28,10 +28,10 @@ export function TabScreen({
   children,
 }: TabScreenProps): ReactNode {
   const styles = useThemedStyles(createStyles);
-  const { top, left, right } = useSafeAreaInsets();
+  const screenPadding = useScreenPadding();
   const { isShort } = useWindowClass();
   return (
-    <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+    <View style={[styles.screen, screenPadding]}>
       <ContentColumn style={[styles.header, isFullWidth && styles.fullWidth]}>
         <View style={styles.text}>
           <Text role="heading" variant="pageTitle" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>

@@ -5,7 +5,11 @@ import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { ToolButton } from '@/components/ui/ToolButton';
 import { SPACING } from '@/constants/theme';
+import { useWindowClass } from '@/hooks/useWindowClass';
 import type { LabeledAction } from '@/types/overlay.types';
+
+const COLUMN_COUNT = 4;
+const LANDSCAPE_COLUMN_COUNT = 6;
 
 export interface GridAction extends LabeledAction {
   readonly icon: IconName;
@@ -14,10 +18,18 @@ export interface GridAction extends LabeledAction {
 }
 
 export function ActionGrid({ actions }: { readonly actions: readonly GridAction[] }): ReactNode {
+  const columnCount = useWindowClass().isShort ? LANDSCAPE_COLUMN_COUNT : COLUMN_COUNT;
+  // Rounded down, so that a full row never wraps.
+  const width = `${Math.floor(1000 / columnCount) / 10}%` as const;
   return (
     <Card style={styles.grid}>
       {actions.map((action) => (
-        <ToolButton key={action.label} {...action} maxLineCount={2} style={styles.cell} />
+        <ToolButton
+          key={action.label}
+          {...action}
+          maxLineCount={2}
+          style={[styles.cell, { width }]}
+        />
       ))}
     </Card>
   );
@@ -30,5 +42,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     paddingHorizontal: SPACING.xs,
   },
-  cell: { width: '25%', justifyContent: 'flex-start', paddingVertical: 10, paddingHorizontal: 2 },
+  cell: { justifyContent: 'flex-start', paddingVertical: 10, paddingHorizontal: 2 },
 });

@@ -14,6 +14,9 @@ import { MAX_FONT_SCALE } from './Text';
 // The numeric keypads of iOS have no minus key.
 export const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
+/** The predecessor of `submitBehavior: 'submit'`, for renderers that do not implement that prop. */
+const KEEP_FOCUS_PROPS = { blurOnSubmit: false };
+
 export interface TextInputProps extends NativeTextInputProps {
   readonly ref?: Ref<NativeTextInput>;
 }
@@ -29,6 +32,7 @@ export function TextInput({ style, ...inputProps }: TextInputProps): ReactNode {
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       disableFullscreenUI
+      {...(inputProps.submitBehavior === 'submit' && KEEP_FOCUS_PROPS)}
       {...inputProps}
       style={[styles.input, style]}
     />

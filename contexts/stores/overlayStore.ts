@@ -40,7 +40,8 @@ export function createOverlayStore(dismissKeyboard: () => void): OverlayStore {
   function addSheet(content: SheetContent): number {
     const id = nextId++;
     dismissKeyboard();
-    updateState({ sheets: [...getState().sheets, { id, content, isClosing: false }] });
+    // An earlier toast would cover the controls of the new sheet.
+    updateState({ sheets: [...getState().sheets, { id, content, isClosing: false }], toast: null });
     return id;
   }
 
