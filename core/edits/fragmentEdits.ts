@@ -1,6 +1,7 @@
 import { getRootIndices, getSubtreeIndices } from '@/core/outline/selection';
-import { getParentIds } from '@/core/outline/tree';
+import { buildOutline, getParentIds } from '@/core/outline/tree';
 import { computeSchedule } from '@/core/schedule/computeSchedule';
+import { isInOutlineOrder } from '@/core/schedule/invariants';
 import type { EditError, EditResult, TaskFragment, TaskIds } from '@/types/edit.types';
 import type { Assignment, IdGenerator, Project, Task } from '@/types/project.types';
 import type { Schedule } from '@/types/schedule.types';
@@ -45,7 +46,10 @@ function findFragmentError({ tasks, links, resources }: TaskFragment): EditError
     if (error) return error;
   }
   if (resources.some((resource) => resource.name.trim() === '')) return 'emptyName';
-  const isValid = links.every(hasValidLag) && resources.every(({ color }) => isValidColor(color));
+  const isValid =
+    isInOutlineOrder(tasks, buildOutline(tasks)) &&
+    links.every(hasValidLag) &&
+    resources.every(({ color }) => isValidColor(color));
   return isValid ? null : 'invalidValue';
 }
 
@@ -137,11 +141,4 @@ export function pasteTasks(
   const lastRootIndex = getRootIndices(computeSchedule(project).outline, args.taskIds).pop();
   const belowTaskId = lastRootIndex === undefined ? null : project.tasks[lastRootIndex].id;
   return insertFragment(project, { ...args, belowTaskId });
-}
-
-export function duplicateTasks(
-  project: Project,
-  args: { taskIds: TaskIds; createId: IdGenerator },
-): EditResult {
-  return pasteTasks(project, { ...args, fragment: copyTasks(project, args.taskIds) });
 }

@@ -71,11 +71,6 @@ export function chainTasks(
   return applyChangesAndCascade(project, { links: project.links.concat(newLinks) });
 }
 
-export function canUnlinkTasks(project: Project, taskIds: TaskIds): boolean {
-  const ids = new Set(taskIds);
-  return ids.size > 0 && project.links.some((link) => touchesAny(link, ids));
-}
-
 function touchesAny(link: Link, taskIds: ReadonlySet<string>): boolean {
   return taskIds.has(link.fromTaskId) || taskIds.has(link.toTaskId);
 }

@@ -1,5 +1,6 @@
 import { isSupportedDay } from '@/core/calendar/epochDay';
 import { HEX_COLOR_PATTERN, LIMITS } from '@/core/limits';
+import { hasDuplicateIds } from '@/core/schedule/invariants';
 import type { EditError } from '@/types/edit.types';
 import type {
   Annotation,
@@ -79,6 +80,7 @@ export function findSettingsError(settings: ProjectSettings): EditError | null {
   const isValid =
     title.length <= LIMITS.maxTitleLength &&
     workingWeekdays.every((weekday) => isIntegerInRange(weekday, 0, 6)) &&
-    holidays.every(isValidHoliday);
+    holidays.every(isValidHoliday) &&
+    !hasDuplicateIds(holidays);
   return isValid ? null : 'invalidValue';
 }

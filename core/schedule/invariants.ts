@@ -13,11 +13,11 @@ import type {
 import { buildSchedule, cacheSchedule } from './computeSchedule';
 import { buildDependencyGraph } from './dependencyGraph';
 
-function hasDuplicateIds(items: readonly { id: string }[]): boolean {
+export function hasDuplicateIds(items: readonly { id: string }[]): boolean {
   return new Set(items.map((item) => item.id)).size < items.length;
 }
 
-function isInOutlineOrder(tasks: readonly Task[], { parentIndices }: Outline): boolean {
+export function isInOutlineOrder(tasks: readonly Task[], { parentIndices }: Outline): boolean {
   return tasks.every((task, index) => task.parentId === null || parentIndices[index] !== NO_INDEX);
 }
 

@@ -27,7 +27,7 @@ export function getNextTwoWeeks(today: EpochDay): DateRange {
   return { start: today, end: today + 2 * DAYS_PER_WEEK - 1 };
 }
 
-export function findMissedDeadlineIndices(schedule: Schedule): number[] {
+function findMissedDeadlineIndices(schedule: Schedule): number[] {
   const taskIndices: number[] = [];
   schedule.project.tasks.forEach((task, taskIndex) => {
     const { end } = getTaskRange(schedule, taskIndex);

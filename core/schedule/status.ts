@@ -11,7 +11,7 @@ function getProgressStatus(percentDone: number): TaskStatus {
   return percentDone === 0 ? 'notStarted' : 'inProgress';
 }
 
-export function isOverdue({ end, percentDone }: TaskProgress, today: EpochDay): boolean {
+function isOverdue({ end, percentDone }: TaskProgress, today: EpochDay): boolean {
   return end < today && percentDone < 100;
 }
 
