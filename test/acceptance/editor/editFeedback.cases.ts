@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { openPlan, tapTask } from '@/test/support/editorActions';
+import { openPlan, readSavedProject, tapTask } from '@/test/support/editorActions';
 import { formatLinks, formatOutline } from '@/test/support/projectBuilders';
 import { pressButton } from '@/test/support/screenActions';
-import { readSavedProject } from '@/test/support/formActions';
 
 import { FLAT_PLAN, LINKED_PLAN } from './plans';
 
