@@ -8,7 +8,6 @@ import { TabScreen } from '@/components/layout/TabScreen';
 import { ProjectPicker } from '@/components/resources/ProjectPicker';
 import { useSelectedProject } from '@/components/resources/useSelectedProject';
 import { WorkloadList } from '@/components/resources/WorkloadList';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -42,9 +41,6 @@ export function ResourcesScreen(): ReactNode {
           Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
             <Skeleton key={index} style={styles.skeletonCard} />
           ))}
-        {status === 'openFailed' && (
-          <Banner tone="error" isRounded message={t('resources.openFailed')} />
-        )}
         {status === 'noProject' && (
           <Card>
             <EmptyState

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 
 import { useLibrary } from '@/hooks/useLibrary';
 import { useOpenProjectId } from '@/hooks/useOpenProjectId';
@@ -8,7 +8,7 @@ import { useSettings } from '@/hooks/useSettings';
 import type { ProjectEntry } from '@/types/library.types';
 
 interface SelectedProject {
-  readonly status: 'loading' | 'noProject' | 'openFailed' | 'open';
+  readonly status: 'loading' | 'noProject' | 'open';
   /** The most recently edited project is first. */
   readonly entries: readonly ProjectEntry[];
   readonly selectedEntry: ProjectEntry | undefined;
@@ -20,7 +20,6 @@ export function useSelectedProject(): SelectedProject {
   const { lastOpenedProjectId } = useSettings().settings;
   const { openProject } = useProjectActions();
   const openProjectId = useOpenProjectId();
-  const [failedProjectId, setFailedProjectId] = useState<string | null>(null);
   const entries = [...projects].sort((first, second) => second.updatedAt - first.updatedAt);
   const fallbackEntry = isLoading ? undefined : entries.at(0);
   const selectedEntry = entries.find(({ id }) => id === lastOpenedProjectId) ?? fallbackEntry;
@@ -28,14 +27,14 @@ export function useSelectedProject(): SelectedProject {
 
   useFocusEffect(
     useCallback(() => {
-      if (selectedId !== undefined) setFailedProjectId(openProject(selectedId) ? null : selectedId);
+      // A project that fails to open leaves `projects`, so the selection moves on to the next.
+      if (selectedId !== undefined) openProject(selectedId);
     }, [selectedId, openProject]),
   );
 
   function getStatus(): SelectedProject['status'] {
     if (selectedId === undefined) return isLoading ? 'loading' : 'noProject';
-    if (selectedId === openProjectId) return 'open';
-    return selectedId === failedProjectId ? 'openFailed' : 'loading';
+    return selectedId === openProjectId ? 'open' : 'loading';
   }
 
   return { status: getStatus(), entries, selectedEntry };

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@/components/overlay/FormSheet';
 import { getBarKind } from '@/core/chart/barGeometry';
 import { styleTasks } from '@/core/edits/taskEdits';
-import { findMixedProperties } from '@/core/forms/styleForm';
+import { findMixedProperties, hasStyleChanges } from '@/core/forms/styleForm';
 import { getLeafIndices, getSubtreeIndices } from '@/core/outline/selection';
 import { useApplyEdit } from '@/hooks/useApplyEdit';
 import { useCloseSheet } from '@/hooks/useCloseSheet';
@@ -37,7 +37,7 @@ export function TaskStyleSheet({ taskIds }: { readonly taskIds: Iterable<string>
       subtitle={
         tasks.length === 1 ? sampleTask.name : t('common.taskCount', { count: tasks.length })
       }
-      isDirty={Object.keys(patch).length > 0}
+      isDirty={hasStyleChanges(tasks, patch)}
       onSubmit={saveStyle}
     >
       <BarPreview

@@ -21,3 +21,10 @@ export function findMixedProperties(
       styles.some((style) => style[property] !== styles[0][property]),
   );
 }
+
+export function hasStyleChanges(styles: readonly TaskStyle[], patch: Partial<TaskStyle>): boolean {
+  return STYLE_PROPERTIES.some(
+    (property) =>
+      patch[property] !== undefined && styles.some((style) => style[property] !== patch[property]),
+  );
+}
