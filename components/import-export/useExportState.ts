@@ -48,6 +48,7 @@ export function useExportState(visibleRange: VisibleRange | null): ExportState {
   const [range, setRange] = useState<ExportState['range']>('wholeChart');
   const [pageSetup, setPageSetup] = useState(DEFAULT_PAGE_SETUP);
   const source = useExportSource(range === 'visibleRange' ? visibleRange : null);
+  // React Compiler keeps the identity of this callback until one of its three inputs changes.
   const { value: layout, isPending } = useJobResult(() => layOutChart(source, format, pageSetup));
   return {
     format,

@@ -18,7 +18,7 @@ import { formatBarLabel } from './taskFields';
 import { estimateTextWidth, getLineHeight, ellipsizeText } from './text';
 
 const LABEL_GAP = 8;
-const MAX_LABEL_WIDTH = 260;
+const MAX_LABEL_WIDTH_EM = 22;
 /** A label skips an arrow bend up to this far from its bar. Otherwise it sits above the arrow. */
 const MAX_BEND_DISTANCE = 110;
 
@@ -41,7 +41,7 @@ export function layOutBarLabel(
 ): ChartText {
   const { fontFamily, fontSize } = appearance.style;
   const font = { fontFamily, fontSize, isBold: appearance.kind !== 'task' };
-  const text = ellipsizeText(fullText, MAX_LABEL_WIDTH, font);
+  const text = ellipsizeText(fullText, MAX_LABEL_WIDTH_EM * fontSize, font);
   const width = Math.ceil(estimateTextWidth(text, font));
   const height = getLineHeight(fontSize);
   return {

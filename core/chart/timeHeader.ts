@@ -47,6 +47,11 @@ const formatShortDate: DayFormatter = (day, { formatter }) => formatter.formatSh
 const formatShortMonth: DayFormatter = (day, { formatter }) => formatter.formatShortMonth(day);
 const formatWeekdayInitial: DayFormatter = (day, { formatter }) =>
   formatter.formatWeekday(getWeekday(day), 'narrow');
+// Vietnamese initials (T2, T3 and so on) differ only in their digit.
+const formatWeekdayCharacter: DayFormatter = (day, scene) => {
+  const initial = formatWeekdayInitial(day, scene);
+  return /\d/.exec(initial)?.[0] ?? initial.charAt(0);
+};
 const formatBareWeekNumber: DayFormatter = (day, scene) =>
   String(getVisibleWeekNumber(day, scene) ?? '');
 const formatWeekNumber: DayFormatter = (day, scene) => {
@@ -58,10 +63,7 @@ const TIERS = {
   dayOfMonth: { getPeriod: getDayPeriod, formats: [{ formatLabel: formatDayOfMonth }] },
   weekday: {
     getPeriod: getDayPeriod,
-    formats: [
-      { formatLabel: formatWeekdayInitial },
-      { formatLabel: (day, scene) => formatWeekdayInitial(day, scene).charAt(0) },
-    ],
+    formats: [{ formatLabel: formatWeekdayInitial }, { formatLabel: formatWeekdayCharacter }],
   },
   week: {
     getPeriod: getWeekPeriod,

@@ -116,3 +116,29 @@ test('keeps the SVG inside the script of the raster page', () => {
 
   expect(html.match(/<\/script|<!--/g)).toEqual(['</script']);
 });
+
+test.each([
+  ['one milestone', { tasks: [{ id: 'M', durationDays: 0 }] }],
+  [
+    'the longest task',
+    {
+      tasks: [
+        { id: 'A', durationDays: 10_000, percentDone: 99 },
+        { id: 'B', percentDone: 1 },
+      ],
+    },
+  ],
+  [
+    'a callout wider than the page',
+    { tasks: [{ id: 'A' }], annotations: [buildAnnotation({ width: 2000 })] },
+  ],
+  [
+    'a callout over its bar',
+    { tasks: [{ id: 'A' }], annotations: [buildAnnotation({ taskId: 'A', x: -1, y: 0 })] },
+  ],
+])('draws %s with finite coordinates', (_description, spec) => {
+  const html = runJob(renderHtml(paginateProject(buildProject(spec))));
+
+  expect(html).toContain('Page 1 of');
+  expect(html).not.toMatch(/NaN|Infinity/);
+});

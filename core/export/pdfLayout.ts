@@ -19,7 +19,7 @@ import { getTableWidth, measureColumns, splitColumns } from './tableColumns';
 
 /** Holds the largest project on the smallest paper; only tiling can exceed it by much. */
 export const MAX_PAGE_COUNT = 2500;
-export const MIN_PRINTED_FONT_SIZE = 7;
+const MIN_PRINTED_FONT_SIZE = 7;
 
 /** Portrait, in whole typographic points. */
 const PAPER_DIMENSIONS: Record<PaperSize, Size> = {

@@ -9,6 +9,8 @@ import type { PdfRequest } from '@/types/export.types';
 import { launchChromium } from './chromium';
 
 const POINTS_PER_INCH = 72;
+/** Several hundred pages can exceed Playwright's default of 30 seconds. */
+const LOAD_TIMEOUT_MS = 300_000;
 const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
 const pdfRequestSchema = z.object({
@@ -22,7 +24,7 @@ async function renderPdf({ html, pageWidth, pageHeight }: PdfRequest): Promise<B
   const browser = await launchChromium();
   try {
     const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
-    await page.setContent(html);
+    await page.setContent(html, { timeout: LOAD_TIMEOUT_MS });
     return await page.pdf({
       width: `${pageWidth / POINTS_PER_INCH}in`,
       height: `${pageHeight / POINTS_PER_INCH}in`,
