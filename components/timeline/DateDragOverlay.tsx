@@ -13,7 +13,7 @@ import { computeRowLayout } from '@/core/chart/chartLayout';
 import { mergePaths } from '@/core/chart/paths';
 import { inflateRect, toRelativeRect } from '@/core/chart/rect';
 import { hasChildren } from '@/core/outline/tree';
-import { intersectRects, listRowIndices, TILE_WIDTH } from '@/core/viewport/tiles';
+import { intersectRects, listRowIndices } from '@/core/viewport/tiles';
 import type { DragMotion } from '@/hooks/canvas/useDragTracker';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import type { PreviewOfType } from '@/types/canvas.types';
@@ -79,8 +79,8 @@ export function LiftedBar({
   const originalX = getBarRect({ ...scene, schedule: originalSchedule }, rowIndex).x;
   // The copy is drawn at `bar` and moved back to its original position, where `offsetX` starts.
   const left = originalX - bar.x;
-  const crop = bar.width > window.width ? window : bar;
-  const cropWindow = inflateRect(crop, TILE_WIDTH);
+  // A short bar is drawn whole, because a link may hold its landing position outside `window`.
+  const cropWindow = inflateRect(bar.width > window.width ? window : bar, RING_MARGIN);
   const surface = intersectRects(inflateRect(bar, RING_MARGIN), cropWindow);
   if (surface === null) return null;
   const paths = buildBarPaths(appearance, toRelativeRect(bar, surface), colors, surface.width);

@@ -47,6 +47,9 @@ const createStyles = defineStyles(({ colors }) => ({
   marker: {
     position: 'absolute',
     paddingHorizontal: SPACING.xs,
+    overflow: 'hidden',
+    borderRadius: 5,
+    backgroundColor: colors.surface,
     fontFamily: FONTS.medium,
     fontSize: 11,
     lineHeight: MARKER_HEIGHT,
