@@ -62,3 +62,14 @@ test('a toast stays clear of the floating button', async ({ page }) => {
 
   expect(toast.y + toast.height).toBeLessThanOrEqual(button.y);
 });
+
+test('tapping the scrim closes a sheet', async ({ page }) => {
+  await tapButton(page, 'Sort by');
+  await waitForSheet(page);
+
+  // The scrim ignores taps until the entry timeout, which can fire after the motion has stopped.
+  await expect(async () => {
+    await page.getByTestId('sheet-scrim').tap({ position: { x: 100, y: 100 } });
+    await expect(page.getByRole('dialog')).toHaveCount(0, { timeout: 1000 });
+  }).toPass();
+});
