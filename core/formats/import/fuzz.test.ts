@@ -45,7 +45,7 @@ const mutationsArbitrary = fc.array(
   { minLength: 1, maxLength: 4 },
 );
 
-/** Replaces tokens of `text`. Mutating only numbers keeps the syntax valid and reaches deeper code. */
+/** Replaces tokens of `text`. Replacing only numbers keeps the syntax valid. */
 function mutateText(text: string): fc.Arbitrary<string> {
   const tokens = [...(text.match(TOKEN_PATTERN) ?? [])];
   const allIndices = [...tokens.keys()];

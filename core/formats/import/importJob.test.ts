@@ -102,6 +102,12 @@ describe('refusals', () => {
     },
   );
 
+  test('finds nothing to import in an empty file of any type', async () => {
+    expect(await getRefusal(createFileSource('plan.gan', ''))).toEqual({
+      reason: 'nothingToImport',
+    });
+  });
+
   test('finds nothing to import in blank clipboard text', async () => {
     expect(await getRefusal(createClipboardSource(' \n'))).toEqual({ reason: 'nothingToImport' });
   });

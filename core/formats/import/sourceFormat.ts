@@ -42,6 +42,7 @@ function classifyPlainText(text: string, fileName: string, matcher: HeaderMatche
 }
 
 function classifyText(text: string, fileName: string, matcher: HeaderMatcher): SourceContent {
+  if (!/\S/.test(text)) throw new ImportError({ reason: 'nothingToImport' });
   const sample = text.slice(0, SAMPLE_LENGTH).trimStart();
   if (JSON_OBJECT_PATTERN.test(sample)) return { format: 'json', text };
   if (!XML_PATTERN.test(sample))

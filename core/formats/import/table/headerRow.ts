@@ -1,5 +1,4 @@
 import { parseNumber } from '../values/number';
-import { cleanName } from '../values/text';
 import { isDateText } from './columnContent';
 import { countHeaderFields, type HeaderMatcher } from './headerMatcher';
 import { getCell, HEADER_SEARCH_ROW_COUNT, isFilledCell, type TableRow } from './table';

@@ -28,7 +28,7 @@ function normalizeReference(reference: string): string {
   return text.endsWith('.') || text.endsWith('.0') ? text.replace(/(?:\.0){0,3}\.?$/, '') : text;
 }
 
-/** A spreadsheet with a decimal comma saves the key 1.2 as `1,2`. As a reference, that is a list. */
+/** A decimal-comma spreadsheet saves the key 1.2 as `1,2`. As a reference, that is a list. */
 export function normalizeKey(key: string): string {
   return NORMALIZED_KEY_PATTERN.test(key)
     ? key

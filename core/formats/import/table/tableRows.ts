@@ -19,6 +19,7 @@ import type { MappedTable } from './mappedTable';
 
 /** Microsoft Project appends the assignment units, as in `Ann[50%]`. */
 const ASSIGNMENT_UNITS_PATTERN = /\[[\d.,]{1,8} ?%\]/g;
+const OTHER_SEPARATOR_PATTERN = /[\n、，；]/g;
 
 export interface RowContext {
   readonly table: MappedTable;
@@ -103,17 +104,21 @@ function createFieldsReader(
 }
 
 function createResourcesReader(table: MappedTable): RowReader<string[]> {
+  const { hasExportHeaders } = table;
   const columns = table.getValueColumns('resources');
   // Where semicolons separate the people, a comma belongs to a name such as `Lee, Ann`.
   const hasSemicolons = columns.some((cells) =>
     cells.some((cell) => cell.includes(LIST_SEPARATOR)),
   );
-  const separator = table.hasExportHeaders || hasSemicolons ? LIST_SEPARATOR : ',';
-  const parseNames = memoize((text: string) =>
-    splitList(cleanName(text).replace(ASSIGNMENT_UNITS_PATTERN, ''), separator)
+  const separator = hasExportHeaders || hasSemicolons ? LIST_SEPARATOR : ',';
+  const parseNames = memoize((text: string) => {
+    const listText = hasExportHeaders
+      ? text
+      : text.replace(ASSIGNMENT_UNITS_PATTERN, '').replace(OTHER_SEPARATOR_PATTERN, separator);
+    return splitList(listText, separator)
       .map(cleanName)
-      .filter((name) => name !== ''),
-  );
+      .filter((name) => name !== '');
+  });
   return (rowIndex) => columns.flatMap((cells) => parseNames(cells[rowIndex]));
 }
 

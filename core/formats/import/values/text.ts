@@ -3,7 +3,8 @@ import { normalizeSearchText } from '@/core/outline/searchText';
 const TAB_WIDTH = 4;
 const MAX_INDENT_LENGTH = 1024;
 const INVISIBLE_MARK_PATTERN = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
-const PLACEHOLDER_PATTERN = /^(?:[-–—]+|none|null|nan|n\/?a)$/i;
+/** Case-sensitive, because `Na` and `Nan` are names of people. */
+const PLACEHOLDER_PATTERN = /^(?:[-–—]+|[Nn]one|NONE|null|NULL|nan|NaN|N\/?A|n\/a)$/;
 const WORD_PATTERN = /[%#]|[\p{L}\p{M}]+|\d+/gu;
 
 /** Removes direction marks, zero-width spaces and surrounding whitespace. */
