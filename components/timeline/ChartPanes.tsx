@@ -1,11 +1,11 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { OutlinePane } from '@/components/outline/OutlinePane';
-import { buildHitMap } from '@/core/gestures/hitMap';
 import { getMountedWindow } from '@/core/viewport/tiles';
 import type { DragMotion } from '@/hooks/canvas/useDragTracker';
+import { useHitMap } from '@/hooks/canvas/useHitMap';
 import type { PressHandlers } from '@/hooks/canvas/usePressHandlers';
 import type { Viewport } from '@/hooks/canvas/useViewport';
 import { useVisibleRect } from '@/hooks/canvas/useVisibleRect';
@@ -50,10 +50,7 @@ export function ChartPanes({
   // React Compiler memoizes the copy by value, so `window` keeps its identity until a tile enters.
   const { x, y, width, height } = getMountedWindow(visibleRect);
   const window = { x, y, width, height };
-
-  useEffect(() => {
-    viewport.hitMap.set(buildHitMap(scene, window, outlineLayout, selection));
-  }, [viewport, scene, window, outlineLayout, selection]);
+  useHitMap(viewport, scene, window, outlineLayout, selection);
 
   return (
     <>
