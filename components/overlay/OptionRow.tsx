@@ -12,6 +12,8 @@ export interface Option<Value> {
   readonly value: Value;
   readonly label: string;
   readonly description?: string;
+  /** Replaces `description` in a long list: it runs only for mounted rows and is not searched. */
+  readonly getDescription?: () => string;
   readonly icon?: IconName;
   readonly color?: HexColor;
   readonly isDisabled?: boolean;
@@ -26,11 +28,12 @@ interface OptionRowProps {
 export function OptionRow({ option, isSelected, onPress }: OptionRowProps): ReactNode {
   const rowStyles = useThemedStyles(createRowStyles);
   const styles = useThemedStyles(createStyles);
+  const description = option.description ?? option.getDescription?.();
   return (
     <Touchable
       role="radio"
       label={option.label}
-      accessibilityHint={option.description}
+      accessibilityHint={description}
       aria-checked={isSelected}
       isDisabled={option.isDisabled}
       onPress={onPress}
@@ -39,7 +42,7 @@ export function OptionRow({ option, isSelected, onPress }: OptionRowProps): Reac
     >
       {option.color ? <ColorMark color={option.color} /> : null}
       {option.icon && <Icon name={option.icon} color="brand" />}
-      <RowText title={option.label} subtitle={option.description} />
+      <RowText title={option.label} subtitle={description} />
       {isSelected && <Icon name="check" color="actionForeground" />}
     </Touchable>
   );

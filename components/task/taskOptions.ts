@@ -20,7 +20,7 @@ export function listTaskOptions(schedule: Schedule, formatter: Formatter): Optio
   return schedule.project.tasks.map(({ id, name, color }, taskIndex) => ({
     value: id,
     label: name,
-    description: describeTask(schedule, taskIndex, formatter),
+    getDescription: () => describeTask(schedule, taskIndex, formatter),
     color,
   }));
 }
