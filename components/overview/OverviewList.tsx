@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { SIZES, SPACING } from '@/constants/theme';
 import { computeOverview } from '@/core/schedule/overview';
+import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';
 import type { Schedule } from '@/types/schedule.types';
 
@@ -29,6 +30,7 @@ interface OverviewListProps {
 
 export function OverviewList({ schedule, onSelectTask }: OverviewListProps): ReactNode {
   const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
   const insets = useSafeAreaInsets();
   const today = useToday();
   const [expandedKeys, setExpandedKeys] = useState<readonly SectionKey[]>([]);
@@ -39,7 +41,7 @@ export function OverviewList({ schedule, onSelectTask }: OverviewListProps): Rea
     return (
       <Section
         label={t(`overview.sections.${key}`)}
-        detail={isEmpty ? undefined : t('common.taskCount', { count: taskCount })}
+        detail={isEmpty ? undefined : formatNumber(taskCount)}
         style={[styles.header, !isEmpty && styles.headerAboveRows]}
       >
         {isEmpty && (

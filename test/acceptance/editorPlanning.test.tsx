@@ -3,3 +3,4 @@ import './editor/filter.cases';
 import './editor/planning.cases';
 import './editor/overview.cases';
 import './editor/screen.cases';
+import './editor/editFeedback.cases';

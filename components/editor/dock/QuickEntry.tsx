@@ -108,7 +108,7 @@ const createStyles = defineStyles(({ colors }) => ({
     gap: SPACING.sm,
     paddingRight: SPACING.sm,
   },
-  secondRow: { paddingLeft: SIZES.pageGutter },
+  secondRow: { flexWrap: 'wrap', rowGap: 0, paddingLeft: SIZES.pageGutter },
   growing: { flex: 1 },
   shrinking: { flexShrink: 1 },
   fieldButton: { width: SIZES.fieldHeight, height: SIZES.fieldHeight },

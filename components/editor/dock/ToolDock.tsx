@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { isSelecting } from '@/components/editor/commands/selectors';
@@ -15,6 +15,8 @@ import { Toolbar } from './Toolbar';
 
 export const SELECTION_CARD_HEIGHT = 58;
 const WIDE_CARD_WIDTH = 440;
+/** The toolbar's part of a row that it shares with the selection card. */
+const SHARED_TOOLBAR_RATIO = 0.54;
 
 /**
  * The toolbar and the selection card. The card overlaps the chart, so that a selection does not
@@ -26,6 +28,7 @@ export function ToolDock(): ReactNode {
   const { isWide, isShort } = useWindowClass();
   const hasCard = useProjectSelector(isSelecting);
   const hasFloatingCard = hasCard && !isShort;
+  const barWidth = useWindowDimensions().width - left - right;
   const handleLayout = useToastInset(useIsFocused());
   return (
     <View onLayout={handleLayout} style={hasFloatingCard && styles.overlappingDock}>
@@ -42,7 +45,7 @@ export function ToolDock(): ReactNode {
         ]}
       >
         {hasCard && isShort && <SelectionCard />}
-        <Toolbar />
+        <Toolbar width={hasCard && isShort ? barWidth * SHARED_TOOLBAR_RATIO : barWidth} />
       </View>
     </View>
   );

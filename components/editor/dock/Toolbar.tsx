@@ -1,51 +1,79 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useExecuteCommand } from '@/components/editor/commands/CommandContext';
 import { CommandToolButton } from '@/components/editor/commands/CommandToolButton';
+import { COMMANDS } from '@/components/editor/commands/registry';
 import { isSelecting } from '@/components/editor/commands/selectors';
 import { useCommand } from '@/components/editor/commands/useCommand';
+import { estimateLabelWidth } from '@/components/editor/estimateLabelWidth';
 import { MoreSheet } from '@/components/editor/sheets/MoreSheet';
-import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { MAX_COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { ToolButton } from '@/components/ui/ToolButton';
-import { SPACING } from '@/constants/theme';
+import { Touchable } from '@/components/ui/Touchable';
+import { SIZES, SPACING } from '@/constants/theme';
 import { useOverlay } from '@/hooks/useOverlay';
 import { useProjectSelector } from '@/hooks/useProjectSelector';
+import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import { useWindowClass } from '@/hooks/useWindowClass';
+import type { OpenProjectState } from '@/types/openProject.types';
 
-import { getToolbarLayout } from './toolbarLayout';
+import { computeToolbarLayout, type ToolbarKind, type ToolbarLayout } from './toolbarLayout';
 
-export function Toolbar(): ReactNode {
+const TOOLBAR_PADDING = 6;
+const TOOL_PADDING = 2;
+const ADD_BUTTON = { margin: 10, padding: 15, iconSize: 22, labelPadding: 6 };
+
+function getPhoneToolbarKind(state: OpenProjectState): ToolbarKind {
+  return isSelecting(state) && state.viewState.selectedAnnotationId === null ? 'selection' : 'idle';
+}
+
+function useToolbarLayout(width: number): ToolbarLayout {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const { isWide, isShort } = useWindowClass();
+  const phoneKind = useProjectSelector(getPhoneToolbarKind);
+  const iconAddButton = ADD_BUTTON.margin + 2 * ADD_BUTTON.padding + ADD_BUTTON.iconSize;
+  const addLabelWidth = estimateLabelWidth(t('fields.types.task'), 'button', fontScale);
+
+  function getToolWidth(label: string): number {
+    const labelWidth = estimateLabelWidth(label, 'toolLabel', fontScale);
+    return Math.max(SIZES.touchTarget, labelWidth + 2 * TOOL_PADDING);
+  }
+
+  return computeToolbarLayout(isWide && !isShort ? 'full' : phoneKind, {
+    available: width - 2 * TOOLBAR_PADDING,
+    iconAddButton,
+    labeledAddButton: iconAddButton + addLabelWidth + 2 * ADD_BUTTON.labelPadding,
+    moreButton: getToolWidth(t('editor.commands.more')),
+    getCommandWidth: (commandId) => getToolWidth(COMMANDS[commandId].getLabel(t)),
+  });
+}
+
+export function Toolbar({ width }: { readonly width: number }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useThemedStyles(createStyles);
   const { showSheet } = useOverlay();
   const executeCommand = useExecuteCommand();
-  const addTaskProps = useCommand('addTask');
-  const { isWide, isShort } = useWindowClass();
-  const windowWidth = useWindowDimensions().width;
-  const isSelectingTasks = useProjectSelector(
-    (state) => isSelecting(state) && state.viewState.selectedAnnotationId === null,
-  );
-  const layout = getToolbarLayout({ isWide, isShort, windowWidth, isSelectingTasks });
+  const { isShort } = useWindowClass();
+  const { addButton, commandIds, overflowCommandIds, hasMoreButton } = useToolbarLayout(width);
   return (
-    <View role="toolbar" style={[styles.toolbar, isShort && styles.shortToolbar]}>
-      {layout.hasAddButton && (
-        <Button
-          {...addTaskProps}
-          label={t('fields.types.task')}
-          accessibilityLabel={addTaskProps.label}
-          isCompact
-          style={styles.addButton}
-        />
-      )}
-      {layout.commandIds.map((commandId) => (
+    <View role="toolbar" style={[styles.toolbar, isShort && styles.shortToolbar, { width }]}>
+      {addButton !== 'none' && <AddTaskButton hasLabel={addButton === 'labeled'} />}
+      {commandIds.map((commandId) => (
         <CommandToolButton key={commandId} commandId={commandId} style={styles.tool} />
       ))}
-      {layout.hasMoreButton && (
+      {hasMoreButton && (
         <ToolButton
           icon="more-horiz"
           label={t('editor.commands.more')}
-          onPress={() => showSheet(<MoreSheet executeCommand={executeCommand} />)}
+          onPress={() =>
+            showSheet(
+              <MoreSheet overflowCommandIds={overflowCommandIds} executeCommand={executeCommand} />,
+            )
+          }
           style={styles.tool}
         />
       )}
@@ -53,15 +81,45 @@ export function Toolbar(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+function AddTaskButton({ hasLabel }: { readonly hasLabel: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  const { icon, ...controlProps } = useCommand('addTask');
+  return (
+    <Touchable {...controlProps} style={styles.addButton}>
+      <Icon name={icon} size={ADD_BUTTON.iconSize} color="onAction" />
+      {hasLabel && (
+        <Text
+          variant="button"
+          color="onAction"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.addLabel}
+        >
+          {t('fields.types.task')}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const createStyles = defineStyles(({ colors }) => ({
   toolbar: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: 6,
+    paddingHorizontal: TOOLBAR_PADDING,
     paddingVertical: SPACING.sm,
   },
-  shortToolbar: { flex: 1, paddingVertical: 3 },
-  addButton: { maxWidth: '40%', marginLeft: 10, marginRight: SPACING.xs, paddingRight: 20 },
+  shortToolbar: { paddingVertical: 3 },
+  addButton: {
+    height: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: ADD_BUTTON.margin,
+    paddingHorizontal: ADD_BUTTON.padding,
+    borderRadius: 14,
+    backgroundColor: colors.action,
+  },
+  addLabel: { paddingHorizontal: ADD_BUTTON.labelPadding },
   // Widths follow the labels, so a long translation takes room from the short ones.
-  tool: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 2 },
-});
+  tool: { flexGrow: 1, flexShrink: 1, paddingHorizontal: TOOL_PADDING },
+}));

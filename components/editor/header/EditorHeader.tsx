@@ -1,18 +1,25 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useExecuteCommand } from '@/components/editor/commands/CommandContext';
 import { CommandIconButton } from '@/components/editor/commands/CommandIconButton';
 import { MenuSheet } from '@/components/editor/sheets/MenuSheet';
 import { IconButton } from '@/components/ui/IconButton';
-import { SIZES, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
+import { clamp } from '@/core/math';
 import { useOverlay } from '@/hooks/useOverlay';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useWindowClass } from '@/hooks/useWindowClass';
 
 import { ProjectTitle } from './ProjectTitle';
 import { ViewControls } from './ViewControls';
+
+// The widths of the single-row header, in points.
+const TITLE_AND_BUTTONS_WIDTH = 370;
+const MIN_CONTROLS_WIDTH = 290;
+const MAX_CONTROLS_WIDTH = 396;
 
 interface EditorHeaderProps {
   /** Drops the second row, to leave room for the chart above the keyboard. */
@@ -26,6 +33,8 @@ export function EditorHeader({ isTyping, onZoom }: EditorHeaderProps): ReactNode
   const { showSheet } = useOverlay();
   const executeCommand = useExecuteCommand();
   const { isWide, isShort } = useWindowClass();
+  const { left, right } = useSafeAreaInsets();
+  const rowWidth = useWindowDimensions().width - left - right - 2 * SPACING.xs;
   const isSingleRow = isWide || isShort;
   return (
     <View style={[styles.header, isShort && styles.shortHeader]}>
@@ -40,7 +49,11 @@ export function EditorHeader({ isTyping, onZoom }: EditorHeaderProps): ReactNode
         {isSingleRow && (
           <ViewControls
             onZoom={onZoom}
-            style={isWide ? styles.wideControls : styles.narrowControls}
+            width={clamp(
+              rowWidth - TITLE_AND_BUTTONS_WIDTH,
+              MIN_CONTROLS_WIDTH,
+              MAX_CONTROLS_WIDTH,
+            )}
           />
         )}
         <CommandIconButton commandId="undo" />
@@ -51,7 +64,7 @@ export function EditorHeader({ isTyping, onZoom }: EditorHeaderProps): ReactNode
           onPress={() => showSheet(<MenuSheet executeCommand={executeCommand} />)}
         />
       </View>
-      {!isSingleRow && !isTyping && <ViewControls onZoom={onZoom} style={styles.secondRow} />}
+      {!isSingleRow && !isTyping && <ViewControls onZoom={onZoom} width={rowWidth - SPACING.md} />}
     </View>
   );
 }
@@ -60,7 +73,4 @@ const styles = StyleSheet.create({
   header: { gap: SPACING.xs, paddingHorizontal: SPACING.xs, paddingVertical: 6 },
   shortHeader: { paddingVertical: 3 },
   row: { flexDirection: 'row', alignItems: 'center' },
-  secondRow: { paddingLeft: SIZES.pageGutter - SPACING.xs },
-  wideControls: { width: 372 },
-  narrowControls: { width: 336 },
 });

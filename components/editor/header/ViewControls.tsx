@@ -1,27 +1,38 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CommandIconButton } from '@/components/editor/commands/CommandIconButton';
+import { estimateLabelWidth } from '@/components/editor/estimateLabelWidth';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { SPACING } from '@/constants/theme';
+import { SIZES, SPACING } from '@/constants/theme';
 import { getZoomLevel, ZOOM_PRESETS } from '@/core/chart/timeScale';
 import { useProjectSelector } from '@/hooks/useProjectSelector';
 import { ZOOM_LEVELS } from '@/types/view.types';
 
+/** The four buttons, and the padding inside and beside the zoom control. */
+const FIXED_WIDTH = 4 * SIZES.touchTarget + SPACING.xl;
+
 interface ViewControlsProps {
+  readonly width: number;
   readonly onZoom: (dayWidth: number) => void;
-  readonly style: StyleProp<ViewStyle>;
 }
 
-export function ViewControls({ onZoom, style }: ViewControlsProps): ReactNode {
+/** Export is also in the menu, so it gives way when the zoom labels need its room. */
+export function ViewControls({ width, onZoom }: ViewControlsProps): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const zoomLevel = useProjectSelector((state) => getZoomLevel(state.viewState.dayWidth));
+  const options = ZOOM_LEVELS.map((value) => ({ value, label: t(`editor.zoom.${value}`) }));
+  const maxLabelWidth = (width - FIXED_WIDTH) / options.length;
+  const hasExportButton = options.every(
+    ({ label }) => estimateLabelWidth(label, 'control', fontScale) <= maxLabelWidth,
+  );
   return (
-    <View style={[styles.row, style]}>
+    <View style={[styles.row, { width }]}>
       <SegmentedControl
         label={t('editor.zoom.label')}
-        options={ZOOM_LEVELS.map((value) => ({ value, label: t(`editor.zoom.${value}`) }))}
+        options={options}
         value={zoomLevel}
         onChange={(level) => onZoom(ZOOM_PRESETS[level])}
         style={styles.zoom}
@@ -29,12 +40,12 @@ export function ViewControls({ onZoom, style }: ViewControlsProps): ReactNode {
       <CommandIconButton commandId="scrollToToday" />
       <CommandIconButton commandId="toggleCriticalPath" selectedTone="error" />
       <CommandIconButton commandId="openFilter" />
-      <CommandIconButton commandId="export" />
+      {hasExportButton && <CommandIconButton commandId="export" />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
   zoom: { flex: 1, marginRight: SPACING.xs },
 });

@@ -19,16 +19,20 @@ interface FilterSheetProps {
   readonly onApply: (filter: TaskFilter, sortKey: SortKey) => void;
 }
 
+function useMatchingIndices(filter: TaskFilter): readonly number[] {
+  const { schedule } = useOpenProject();
+  const today = useToday();
+  return findMatchingIndices(schedule, filter, today);
+}
+
 /** Edits a draft of the filter and the sort, and counts its matches before they are applied. */
 export function FilterSheet({ onApply }: FilterSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { schedule, viewState } = useOpenProject();
-  const today = useToday();
+  const { viewState } = useOpenProject();
   const closeSheet = useCloseSheet();
   const [filter, setFilter] = useState(viewState.filter);
   const [sortKey, setSortKey] = useState(viewState.sortKey);
-  const deferredFilter = useDeferredValue(filter);
-  const matchCount = findMatchingIndices(schedule, deferredFilter, today).length;
+  const matchCount = useMatchingIndices(useDeferredValue(filter)).length;
 
   function resetDraft(): void {
     setFilter(EMPTY_FILTER);

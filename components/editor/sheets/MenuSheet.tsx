@@ -15,7 +15,7 @@ const PROJECT_COMMAND_IDS: readonly CommandId[] = [
   'openOverview',
   'openProjectSettings',
   'openResources',
-  'selectAll',
+
   'import',
   'export',
   'print',

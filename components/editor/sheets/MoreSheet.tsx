@@ -29,18 +29,22 @@ function listCommandIds(state: OpenProjectState): CommandId[] {
   return rows.flat();
 }
 
-/** The selection commands that do not fit in the toolbar. */
-export function MoreSheet({
-  executeCommand,
-}: {
+interface MoreSheetProps {
+  /** The toolbar commands for which the toolbar has no room. */
+  readonly overflowCommandIds: readonly CommandId[];
   readonly executeCommand: ExecuteCommand;
-}): ReactNode {
+}
+
+/** The selection commands that do not fit in the toolbar. */
+export function MoreSheet({ overflowCommandIds, executeCommand }: MoreSheetProps): ReactNode {
   const { t } = useTranslation();
   const { state, createAction } = useSheetActions(executeCommand);
   const { selectedTaskIds } = state.viewState;
   const deleteLabel = hasSelectedTasks(state)
     ? t('editor.deletion.action', { count: countDeletedTasks(state.project, selectedTaskIds) })
     : t('common.delete');
+  const commandIds = new Set([...listCommandIds(state), ...overflowCommandIds]);
+  const gridActions = [...commandIds].filter((id) => id !== 'delete').map(createAction);
   const deleteAction = { ...createAction('delete'), label: deleteLabel, isDestructive: true };
   return (
     <ActionSheet
@@ -50,7 +54,7 @@ export function MoreSheet({
           ? t('editor.selection.count', { count: selectedTaskIds.size })
           : t('editor.commands.more')
       }
-      actions={[...listCommandIds(state).map(createAction), deleteAction]}
+      actions={[...gridActions, deleteAction]}
     >
       {isSorted(state) && (
         <Banner tone="action" isRounded message={t('editor.sort.blocksReordering')} />

@@ -52,6 +52,16 @@ describe('selection', () => {
       expect(screen.getByRole('button', { name })).toBeDisabled();
   });
 
+  test('offers a command under More when the toolbar has no room for it', async () => {
+    await openPlan(FLAT_PLAN, { windowSize: { width: 320, height: 568 } });
+    await selectTasks('A');
+    expect(screen.queryByRole('button', { name: 'Style' })).toBeNull();
+
+    await pressButton('More');
+
+    expect(screen.getByRole('button', { name: 'Style' })).toBeEnabled();
+  });
+
   test('enables the selection commands of the tablet toolbar', async () => {
     const names = [
       '−1 day',
