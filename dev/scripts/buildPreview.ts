@@ -2,4 +2,4 @@
 import { runExpoCommand } from './expoCli';
 import { PREVIEW_DIRECTORY } from './outputDirectories';
 
-runExpoCommand(['export', 'dev', '--platform', 'web', '--output-dir', PREVIEW_DIRECTORY]);
+runExpoCommand(['export', '--platform', 'web', '--output-dir', PREVIEW_DIRECTORY, 'dev']);
