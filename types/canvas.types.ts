@@ -1,7 +1,6 @@
 import type { Point, Rect } from './chart.types';
 import type { EditError } from './edit.types';
 import type { Annotation, DateRange, EpochDay, TaskField } from './project.types';
-import type { Schedule } from './schedule.types';
 import type { ViewState, VisibleRange } from './view.types';
 
 // Canvas coordinates start at the top left corner of the outline header and do not scroll.
@@ -128,15 +127,9 @@ export interface DropTarget {
   readonly depth: number;
 }
 
-/** The result that a drag would have if it ended now. `rowIndex` is the row of the dragged task. */
+/** What the overlays of a drag show. `rowIndex` is the row of the dragged task. */
 export type DragPreview =
-  | {
-      readonly type: 'dates';
-      readonly rowIndex: number;
-      readonly isMove: boolean;
-      readonly schedule: Schedule;
-      readonly originalSchedule: Schedule;
-    }
+  | { readonly type: 'dates'; readonly rowIndex: number; readonly isMove: boolean }
   | {
       readonly type: 'link';
       readonly rowIndex: number;

@@ -2,32 +2,26 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ROW_HEIGHT } from '@/core/chart/metrics';
-import { getScheduledTask } from '@/core/schedule/scheduledTask';
 import { sumWidths } from '@/core/viewport/outlineLayout';
 import { BAND_HEIGHT, listRowIndices } from '@/core/viewport/tiles';
+import { useChartScenes } from '@/hooks/canvas/useChartScenes';
 import type { OutlineColumn } from '@/types/canvas.types';
-import type { ChartScene } from '@/types/chart.types';
 
 import { TaskCells } from './OutlineCell';
 
 interface CellBandProps {
-  readonly scene: ChartScene;
   readonly y: number;
   readonly columns: readonly OutlineColumn[];
 }
 
 /** The scrolling columns of one band of rows. */
-export function CellBand({ scene, y, columns }: CellBandProps): ReactNode {
-  const { schedule, rows } = scene;
+export function CellBand({ y, columns }: CellBandProps): ReactNode {
+  const { rows } = useChartScenes().scene;
   return (
     <View style={[styles.band, { top: y, width: sumWidths(columns) }]}>
       {listRowIndices({ y, height: BAND_HEIGHT }, rows.items.length).map((rowIndex, slotIndex) => (
         <View key={slotIndex} style={styles.row}>
-          <TaskCells
-            scene={scene}
-            scheduledTask={getScheduledTask(schedule, rows.items[rowIndex].taskIndex)}
-            columns={columns}
-          />
+          <TaskCells rowIndex={rowIndex} columns={columns} />
         </View>
       ))}
     </View>

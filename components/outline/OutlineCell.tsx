@@ -8,10 +8,10 @@ import {
   formatTaskField,
   getColumnAlignment,
 } from '@/core/chart/taskFields';
+import { getScheduledTask } from '@/core/schedule/scheduledTask';
+import { useChartScenes } from '@/hooks/canvas/useChartScenes';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import type { OutlineColumn } from '@/types/canvas.types';
-import type { ChartScene } from '@/types/chart.types';
-import type { ScheduledTask } from '@/types/schedule.types';
 
 interface OutlineCellProps extends OutlineColumn {
   readonly text: string;
@@ -19,8 +19,7 @@ interface OutlineCellProps extends OutlineColumn {
 }
 
 interface TaskCellsProps {
-  readonly scene: ChartScene;
-  readonly scheduledTask: ScheduledTask;
+  readonly rowIndex: number;
   readonly columns: readonly OutlineColumn[];
 }
 
@@ -42,7 +41,9 @@ export function OutlineCell({ field, width, text, isTitle = false }: OutlineCell
   );
 }
 
-export function TaskCells({ scene, scheduledTask, columns }: TaskCellsProps): ReactNode {
+export function TaskCells({ rowIndex, columns }: TaskCellsProps): ReactNode {
+  const { scene } = useChartScenes();
+  const scheduledTask = getScheduledTask(scene.schedule, scene.rows.items[rowIndex].taskIndex);
   return (
     <>
       {columns.map(({ field, width }) => (

@@ -10,19 +10,19 @@ import Animated, {
 import { RowLayer, TableLayer } from '@/components/timeline/ScrollLayers';
 import { ROW_HEIGHT } from '@/core/chart/metrics';
 import { listBandTops } from '@/core/viewport/tiles';
+import { useChartScenes } from '@/hooks/canvas/useChartScenes';
 import type { PressHandlers } from '@/hooks/canvas/usePressHandlers';
 import { useRowAccessibility } from '@/hooks/canvas/useRowAccessibility';
 import type { Viewport } from '@/hooks/canvas/useViewport';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import type { HitTarget, OutlineLayout, Selection } from '@/types/canvas.types';
-import type { ChartScene, Rect } from '@/types/chart.types';
+import type { Rect } from '@/types/chart.types';
 
 import { CellBand } from './CellBand';
 import { OutlineHeader } from './OutlineHeader';
 import { RowBand } from './RowBand';
 
 interface OutlinePaneProps {
-  readonly scene: ChartScene;
   readonly viewport: Viewport;
   readonly layout: OutlineLayout;
   readonly window: Rect;
@@ -49,7 +49,6 @@ function PressHighlight({ pressedRow }: Pick<OutlinePaneProps, 'pressedRow'>): R
 
 /** The task table: pinned names, and columns that scroll sideways. */
 export function OutlinePane({
-  scene,
   viewport,
   layout,
   window,
@@ -57,6 +56,7 @@ export function OutlinePane({
   pressedRow,
   pressHandlers,
 }: OutlinePaneProps): ReactNode {
+  const { scene } = useChartScenes();
   const styles = useThemedStyles(createStyles);
   const accessibility = useRowAccessibility(scene.formatter, pressHandlers);
   const bandTops = listBandTops({ y: window.y, height: window.height });
@@ -72,7 +72,6 @@ export function OutlinePane({
           {bandTops.map((y, slotIndex) => (
             <RowBand
               key={slotIndex}
-              scene={scene}
               y={y}
               layout={layout}
               selection={selection}
@@ -85,7 +84,7 @@ export function OutlinePane({
             <RowLayer viewport={viewport}>
               <TableLayer viewport={viewport}>
                 {bandTops.map((y, slotIndex) => (
-                  <CellBand key={slotIndex} scene={scene} y={y} columns={scrollingColumns} />
+                  <CellBand key={slotIndex} y={y} columns={scrollingColumns} />
                 ))}
               </TableLayer>
             </RowLayer>

@@ -8,14 +8,13 @@ import { MAX_COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { RADIUS, SHADOWS, SPACING } from '@/constants/theme';
 import { HEADER_HEIGHT, ROW_HEIGHT } from '@/core/chart/metrics';
 import { getRowIndent } from '@/core/viewport/outlineLayout';
+import { useChartScenes } from '@/hooks/canvas/useChartScenes';
 import type { DragMotion } from '@/hooks/canvas/useDragTracker';
 import type { Viewport } from '@/hooks/canvas/useViewport';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import type { OutlineLayout, PreviewOfType } from '@/types/canvas.types';
-import type { ChartScene } from '@/types/chart.types';
 
 interface ReorderOverlayProps {
-  readonly scene: ChartScene;
   readonly viewport: Viewport;
   readonly layout: OutlineLayout;
   readonly preview: PreviewOfType<'reorder'>;
@@ -29,12 +28,12 @@ const DOT_SIZE = 10;
 
 /** The dragged row under the finger, and a line where it would be inserted. */
 export function ReorderOverlay({
-  scene,
   viewport,
   layout: { nameX, nameWidth },
   preview: { rowIndex, dropTarget },
   motion,
 }: ReorderOverlayProps): ReactNode {
+  const { scene } = useChartScenes();
   const styles = useThemedStyles(createStyles);
   const { name } = scene.schedule.project.tasks[scene.rows.items[rowIndex].taskIndex];
   const followStyle = useAnimatedStyle(() => {

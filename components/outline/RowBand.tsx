@@ -5,37 +5,34 @@ import { getScheduledTask } from '@/core/schedule/scheduledTask';
 import { getTaskStatus } from '@/core/schedule/status';
 import { getRowIndent } from '@/core/viewport/outlineLayout';
 import { BAND_HEIGHT, listRowIndices } from '@/core/viewport/tiles';
+import { useChartScenes } from '@/hooks/canvas/useChartScenes';
 import type { RowAccessibility } from '@/hooks/canvas/useRowAccessibility';
 import type { OutlineLayout, Selection } from '@/types/canvas.types';
-import type { ChartScene } from '@/types/chart.types';
 
 import { TaskCells } from './OutlineCell';
 import { OutlineRow } from './OutlineRow';
 import type { RowIconKind } from './RowIcon';
 
 interface RowContentProps {
-  readonly scene: ChartScene;
   readonly layout: OutlineLayout;
   readonly selection: Selection;
   readonly accessibility: RowAccessibility;
 }
 
 function TaskRow({
-  scene,
   rowIndex,
   layout: { leadingColumns, nameWidth },
   selection,
   accessibility,
 }: RowContentProps & { readonly rowIndex: number }): ReactNode {
+  const { scene } = useChartScenes();
   const { taskIndex, isCollapsed, isDimmed } = scene.rows.items[rowIndex];
   const scheduledTask = getScheduledTask(scene.schedule, taskIndex);
   const { task, isParent, depth, durationDays } = scheduledTask;
   const status = getTaskStatus(scheduledTask, scene.today);
   const isSelected = selection.selectedTaskIds.has(task.id);
   const leadingCells =
-    leadingColumns.length === 0 ? null : (
-      <TaskCells scene={scene} scheduledTask={scheduledTask} columns={leadingColumns} />
-    );
+    leadingColumns.length === 0 ? null : <TaskCells rowIndex={rowIndex} columns={leadingColumns} />;
 
   let iconKind: RowIconKind = status;
   if (selection.selectionMode === 'multiple') iconKind = isSelected ? 'checked' : 'unchecked';
@@ -61,19 +58,18 @@ function TaskRow({
 
 /** The pinned part of one band of rows. */
 export function RowBand({
-  scene,
   y,
   layout,
   selection,
   accessibility,
 }: RowContentProps & { readonly y: number }): ReactNode {
+  const { scene } = useChartScenes();
   const rowIndices = listRowIndices({ y, height: BAND_HEIGHT }, scene.rows.items.length);
   return (
     <View testID="outline-band" style={[styles.band, { top: y }]}>
       {rowIndices.map((rowIndex, slotIndex) => (
         <TaskRow
           key={slotIndex}
-          scene={scene}
           rowIndex={rowIndex}
           layout={layout}
           selection={selection}

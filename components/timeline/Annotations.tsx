@@ -11,8 +11,9 @@ import {
 import { drawAnnotation } from '@/core/chart/annotationShapes';
 import { inflateRect } from '@/core/chart/rect';
 import { splitIntoTiles } from '@/core/viewport/tiles';
+import { useChartScenes } from '@/hooks/canvas/useChartScenes';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
-import type { ChartScene, Rect } from '@/types/chart.types';
+import type { Rect } from '@/types/chart.types';
 import type { Annotation } from '@/types/project.types';
 
 import { RING_WIDTH } from './BarOutline';
@@ -21,7 +22,6 @@ import { PathSurface } from './PathSurface';
 import { getRectStyle } from './rectStyle';
 
 interface AnnotationsProps {
-  readonly scene: ChartScene;
   readonly window: Rect;
   readonly selectedId: string | null;
   /** Drawn instead of the project's annotation with the same id. */
@@ -29,7 +29,6 @@ interface AnnotationsProps {
 }
 
 interface AnnotationShapeProps {
-  readonly scene: ChartScene;
   readonly window: Rect;
   readonly annotation: Annotation;
   readonly isSelected: boolean;
@@ -38,12 +37,8 @@ interface AnnotationShapeProps {
 const RING_MARGIN = 5;
 const HANDLE_SIZE = 16;
 
-function AnnotationShape({
-  scene,
-  window,
-  annotation,
-  isSelected,
-}: AnnotationShapeProps): ReactNode {
+function AnnotationShape({ window, annotation, isSelected }: AnnotationShapeProps): ReactNode {
+  const { scene } = useChartScenes();
   const styles = useThemedStyles(createStyles);
   const layout = computeAnnotationLayout(scene, annotation);
   if (layout === null) return null;
@@ -74,11 +69,11 @@ function AnnotationShape({
 }
 
 export function Annotations({
-  scene,
   window,
   selectedId,
   draggedAnnotation,
 }: AnnotationsProps): ReactNode {
+  const { scene } = useChartScenes();
   const annotations = findAnnotationLayouts(scene, window)
     .map(({ annotation }) => annotation)
     .filter(({ id }) => id !== draggedAnnotation?.id)
@@ -88,7 +83,6 @@ export function Annotations({
       {annotations.map((annotation) => (
         <AnnotationShape
           key={annotation.id}
-          scene={scene}
           window={window}
           annotation={annotation}
           isSelected={annotation.id === selectedId}

@@ -5,17 +5,19 @@ import { getBarKind, getBarRect } from '@/core/chart/barGeometry';
 import { BAR_RADIUS } from '@/core/chart/metrics';
 import { inflateRect } from '@/core/chart/rect';
 import { intersectRects } from '@/core/viewport/tiles';
-import type { ChartScene, Rect } from '@/types/chart.types';
+import { useChartScenes } from '@/hooks/canvas/useChartScenes';
+import type { Rect } from '@/types/chart.types';
 
 import { getRectStyle } from './rectStyle';
 
 interface BarOutlineProps {
-  readonly scene: ChartScene;
   readonly rowIndex: number;
   /** A longer bar is cut to this rectangle, which keeps the view small. */
   readonly window: Rect;
   /** The distance from the edge of the bar to the outer edge of the view. */
   readonly margin: number;
+  /** Follows the position of the bar before the current drag. */
+  readonly isCommitted?: boolean;
   readonly style: StyleProp<ViewStyle>;
   readonly testID?: string;
 }
@@ -27,13 +29,15 @@ const DIAMOND_RADIUS = 2;
 
 /** A view in the shape of the bar of a row, for rings and ghosts. */
 export function BarOutline({
-  scene,
   rowIndex,
   window,
   margin,
+  isCommitted = false,
   style,
   testID,
 }: BarOutlineProps): ReactNode {
+  const scenes = useChartScenes();
+  const scene = isCommitted ? scenes.committedScene : scenes.scene;
   const bar = getBarRect(scene, rowIndex);
   const isDiamond =
     getBarKind(scene.schedule, scene.rows.items[rowIndex].taskIndex) === 'milestone';

@@ -6,15 +6,15 @@ import { scheduleOnUI } from 'react-native-worklets';
 import { listAnnotationLayouts } from '@/core/chart/annotationLayout';
 import { HEADER_HEIGHT, ROW_HEIGHT } from '@/core/chart/metrics';
 import { getDaysInSpan } from '@/core/chart/timeScale';
+import { useChartScenes } from '@/hooks/canvas/useChartScenes';
 import { offsetPosition, type Viewport } from '@/hooks/canvas/useViewport';
 import type { ViewportMetrics } from '@/types/canvas.types';
-import type { ChartScene, Rect } from '@/types/chart.types';
+import type { Rect } from '@/types/chart.types';
 
 import { getAdjustableProps } from './adjustableProps';
 import { RowLayer } from './ScrollLayers';
 
 interface ChartAccessibilityProps {
-  readonly scene: ChartScene;
   readonly viewport: Viewport;
   readonly metrics: ViewportMetrics;
   readonly window: Rect;
@@ -30,13 +30,13 @@ const SCROLL_BAR_WIDTH = 24;
  * annotation's element spans the timeline, so it is reachable at any horizontal position.
  */
 export function ChartAccessibility({
-  scene,
   viewport,
   metrics,
   window,
   visibleRect: { x, y, width, height },
   onOpenAnnotation,
 }: ChartAccessibilityProps): ReactNode {
+  const { scene } = useChartScenes();
   const { t } = useTranslation();
   const rowCount = scene.rows.items.length;
   const firstRowNumber = Math.min(Math.floor(y / ROW_HEIGHT) + 1, rowCount);

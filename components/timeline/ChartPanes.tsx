@@ -4,6 +4,7 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import { OutlinePane } from '@/components/outline/OutlinePane';
 import { getMountedWindow } from '@/core/viewport/tiles';
+import { useChartScenes } from '@/hooks/canvas/useChartScenes';
 import type { DragMotion } from '@/hooks/canvas/useDragTracker';
 import { useHitMap } from '@/hooks/canvas/useHitMap';
 import type { PressHandlers } from '@/hooks/canvas/usePressHandlers';
@@ -16,14 +17,12 @@ import type {
   Selection,
   ViewportMetrics,
 } from '@/types/canvas.types';
-import type { ChartScene } from '@/types/chart.types';
 
 import { ChartAccessibility } from './ChartAccessibility';
 import { TimeHeader } from './TimeHeader';
 import { TimelineBody } from './TimelineBody';
 
 interface ChartPanesProps {
-  readonly scene: ChartScene;
   readonly viewport: Viewport;
   readonly metrics: ViewportMetrics;
   readonly outlineLayout: OutlineLayout;
@@ -36,7 +35,6 @@ interface ChartPanesProps {
 
 /** The root of everything that renders again while the chart scrolls. */
 export function ChartPanes({
-  scene,
   viewport,
   metrics,
   outlineLayout,
@@ -46,6 +44,7 @@ export function ChartPanes({
   pressedRow,
   pressHandlers,
 }: ChartPanesProps): ReactNode {
+  const { scene } = useChartScenes();
   const visibleRect = useVisibleRect(viewport, scene, metrics);
   // React Compiler memoizes the copy by value, so `window` keeps its identity until a tile enters.
   const { x, y, width, height } = getMountedWindow(visibleRect);
@@ -55,7 +54,6 @@ export function ChartPanes({
   return (
     <>
       <OutlinePane
-        scene={scene}
         viewport={viewport}
         layout={outlineLayout}
         window={window}
@@ -65,9 +63,8 @@ export function ChartPanes({
       />
       {metrics.timelineWidth > 0 && (
         <View aria-hidden style={styles.timeline}>
-          <TimeHeader scene={scene} viewport={viewport} x={x} width={width} />
+          <TimeHeader viewport={viewport} x={x} width={width} />
           <TimelineBody
-            scene={scene}
             viewport={viewport}
             height={metrics.bodyHeight}
             window={window}
@@ -79,7 +76,6 @@ export function ChartPanes({
         </View>
       )}
       <ChartAccessibility
-        scene={scene}
         viewport={viewport}
         metrics={metrics}
         window={window}

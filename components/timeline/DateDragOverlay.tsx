@@ -14,29 +14,28 @@ import { mergePaths } from '@/core/chart/paths';
 import { inflateRect, toRelativeRect } from '@/core/chart/rect';
 import { hasChildren } from '@/core/outline/tree';
 import { intersectRects, listRowIndices } from '@/core/viewport/tiles';
+import { useChartScenes } from '@/hooks/canvas/useChartScenes';
 import type { DragMotion } from '@/hooks/canvas/useDragTracker';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
-import type { PreviewOfType } from '@/types/canvas.types';
-import type { ChartScene, Rect } from '@/types/chart.types';
+import type { Rect } from '@/types/chart.types';
 
 import { BarOutline, RING_MARGIN, RING_WIDTH } from './BarOutline';
 import { PathSurface } from './PathSurface';
 
-interface DateDragProps {
-  /** The scene with the schedule of the preview. */
-  readonly scene: ChartScene;
+interface LiftedBarProps {
   readonly window: Rect;
-  readonly preview: PreviewOfType<'dates'>;
+  readonly rowIndex: number;
+  readonly motion: SharedValue<DragMotion | null>;
 }
 
 const SNAP_TIMING = { duration: 60 };
 
 /** Outlines the original position of each task that the drag has moved or pushed. */
-export function DragGhosts({ scene, window, preview }: DateDragProps): ReactNode {
+export function DragGhosts({ window }: { readonly window: Rect }): ReactNode {
+  const { scene, committedScene } = useChartScenes();
   const styles = useThemedStyles(createStyles);
   const { outline, times } = scene.schedule;
-  const originalScene = { ...scene, schedule: preview.originalSchedule };
-  const { starts, ends } = preview.originalSchedule.times;
+  const { starts, ends } = committedScene.schedule.times;
   const changedRows = listRowIndices(window, scene.rows.items.length).filter((rowIndex) => {
     const index = scene.rows.items[rowIndex].taskIndex;
     const hasChanged = starts[index] !== times.starts[index] || ends[index] !== times.ends[index];
@@ -46,7 +45,7 @@ export function DragGhosts({ scene, window, preview }: DateDragProps): ReactNode
     <BarOutline
       key={rowIndex}
       testID="drag-ghost"
-      scene={originalScene}
+      isCommitted
       rowIndex={rowIndex}
       window={window}
       margin={0}
@@ -59,12 +58,8 @@ export function DragGhosts({ scene, window, preview }: DateDragProps): ReactNode
  * A copy of the dragged bar that follows the finger on the UI thread. The bar in the tiles shows,
  * faded, where a drop would put it, which differs over a day off or before a predecessor.
  */
-export function LiftedBar({
-  scene,
-  window,
-  preview: { rowIndex, originalSchedule },
-  motion,
-}: DateDragProps & { readonly motion: SharedValue<DragMotion | null> }): ReactNode {
+export function LiftedBar({ window, rowIndex, motion }: LiftedBarProps): ReactNode {
+  const { scene, committedScene } = useChartScenes();
   const styles = useThemedStyles(createStyles);
   const { dayWidth, colors } = scene;
   const offsetX = useDerivedValue(() => {
@@ -76,7 +71,7 @@ export function LiftedBar({
   }));
 
   const { bar, appearance } = computeRowLayout(scene, rowIndex);
-  const originalX = getBarRect({ ...scene, schedule: originalSchedule }, rowIndex).x;
+  const originalX = getBarRect(committedScene, rowIndex).x;
   // The copy is drawn at `bar` and moved back to its original position, where `offsetX` starts.
   const left = originalX - bar.x;
   // A short bar is drawn whole, because a link may hold its landing position outside `window`.
@@ -86,16 +81,9 @@ export function LiftedBar({
   const paths = buildBarPaths(appearance, toRelativeRect(bar, surface), colors, surface.width);
   return (
     <>
-      <BarOutline
-        scene={scene}
-        rowIndex={rowIndex}
-        window={window}
-        margin={1}
-        style={styles.fade}
-      />
+      <BarOutline rowIndex={rowIndex} window={window} margin={1} style={styles.fade} />
       <Animated.View style={[styles.copy, { left }, followStyle]}>
         <BarOutline
-          scene={scene}
           rowIndex={rowIndex}
           window={cropWindow}
           margin={RING_MARGIN}

@@ -6,17 +6,18 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 
 import { MAX_COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { RADIUS, SHADOWS, SPACING, type ColorName } from '@/constants/theme';
+import type { ChartScenes } from '@/contexts/ChartSceneContext';
 import { diffWorkingDays } from '@/core/calendar/workCalendar';
 import { LIMITS } from '@/core/limits';
 import { clamp } from '@/core/math';
 import { getTaskRange } from '@/core/schedule/scheduledTask';
+import { useChartScenes } from '@/hooks/canvas/useChartScenes';
 import type { DragMotion } from '@/hooks/canvas/useDragTracker';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import type { PreviewOfType } from '@/types/canvas.types';
 import type { ChartScene } from '@/types/chart.types';
 
 interface DragTooltipProps {
-  readonly scene: ChartScene;
   readonly preview: PreviewOfType<'dates' | 'link'>;
   readonly motion: SharedValue<DragMotion | null>;
   readonly canvasWidth: number;
@@ -34,15 +35,19 @@ const FRAME_HEIGHT = 48;
 const FINGER_CLEARANCE = 30;
 
 function describeDates(
-  { rows, formatter }: ChartScene,
-  { rowIndex, schedule, originalSchedule }: PreviewOfType<'dates'>,
+  { scene: { rows, schedule, formatter }, committedScene }: ChartScenes,
+  { rowIndex }: PreviewOfType<'dates'>,
   t: TFunction,
 ): TooltipContent {
   const dates = getTaskRange(schedule, rows.items[rowIndex].taskIndex);
   const start = formatter.formatWeekdayDate(dates.start);
   const end = formatter.formatWeekdayDate(dates.end);
   const title = dates.start === dates.end ? start : t('formats.range', { start, end });
-  const count = diffWorkingDays(schedule.calendar, originalSchedule.range.end, schedule.range.end);
+  const count = diffWorkingDays(
+    schedule.calendar,
+    committedScene.schedule.range.end,
+    schedule.range.end,
+  );
   if (count > 0) return { title, detail: t('chart.endsLater', { count }), isWarning: true };
   if (count < 0) return { title, detail: t('chart.endsEarlier', { count: -count }) };
   return { title, detail: t('chart.endUnchanged') };
@@ -60,11 +65,14 @@ function describeLink(
 }
 
 /** States the result of the current drag above the finger. */
-export function DragTooltip({ scene, preview, motion, canvasWidth }: DragTooltipProps): ReactNode {
+export function DragTooltip({ preview, motion, canvasWidth }: DragTooltipProps): ReactNode {
+  const scenes = useChartScenes();
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const { title, detail, isWarning } =
-    preview.type === 'dates' ? describeDates(scene, preview, t) : describeLink(scene, preview, t);
+    preview.type === 'dates'
+      ? describeDates(scenes, preview, t)
+      : describeLink(scenes.scene, preview, t);
   const detailColor: ColorName = isWarning ? 'inverseWarning' : 'inverseAction';
 
   const followStyle = useAnimatedStyle(() => {

@@ -5,11 +5,11 @@ import { FONTS, SPACING } from '@/constants/theme';
 import { ROW_HEIGHT } from '@/core/chart/metrics';
 import { findEdgeMarker, type Side } from '@/core/viewport/edgeMarkers';
 import { BAND_HEIGHT, listRowIndices } from '@/core/viewport/tiles';
+import { useChartScenes } from '@/hooks/canvas/useChartScenes';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
-import type { ChartScene, Point } from '@/types/chart.types';
+import type { Point } from '@/types/chart.types';
 
 interface EdgeMarkerBandProps extends Point {
-  readonly scene: ChartScene;
   readonly width: number;
 }
 
@@ -19,7 +19,7 @@ interface MarkerTextProps {
   readonly rowIndex: number;
 }
 
-const MARKER_HEIGHT = 18;
+const MARKER_HEIGHT = 20;
 
 function MarkerText({ side, date, rowIndex }: MarkerTextProps): ReactNode {
   const styles = useThemedStyles(createStyles);
@@ -32,12 +32,14 @@ function MarkerText({ side, date, rowIndex }: MarkerTextProps): ReactNode {
 }
 
 /** Points to the bars of one band that lie outside the visible span from `x` to `x + width`. */
-export function EdgeMarkerBand({ scene, x, y, width }: EdgeMarkerBandProps): ReactNode {
+export function EdgeMarkerBand({ x, y, width }: EdgeMarkerBandProps): ReactNode {
+  const { scene } = useChartScenes();
+  const { formatDate, formatShortDate } = scene.formatter;
   const rowIndices = listRowIndices({ y, height: BAND_HEIGHT }, scene.rows.items.length);
   const markers = rowIndices.map((rowIndex, slotIndex) => {
     const marker = findEdgeMarker(scene, rowIndex, { x, width });
     if (marker === null) return null;
-    const date = scene.formatter.formatShortDate(marker.day);
+    const date = marker.isDistant ? formatDate(marker.day) : formatShortDate(marker.day);
     return <MarkerText key={slotIndex} side={marker.side} date={date} rowIndex={rowIndex} />;
   });
   return <>{markers}</>;
@@ -46,13 +48,15 @@ export function EdgeMarkerBand({ scene, x, y, width }: EdgeMarkerBandProps): Rea
 const createStyles = defineStyles(({ colors }) => ({
   marker: {
     position: 'absolute',
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: 6,
     overflow: 'hidden',
-    borderRadius: 5,
+    borderWidth: 1,
+    borderRadius: MARKER_HEIGHT / 2,
+    borderColor: colors.gridLine,
     backgroundColor: colors.surface,
     fontFamily: FONTS.medium,
     fontSize: 11,
-    lineHeight: MARKER_HEIGHT,
+    lineHeight: MARKER_HEIGHT - 2,
     color: colors.foregroundSubtle,
   },
   left: { left: SPACING.xs },

@@ -5,6 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { ColumnsButton } from '@/components/outline/ColumnsButton';
 import { OutlineDivider } from '@/components/outline/OutlineDivider';
 import { ReorderOverlay } from '@/components/outline/ReorderOverlay';
+import { ChartSceneContext } from '@/contexts/ChartSceneContext';
 import { HEADER_HEIGHT } from '@/core/chart/metrics';
 import { findEdgeMarkerTaskId } from '@/core/gestures/tapActions';
 import { measureContent } from '@/core/viewport/scrollTargets';
@@ -12,7 +13,7 @@ import { createLongPressGesture, createTapGesture } from '@/hooks/canvas/pressGe
 import { createPanGesture, createPinchGesture } from '@/hooks/canvas/scrollGestures';
 import { useCanvasLayout } from '@/hooks/canvas/useCanvasLayout';
 import { useChartDrag } from '@/hooks/canvas/useChartDrag';
-import { useChartScene } from '@/hooks/canvas/useChartScene';
+import { useCommittedScene } from '@/hooks/canvas/useCommittedScene';
 import { useDragTracker } from '@/hooks/canvas/useDragTracker';
 import { usePressHandlers } from '@/hooks/canvas/usePressHandlers';
 import { useScrollCommands } from '@/hooks/canvas/useScrollCommands';
@@ -46,10 +47,8 @@ export function GanttCanvas({
   onOpenColumns,
 }: GanttCanvasProps): ReactNode {
   const styles = useThemedStyles(createStyles);
-  const committedScene = useChartScene(rows);
-  const { preview, selection, dragHandlers } = useChartDrag(committedScene);
-  const scene =
-    preview?.type === 'dates' ? { ...committedScene, schedule: preview.schedule } : committedScene;
+  const committedScene = useCommittedScene(rows);
+  const { scene, preview, selection, dragHandlers } = useChartDrag(committedScene);
 
   const { size, outlineLayout, handleLayout, resizeOutline } = useCanvasLayout(committedScene);
   const metrics: ViewportMetrics = {
@@ -88,49 +87,44 @@ export function GanttCanvas({
 
   // The controls are outside the detector, because its tap would cancel their touches.
   return (
-    <View testID="gantt-canvas" style={styles.canvas} onLayout={handleLayout}>
-      <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={styles.panes}>
-          <ChartPanes
-            scene={scene}
-            viewport={viewport}
-            metrics={metrics}
-            outlineLayout={outlineLayout}
-            selection={selection}
-            preview={preview}
-            dragMotion={dragTracker.motion}
-            pressedRow={touchState.pressedRow}
-            pressHandlers={pressHandlers}
+    <ChartSceneContext value={{ scene, committedScene }}>
+      <View testID="gantt-canvas" style={styles.canvas} onLayout={handleLayout}>
+        <GestureDetector gesture={gesture}>
+          <View collapsable={false} style={styles.panes}>
+            <ChartPanes
+              viewport={viewport}
+              metrics={metrics}
+              outlineLayout={outlineLayout}
+              selection={selection}
+              preview={preview}
+              dragMotion={dragTracker.motion}
+              pressedRow={touchState.pressedRow}
+              pressHandlers={pressHandlers}
+            />
+          </View>
+        </GestureDetector>
+        <ScrollIndicators viewport={viewport} metrics={metrics} outlineLayout={outlineLayout} />
+        <ColumnsButton layout={outlineLayout} onPress={onOpenColumns} />
+        {rows.items.length > 0 && (
+          <OutlineDivider
+            outlineWidth={outlineWidth}
+            canvasWidth={size.width}
+            onResize={resizeOutline}
           />
-        </View>
-      </GestureDetector>
-      <ScrollIndicators viewport={viewport} metrics={metrics} outlineLayout={outlineLayout} />
-      <ColumnsButton layout={outlineLayout} onPress={onOpenColumns} />
-      {rows.items.length > 0 && (
-        <OutlineDivider
-          outlineWidth={outlineWidth}
-          canvasWidth={size.width}
-          onResize={resizeOutline}
-        />
-      )}
-      {preview?.type === 'reorder' && (
-        <ReorderOverlay
-          scene={scene}
-          viewport={viewport}
-          layout={outlineLayout}
-          preview={preview}
-          motion={dragTracker.motion}
-        />
-      )}
-      {(preview?.type === 'dates' || preview?.type === 'link') && (
-        <DragTooltip
-          scene={scene}
-          preview={preview}
-          motion={dragTracker.motion}
-          canvasWidth={size.width}
-        />
-      )}
-    </View>
+        )}
+        {preview?.type === 'reorder' && (
+          <ReorderOverlay
+            viewport={viewport}
+            layout={outlineLayout}
+            preview={preview}
+            motion={dragTracker.motion}
+          />
+        )}
+        {(preview?.type === 'dates' || preview?.type === 'link') && (
+          <DragTooltip preview={preview} motion={dragTracker.motion} canvasWidth={size.width} />
+        )}
+      </View>
+    </ChartSceneContext>
   );
 }
 

@@ -5,24 +5,24 @@ import { computeBarLabels } from '@/core/chart/barLabels';
 import { computeRowLayout } from '@/core/chart/chartLayout';
 import { getOffScreenSide, type Side } from '@/core/viewport/edgeMarkers';
 import { BAND_HEIGHT, listRowIndices } from '@/core/viewport/tiles';
-import type { ChartScene, Point } from '@/types/chart.types';
+import { useChartScenes } from '@/hooks/canvas/useChartScenes';
+import type { Point } from '@/types/chart.types';
 
 import { ChartLabel } from './ChartLabel';
 
 interface LabelBandProps extends Point {
-  readonly scene: ChartScene;
   readonly width: number;
   /** The task whose handles take the space of its labels. */
   readonly handleTaskId: string | null;
 }
 
 interface RowLabelsProps {
-  readonly scene: ChartScene;
   readonly rowIndex: number;
   readonly offScreenSide: Side | null;
 }
 
-function RowLabels({ scene, rowIndex, offScreenSide }: RowLabelsProps): ReactNode {
+function RowLabels({ rowIndex, offScreenSide }: RowLabelsProps): ReactNode {
+  const { scene } = useChartScenes();
   // An edge marker replaces the label that would reach in from an off-screen bar.
   const labels = computeBarLabels(scene, computeRowLayout(scene, rowIndex)).filter(
     ({ alignment }) => alignment !== offScreenSide,
@@ -37,7 +37,8 @@ function RowLabels({ scene, rowIndex, offScreenSide }: RowLabelsProps): ReactNod
 }
 
 /** The bar labels of one band of rows, for the visible span from `x` to `x + width`. */
-export function LabelBand({ scene, x, y, width, handleTaskId }: LabelBandProps): ReactNode {
+export function LabelBand({ x, y, width, handleTaskId }: LabelBandProps): ReactNode {
+  const { scene } = useChartScenes();
   const { rows, schedule } = scene;
   const rowIndices = listRowIndices({ y, height: BAND_HEIGHT }, rows.items.length);
   return (
@@ -45,7 +46,7 @@ export function LabelBand({ scene, x, y, width, handleTaskId }: LabelBandProps):
       {rowIndices.map((rowIndex, slotIndex) => {
         if (schedule.project.tasks[rows.items[rowIndex].taskIndex].id === handleTaskId) return null;
         const side = getOffScreenSide(getBarRect(scene, rowIndex), { x, width });
-        return <RowLabels key={slotIndex} scene={scene} rowIndex={rowIndex} offScreenSide={side} />;
+        return <RowLabels key={slotIndex} rowIndex={rowIndex} offScreenSide={side} />;
       })}
     </>
   );

@@ -3,15 +3,15 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { getBarRect } from '@/core/chart/barGeometry';
+import { useChartScenes } from '@/hooks/canvas/useChartScenes';
 import type { DragMotion } from '@/hooks/canvas/useDragTracker';
 import { useTheme } from '@/hooks/useTheme';
 import type { PreviewOfType } from '@/types/canvas.types';
-import type { ChartScene, Rect } from '@/types/chart.types';
+import type { Rect } from '@/types/chart.types';
 
 import { BarOutline, RING_MARGIN, RING_WIDTH } from './BarOutline';
 
 interface LinkDragOverlayProps {
-  readonly scene: ChartScene;
   readonly window: Rect;
   readonly preview: PreviewOfType<'link'>;
   readonly motion: SharedValue<DragMotion | null>;
@@ -22,12 +22,8 @@ const LINE_LENGTH = 100;
 const TIP_SIZE = 12;
 
 /** The line from the dragged link handle to the finger, and a ring around the task under it. */
-export function LinkDragOverlay({
-  scene,
-  window,
-  preview,
-  motion,
-}: LinkDragOverlayProps): ReactNode {
+export function LinkDragOverlay({ window, preview, motion }: LinkDragOverlayProps): ReactNode {
+  const { scene } = useChartScenes();
   const { colors } = useTheme();
   const color = preview.error === null ? colors.actionForeground : colors.statusError;
   const bar = getBarRect(scene, preview.rowIndex);
@@ -49,7 +45,6 @@ export function LinkDragOverlay({
     <>
       {preview.targetRowIndex !== null && (
         <BarOutline
-          scene={scene}
           rowIndex={preview.targetRowIndex}
           window={window}
           margin={RING_MARGIN}

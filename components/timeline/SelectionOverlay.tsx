@@ -8,6 +8,7 @@ import { ROW_HEIGHT } from '@/core/chart/metrics';
 import { getLinkHandleCenter } from '@/core/gestures/hitMap';
 import { getHandleTaskId } from '@/core/gestures/selection';
 import { listRowIndices } from '@/core/viewport/tiles';
+import { useChartScenes } from '@/hooks/canvas/useChartScenes';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import type { DragPreview, Selection } from '@/types/canvas.types';
 import type { ChartScene, Rect } from '@/types/chart.types';
@@ -15,14 +16,12 @@ import type { ChartScene, Rect } from '@/types/chart.types';
 import { BarOutline, RING_MARGIN, RING_WIDTH } from './BarOutline';
 
 interface SelectionProps {
-  readonly scene: ChartScene;
   readonly window: Rect;
   readonly selection: Selection;
   readonly preview: DragPreview | null;
 }
 
 interface BarHandlesProps {
-  readonly scene: ChartScene;
   readonly rowIndex: number;
   readonly hasLinkHandle: boolean;
 }
@@ -42,7 +41,8 @@ function listSelectedRows(
 }
 
 /** Tints the selected rows and the row under a dragged link handle. */
-export function RowTints({ scene, window, selection, preview }: SelectionProps): ReactNode {
+export function RowTints({ window, selection, preview }: SelectionProps): ReactNode {
+  const { scene } = useChartScenes();
   const styles = useThemedStyles(createStyles);
   return (
     <>
@@ -62,7 +62,8 @@ export function RowTints({ scene, window, selection, preview }: SelectionProps):
   );
 }
 
-function BarHandles({ scene, rowIndex, hasLinkHandle }: BarHandlesProps): ReactNode {
+function BarHandles({ rowIndex, hasLinkHandle }: BarHandlesProps): ReactNode {
+  const { scene } = useChartScenes();
   const styles = useThemedStyles(createStyles);
   const bar = getBarRect(scene, rowIndex);
   const isResizable = getBarKind(scene.schedule, scene.rows.items[rowIndex].taskIndex) === 'task';
@@ -89,7 +90,8 @@ function BarHandles({ scene, rowIndex, hasLinkHandle }: BarHandlesProps): ReactN
   );
 }
 
-export function SelectionRings({ scene, window, selection, preview }: SelectionProps): ReactNode {
+export function SelectionRings({ window, selection, preview }: SelectionProps): ReactNode {
+  const { scene } = useChartScenes();
   const styles = useThemedStyles(createStyles);
   const rowIndices = listSelectedRows(scene, window, selection);
   const hasHandles =
@@ -102,16 +104,13 @@ export function SelectionRings({ scene, window, selection, preview }: SelectionP
         <BarOutline
           key={rowIndex}
           testID="selection-ring"
-          scene={scene}
           rowIndex={rowIndex}
           window={window}
           margin={RING_MARGIN}
           style={styles.ring}
         />
       ))}
-      {hasHandles && (
-        <BarHandles scene={scene} rowIndex={rowIndices[0]} hasLinkHandle={preview === null} />
-      )}
+      {hasHandles && <BarHandles rowIndex={rowIndices[0]} hasLinkHandle={preview === null} />}
     </>
   );
 }

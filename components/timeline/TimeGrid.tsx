@@ -3,14 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { drawTimeGrid } from '@/core/chart/grid';
 import { listTileLefts, TILE_WIDTH } from '@/core/viewport/tiles';
+import { useChartScenes } from '@/hooks/canvas/useChartScenes';
 import type { Viewport } from '@/hooks/canvas/useViewport';
-import type { ChartScene } from '@/types/chart.types';
 
 import { PathSurface } from './PathSurface';
 import { TimeLayer } from './ScrollLayers';
 
 interface GridColumnProps {
-  readonly scene: ChartScene;
   readonly x: number;
 }
 
@@ -23,18 +22,20 @@ interface TimeGridProps extends GridColumnProps {
 /** The grid is the same at every y, so a strip of this height is painted and then stretched. */
 const STRIP_HEIGHT = 32;
 
-function GridColumn({ scene, x }: GridColumnProps): ReactNode {
+function GridColumn({ x }: GridColumnProps): ReactNode {
+  const { scene } = useChartScenes();
   const strip = { x, y: 0, width: TILE_WIDTH, height: STRIP_HEIGHT };
   return <PathSurface paths={drawTimeGrid(scene, strip)} {...strip} />;
 }
 
 /** The shading of non-working days and the period lines, from `x` to `x + width`. */
-export function TimeGrid({ scene, viewport, x, width, height }: TimeGridProps): ReactNode {
+export function TimeGrid({ viewport, x, width, height }: TimeGridProps): ReactNode {
+  const { scene } = useChartScenes();
   return (
     <TimeLayer viewport={viewport} scale={scene}>
       <View style={[styles.strip, { transform: [{ scaleY: height / STRIP_HEIGHT }] }]}>
         {listTileLefts({ x, width }).map((columnX, slotIndex) => (
-          <GridColumn key={slotIndex} scene={scene} x={columnX} />
+          <GridColumn key={slotIndex} x={columnX} />
         ))}
       </View>
     </TimeLayer>

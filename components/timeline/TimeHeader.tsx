@@ -8,14 +8,14 @@ import { HEADER_FONT_SIZE, HEADER_HEIGHT, HEADER_LABEL_PADDING } from '@/core/ch
 import { computeTimeHeader, measureUpperCell } from '@/core/chart/timeHeader';
 import { getDaysInSpan, getZoomLevel } from '@/core/chart/timeScale';
 import { clamp } from '@/core/math';
+import { useChartScenes } from '@/hooks/canvas/useChartScenes';
 import type { Viewport } from '@/hooks/canvas/useViewport';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
-import type { ChartScene, HeaderCell } from '@/types/chart.types';
+import type { HeaderCell } from '@/types/chart.types';
 
 import { TimeLayer } from './ScrollLayers';
 
 interface TimeHeaderProps {
-  readonly scene: ChartScene;
   readonly viewport: Viewport;
   readonly x: number;
   readonly width: number;
@@ -72,7 +72,8 @@ function LowerCell({ cell: { x, width, label, tone }, fontSize }: LowerCellProps
 }
 
 /** The two pinned tiers of dates, from `x` to `x + width`. */
-export function TimeHeader({ scene, viewport, x, width }: TimeHeaderProps): ReactNode {
+export function TimeHeader({ viewport, x, width }: TimeHeaderProps): ReactNode {
+  const { scene } = useChartScenes();
   const styles = useThemedStyles(createStyles);
   const { dayWidth } = scene;
   const header = computeTimeHeader(scene, getDaysInSpan(scene, { x, width }));

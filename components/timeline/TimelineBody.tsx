@@ -4,10 +4,11 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import { getHandleTaskId } from '@/core/gestures/selection';
 import { listBandTops } from '@/core/viewport/tiles';
+import { useChartScenes } from '@/hooks/canvas/useChartScenes';
 import type { DragMotion } from '@/hooks/canvas/useDragTracker';
 import type { Viewport } from '@/hooks/canvas/useViewport';
 import type { DragPreview, Selection } from '@/types/canvas.types';
-import type { ChartScene, Rect } from '@/types/chart.types';
+import type { Rect } from '@/types/chart.types';
 
 import { Annotations } from './Annotations';
 import { DragGhosts, LiftedBar } from './DateDragOverlay';
@@ -21,7 +22,6 @@ import { TileBand } from './TileBand';
 import { TimeGrid } from './TimeGrid';
 
 interface TimelineBodyProps {
-  readonly scene: ChartScene;
   readonly viewport: Viewport;
   readonly height: number;
   readonly window: Rect;
@@ -32,7 +32,6 @@ interface TimelineBodyProps {
 }
 
 export function TimelineBody({
-  scene,
   viewport,
   height,
   window,
@@ -41,34 +40,26 @@ export function TimelineBody({
   preview,
   dragMotion,
 }: TimelineBodyProps): ReactNode {
+  const { scene } = useChartScenes();
   const bandTops = listBandTops(window);
   const handleTaskId = getHandleTaskId(selection);
   const isMovingBar = preview?.type === 'dates' && preview.isMove;
   return (
     <View style={styles.body}>
-      <TimeGrid
-        scene={scene}
-        viewport={viewport}
-        x={window.x}
-        width={window.width}
-        height={height}
-      />
+      <TimeGrid viewport={viewport} x={window.x} width={window.width} height={height} />
       <RowLayer viewport={viewport}>
-        <RowTints scene={scene} window={window} selection={selection} preview={preview} />
+        <RowTints window={window} selection={selection} preview={preview} />
         {bandTops.map((y, slotIndex) => (
           <RowLineBand key={slotIndex} y={y} rowCount={scene.rows.items.length} />
         ))}
         <TimeLayer viewport={viewport} scale={scene}>
-          {preview?.type === 'dates' && (
-            <DragGhosts scene={scene} window={window} preview={preview} />
-          )}
+          {preview?.type === 'dates' && <DragGhosts window={window} />}
           {bandTops.map((y, slotIndex) => (
-            <TileBand key={slotIndex} scene={scene} x={window.x} y={y} width={window.width} />
+            <TileBand key={slotIndex} x={window.x} y={y} width={window.width} />
           ))}
           {bandTops.map((y, slotIndex) => (
             <LabelBand
               key={slotIndex}
-              scene={scene}
               x={visibleRect.x}
               y={y}
               width={visibleRect.width}
@@ -76,28 +67,21 @@ export function TimelineBody({
             />
           ))}
           <Annotations
-            scene={scene}
             window={window}
             selectedId={selection.selectedAnnotationId}
             draggedAnnotation={preview?.type === 'annotation' ? preview.annotation : null}
           />
           {isMovingBar ? (
-            <LiftedBar scene={scene} window={window} preview={preview} motion={dragMotion} />
+            <LiftedBar window={window} rowIndex={preview.rowIndex} motion={dragMotion} />
           ) : (
-            <SelectionRings scene={scene} window={window} selection={selection} preview={preview} />
+            <SelectionRings window={window} selection={selection} preview={preview} />
           )}
           {preview?.type === 'link' && (
-            <LinkDragOverlay scene={scene} window={window} preview={preview} motion={dragMotion} />
+            <LinkDragOverlay window={window} preview={preview} motion={dragMotion} />
           )}
         </TimeLayer>
         {bandTops.map((y, slotIndex) => (
-          <EdgeMarkerBand
-            key={slotIndex}
-            scene={scene}
-            x={visibleRect.x}
-            y={y}
-            width={visibleRect.width}
-          />
+          <EdgeMarkerBand key={slotIndex} x={visibleRect.x} y={y} width={visibleRect.width} />
         ))}
       </RowLayer>
     </View>

@@ -3,7 +3,7 @@ import { buildScene } from '@/test/support/chartScene';
 import { buildAnnotation, buildProject } from '@/test/support/projectBuilders';
 import type { Drag } from '@/types/canvas.types';
 
-import { computeDragPreview } from './dragEdits';
+import { computeDragPreview, computePreviewScene } from './dragEdits';
 import { EMPTY_SELECTION } from './selection';
 
 const scene = buildScene(
@@ -26,14 +26,15 @@ function previewDrag(drag: Drag) {
 }
 
 test('a preview pushes the successors', () => {
-  expect(previewDrag({ ...MOVE_A, dayOffset: 2 })).toHaveProperty(
-    'schedule.range.end',
-    parseIsoDate('2027-03-04'),
-  );
+  const { schedule } = computePreviewScene(scene, { ...MOVE_A, dayOffset: 2 }, EMPTY_SELECTION);
+
+  expect(schedule.range.end).toBe(parseIsoDate('2027-03-04'));
 });
 
 test('a drag past the last supported year previews no change', () => {
-  expect(previewDrag({ ...MOVE_A, dayOffset: 100_000 })).toHaveProperty('schedule', scene.schedule);
+  expect(computePreviewScene(scene, { ...MOVE_A, dayOffset: 100_000 }, EMPTY_SELECTION)).toBe(
+    scene,
+  );
 });
 
 test('a task that was removed during the drag has no preview', () => {

@@ -107,6 +107,16 @@ export function createDropEdit(
 }
 
 /** `scene` is the state before the drag, so moving back releases the pushed successors. */
+export function computePreviewScene(
+  scene: ChartScene,
+  drag: Drag,
+  selection: Selection,
+): ChartScene {
+  if (drag.type !== 'dates') return scene;
+  const result = changeDates(scene.schedule.project, drag, selection);
+  return result.ok ? { ...scene, schedule: computeSchedule(result.project) } : scene;
+}
+
 export function computeDragPreview(
   scene: ChartScene,
   drag: Drag,
@@ -119,14 +129,10 @@ export function computeDragPreview(
   const rowIndex = findRowIndex(scene, drag.taskId);
   if (rowIndex === null) return null;
 
-  const originalSchedule = scene.schedule;
-  const { project } = originalSchedule;
+  const { project } = scene.schedule;
   switch (drag.type) {
-    case 'dates': {
-      const result = changeDates(project, drag, selection);
-      const schedule = result.ok ? computeSchedule(result.project) : originalSchedule;
-      return { type: 'dates', rowIndex, isMove: drag.edge === 'both', schedule, originalSchedule };
-    }
+    case 'dates':
+      return { type: 'dates', rowIndex, isMove: drag.edge === 'both' };
     case 'link': {
       const toTaskId = findLinkTargetId(scene, drag);
       if (toTaskId === null) return { type: 'link', rowIndex, targetRowIndex: null, error: null };

@@ -1,4 +1,5 @@
 import { getBarRect } from '@/core/chart/barGeometry';
+import { convertXToDay } from '@/core/chart/timeScale';
 import { getTaskRange } from '@/core/schedule/scheduledTask';
 import type { ChartScene, Rect } from '@/types/chart.types';
 import type { EpochDay } from '@/types/project.types';
@@ -9,11 +10,14 @@ export interface EdgeMarker {
   readonly side: Side;
   /** The date of the bar that is nearest to the viewport. */
   readonly day: EpochDay;
+  /** True if `day` is so far from the viewport that it needs its year. */
+  readonly isDistant: boolean;
 }
 
 type Span = Pick<Rect, 'x' | 'width'>;
 
-const EDGE_MARKER_WIDTH = 88;
+const EDGE_MARKER_WIDTH = 96;
+const MIN_DISTANT_DAY_COUNT = 270;
 
 /** Returns the side of `visibleSpan` beyond which `bar` lies, or null if any of it is visible. */
 export function getOffScreenSide(bar: Span, visibleSpan: Span): Side | null {
@@ -29,7 +33,9 @@ export function findEdgeMarker(
   const side = getOffScreenSide(getBarRect(scene, rowIndex), visibleSpan);
   if (side === null) return null;
   const { start, end } = getTaskRange(scene.schedule, scene.rows.items[rowIndex].taskIndex);
-  return { side, day: side === 'left' ? end : start };
+  const day = side === 'left' ? end : start;
+  const isDistant = Math.abs(day - convertXToDay(scene, visibleSpan.x)) >= MIN_DISTANT_DAY_COUNT;
+  return { side, day, isDistant };
 }
 
 /** Returns whether the chart coordinate `x` lies on the edge marker of a row. */

@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { computeDragPreview, createDropEdit, getDragSelection } from '@/core/gestures/dragEdits';
+import {
+  computeDragPreview,
+  computePreviewScene,
+  createDropEdit,
+  getDragSelection,
+} from '@/core/gestures/dragEdits';
 import { findScheduledTask } from '@/core/schedule/scheduledTask';
 import { useApplyEdit } from '@/hooks/useApplyEdit';
 import { useOpenProject } from '@/hooks/useOpenProject';
@@ -19,6 +24,8 @@ export interface DragHandlers {
 }
 
 interface ChartDrag {
+  /** The scene as it would be after a drop. */
+  readonly scene: ChartScene;
   readonly preview: DragPreview | null;
   /** The selection to draw, which follows the dragged item before the drop stores it. */
   readonly selection: Selection;
@@ -78,6 +85,7 @@ export function useChartDrag(scene: ChartScene): ChartDrag {
   const [drag, setDrag] = useState<Drag | null>(null);
   const dragHandlers = useDragHandlers(scene, setDrag);
   return {
+    scene: drag ? computePreviewScene(scene, drag, storedSelection) : scene,
     preview: drag && computeDragPreview(scene, drag, storedSelection),
     selection: drag ? getDragSelection(drag, storedSelection) : storedSelection,
     dragHandlers,

@@ -8,7 +8,7 @@ import type { ChartScene } from '@/types/chart.types';
 import type { VisibleRows } from '@/types/view.types';
 
 /** Returns the scene of the open project. A change of selection keeps its identity. */
-export function useChartScene(rows: VisibleRows): ChartScene {
+export function useCommittedScene(rows: VisibleRows): ChartScene {
   const { project, schedule, viewState } = useOpenProject();
   const { dayWidth, showCriticalPath, showBaseline } = viewState;
   const { colors } = useTheme();
