@@ -54,9 +54,9 @@ export function createHeaderMatcher(columnTitles: ColumnTitles): HeaderMatcher {
     return BUILT_IN_ALIASES.get(keyword) ?? translatedAliases.get(keyword);
   }
 
-  function findExactAlias(header: string): Alias | undefined {
-    return header.length > MAX_HEADER_LENGTH ? undefined : findAlias(toKeyword(header));
-  }
+  const findExactAlias = memoize((header: string) =>
+    header.length > MAX_HEADER_LENGTH ? null : (findAlias(toKeyword(header)) ?? null),
+  );
 
   function findMatches(header: string): HeaderMatch[] {
     const exactAlias = findExactAlias(header);

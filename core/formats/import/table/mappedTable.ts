@@ -33,9 +33,10 @@ export function createMappedTable(
   const readTexts = memoize((columnIndex: number) =>
     rows.map((row) => unescapeFormula(getCell(row, columnIndex))),
   );
-  const readValues = memoize((columnIndex: number) =>
-    readTexts(columnIndex).map(memoize(cleanValue)),
-  );
+  const readValues = memoize((columnIndex: number) => {
+    const cleanOnce = memoize(cleanValue);
+    return readTexts(columnIndex).map((text) => (text === '' ? '' : cleanOnce(text)));
+  });
 
   function findColumnIndices(field: ImportField | null, maxCount?: number): number[] {
     return columns
