@@ -1,3 +1,4 @@
+import { memoize } from '@/core/memoize';
 import { IMPORT_FIELDS, type ColumnTitles, type ImportField } from '@/types/import.types';
 
 import { splitWords, toKeyword } from '../values/text';
