@@ -6,7 +6,7 @@ import { createInstance, type i18n } from 'i18next';
 import { memoize } from '@/core/memoize';
 import type { LanguageCode } from '@/types/settings.types';
 
-import type { en } from './english';
+import type en from './en.json';
 import { LANGUAGES } from './languages';
 
 declare module 'i18next' {

@@ -46,3 +46,22 @@ test.each([
     expected,
   );
 });
+
+test.each([
+  ['ja', '2027年3月1日'],
+  ['de', '1. März 2027'],
+  ['th', '1 มี.ค. 2027'],
+  ['zh-Hant', '2027年3月1日'],
+] as const)('writes a date in the order of %s, with a Gregorian year', (language, expected) => {
+  expect(getFormatter(language, 'd MMM yyyy').formatDate(parseIsoDate('2027-03-01'))).toBe(
+    expected,
+  );
+});
+
+test('writes a number with the separators of the language', () => {
+  expect(getFormatter('de', 'd MMM yyyy').formatNumber(1234.5)).toBe('1.234,5');
+});
+
+test('abbreviates a Russian weekday to two letters', () => {
+  expect(getFormatter('ru', 'd MMM yyyy').formatWeekday(1, 'abbreviated')).toBe('пн');
+});

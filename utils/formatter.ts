@@ -88,8 +88,11 @@ function createFormatter(language: LanguageCode, dateFormat: DateFormat): Format
   const percentFormat = new Intl.NumberFormat(language, { style: 'percent' });
   const listSeparator = t('formats.listSeparator');
 
-  const formatWeekday: Formatter['formatWeekday'] = (weekday, width) =>
-    LANGUAGES[language].dateLocale.localize.day(weekday as Day, { width, context: 'standalone' });
+  const formatWeekday: Formatter['formatWeekday'] = (weekday, requestedWidth) => {
+    const { dateLocale, usesShortWeekdays } = LANGUAGES[language];
+    const width = requestedWidth === 'abbreviated' && usesShortWeekdays ? 'short' : requestedWidth;
+    return dateLocale.localize.day(weekday as Day, { width, context: 'standalone' });
+  };
 
   function formatRange({ start, end }: DateRange, formatDay: DayFormatter): string {
     if (start === end) return formatDay(start);
