@@ -80,8 +80,7 @@ function SelectionCount({ count }: { readonly count: number }): ReactNode {
   return (
     <SelectionRow
       leading={<Icon name="checklist" color="actionForeground" />}
-      title={t('editor.selection.count', { count })}
-      subtitle={t('editor.selection.prompt')}
+      title={count === 0 ? t('editor.selection.prompt') : t('editor.selection.count', { count })}
     >
       <Chip label={label} onPress={onPress} isSelected />
       <CommandIconButton commandId="clearSelection" color="foregroundSubtle" />

@@ -24,6 +24,7 @@ import { computeToolbarLayout, type ToolbarKind, type ToolbarLayout } from './to
 
 const TOOLBAR_PADDING = 6;
 const TOOL_PADDING = 2;
+const TABLET_TOOL_SPACING = 12;
 const ADD_BUTTON = { margin: 10, padding: 15, iconSize: 22, labelPadding: 6 };
 
 function getPhoneToolbarKind(state: OpenProjectState): ToolbarKind {
@@ -35,15 +36,17 @@ function useToolbarLayout(width: number): ToolbarLayout {
   const { fontScale } = useWindowDimensions();
   const { isWide, isShort } = useWindowClass();
   const phoneKind = useProjectSelector(getPhoneToolbarKind);
+  const kind = isWide && !isShort ? 'full' : phoneKind;
+  const toolSpacing = kind === 'full' ? TABLET_TOOL_SPACING : 0;
   const iconAddButton = ADD_BUTTON.margin + 2 * ADD_BUTTON.padding + ADD_BUTTON.iconSize;
   const addLabelWidth = estimateLabelWidth(t('fields.types.task'), 'button', fontScale);
 
   function getToolWidth(label: string): number {
     const labelWidth = estimateLabelWidth(label, 'toolLabel', fontScale);
-    return Math.max(SIZES.touchTarget, labelWidth + 2 * TOOL_PADDING);
+    return Math.max(SIZES.touchTarget, labelWidth + 2 * TOOL_PADDING) + toolSpacing;
   }
 
-  return computeToolbarLayout(isWide && !isShort ? 'full' : phoneKind, {
+  return computeToolbarLayout(kind, {
     available: width - 2 * TOOLBAR_PADDING,
     iconAddButton,
     labeledAddButton: iconAddButton + addLabelWidth + 2 * ADD_BUTTON.labelPadding,

@@ -15,6 +15,8 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useProjectSelector } from '@/hooks/useProjectSelector';
 import { joinDetails } from '@/utils/joinDetails';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const getCachedVarianceDays = memoizeLatest(getProjectVarianceDays);
 
 function useSubtitle(): string {
@@ -26,9 +28,10 @@ function useSubtitle(): string {
   const endDate = useProjectSelector((state) => state.schedule.range.end);
   const percentDone = useProjectSelector((state) => state.schedule.percentDone);
   if (isEmpty) return t('editor.header.starts', { date: formatDate(startDate) });
+  const progress = t('editor.header.percentDone', { percent: formatPercent(percentDone) });
   return joinDetails([
     t('editor.header.ends', { date: formatDate(endDate) }),
-    t('editor.header.percentDone', { percent: formatPercent(percentDone) }),
+    progress.replaceAll(' ', NO_BREAK_SPACE),
   ]);
 }
 
