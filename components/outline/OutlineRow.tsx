@@ -6,16 +6,14 @@ import { FONTS, SPACING, TYPOGRAPHY } from '@/constants/theme';
 import { ROW_HEIGHT } from '@/core/chart/metrics';
 import { listRowActionNames, type RowState } from '@/core/gestures/rowActions';
 import { TABLE_PADDING } from '@/core/viewport/outlineLayout';
-import type { RowAccessibility } from '@/hooks/canvas/useRowAccessibility';
+import type { RowAccessibility, RowSummary } from '@/hooks/canvas/useRowAccessibility';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 
 import { RowIcon, type RowIconKind } from './RowIcon';
 
 /** The props are plain values, so an edit of another task does not update this row's views. */
-interface OutlineRowProps extends RowState {
+interface OutlineRowProps extends RowState, RowSummary {
   readonly taskId: string;
-  readonly name: string;
-  readonly accessibilityLabel: string;
   readonly iconKind: RowIconKind;
   readonly indent: number;
   readonly leadingCells: ReactNode;
@@ -26,7 +24,10 @@ interface OutlineRowProps extends RowState {
 export function OutlineRow({
   taskId,
   name,
-  accessibilityLabel,
+  start,
+  end,
+  percentDone,
+  status,
   iconKind,
   indent,
   leadingCells,
@@ -56,7 +57,7 @@ export function OutlineRow({
       accessible
       testID="outline-row"
       role="button"
-      aria-label={accessibilityLabel}
+      aria-label={accessibility.getLabel({ name, start, end, percentDone, status })}
       aria-selected={isSelected}
       aria-expanded={isParent ? !isCollapsed : undefined}
       accessibilityActions={accessibility.getActions(actionNames)}

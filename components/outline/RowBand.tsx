@@ -28,7 +28,7 @@ function TaskRow({
   const { scene } = useChartScenes();
   const { taskIndex, isCollapsed, isDimmed } = scene.rows.items[rowIndex];
   const scheduledTask = getScheduledTask(scene.schedule, taskIndex);
-  const { task, isParent, depth, durationDays } = scheduledTask;
+  const { task, isParent, depth, start, end, durationDays, percentDone } = scheduledTask;
   const status = getTaskStatus(scheduledTask, scene.today);
   const isSelected = selection.selectedTaskIds.has(task.id);
   const leadingCells =
@@ -42,7 +42,10 @@ function TaskRow({
     <OutlineRow
       taskId={task.id}
       name={task.name}
-      accessibilityLabel={accessibility.getLabel(scheduledTask, status)}
+      start={start}
+      end={end}
+      percentDone={percentDone}
+      status={status}
       iconKind={iconKind}
       indent={getRowIndent(depth, nameWidth)}
       leadingCells={leadingCells}

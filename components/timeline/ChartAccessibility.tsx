@@ -8,73 +8,101 @@ import { HEADER_HEIGHT, ROW_HEIGHT } from '@/core/chart/metrics';
 import { getDaysInSpan } from '@/core/chart/timeScale';
 import { useChartScenes } from '@/hooks/canvas/useChartScenes';
 import { offsetPosition, type Viewport } from '@/hooks/canvas/useViewport';
-import type { ViewportMetrics } from '@/types/canvas.types';
 import type { Rect } from '@/types/chart.types';
 
 import { getAdjustableProps } from './adjustableProps';
 import { RowLayer } from './ScrollLayers';
 
-interface ChartAccessibilityProps {
+interface ScrollControlProps {
   readonly viewport: Viewport;
-  readonly metrics: ViewportMetrics;
+  /** The chart coordinate at which the viewport starts. */
+  readonly offset: number;
+  readonly pageLength: number;
+}
+
+interface AnnotationButtonsProps {
+  readonly viewport: Viewport;
+  readonly contentHeight: number;
   readonly window: Rect;
-  readonly visibleRect: Rect;
   readonly onOpenAnnotation: (annotationId: string) => void;
 }
 
 const ACTIVATE_ACTIONS = [{ name: 'activate' }];
 const SCROLL_BAR_WIDTH = 24;
 
-/**
- * Invisible elements for screen readers: two that scroll by a page, and one per annotation. An
- * annotation's element spans the timeline, so it is reachable at any horizontal position.
- */
+function DateScrollControl({ viewport, offset, pageLength }: ScrollControlProps): ReactNode {
+  const { t } = useTranslation();
+  const { scene } = useChartScenes();
+  const dates = getDaysInSpan(scene, { x: offset, width: pageLength });
+  const adjustableProps = getAdjustableProps({
+    label: t('chart.visibleDates'),
+    valueText: scene.formatter.formatDateRange(dates),
+    onAdjust: (direction) => scheduleOnUI(offsetPosition, viewport, direction * pageLength, 0),
+  });
+  return <View {...adjustableProps} style={styles.header} />;
+}
+
+function RowScrollControl({ viewport, offset, pageLength }: ScrollControlProps): ReactNode {
+  const { t } = useTranslation();
+  const total = useChartScenes().scene.rows.items.length;
+  const row = Math.min(Math.floor(offset / ROW_HEIGHT) + 1, total);
+  const adjustableProps = getAdjustableProps({
+    label: t('chart.visibleRows'),
+    valueText: t('chart.rowPosition', { row, total }),
+    onAdjust: (direction) => scheduleOnUI(offsetPosition, viewport, 0, direction * pageLength),
+  });
+  return <View {...adjustableProps} style={styles.scrollBar} />;
+}
+
+/** Each button spans the timeline, so it is reachable at any horizontal position. */
+function AnnotationButtons({
+  viewport,
+  contentHeight,
+  window,
+  onOpenAnnotation,
+}: AnnotationButtonsProps): ReactNode {
+  const { scene } = useChartScenes();
+  const layouts = listAnnotationLayouts(scene).filter(
+    ({ box }) => box.y + box.height > window.y && box.y < window.y + window.height,
+  );
+  if (layouts.length === 0) return null;
+  return (
+    <RowLayer viewport={viewport} height={contentHeight}>
+      {layouts.map(({ annotation: { id, text }, box }) => (
+        <View
+          key={id}
+          accessible
+          role="button"
+          aria-label={text}
+          accessibilityActions={ACTIVATE_ACTIONS}
+          onAccessibilityAction={() => onOpenAnnotation(id)}
+          onAccessibilityTap={() => onOpenAnnotation(id)}
+          style={[styles.annotation, { top: box.y, height: box.height }]}
+        />
+      ))}
+    </RowLayer>
+  );
+}
+
+/** Invisible elements for screen readers: two that scroll by a page, and one per annotation. */
 export function ChartAccessibility({
   viewport,
-  metrics,
+  contentHeight,
   window,
   visibleRect: { x, y, width, height },
   onOpenAnnotation,
-}: ChartAccessibilityProps): ReactNode {
-  const { scene } = useChartScenes();
-  const { t } = useTranslation();
-  const rowCount = scene.rows.items.length;
-  const firstRowNumber = Math.min(Math.floor(y / ROW_HEIGHT) + 1, rowCount);
-  const annotationLayouts = listAnnotationLayouts(scene).filter(
-    ({ box }) => box.y + box.height > window.y && box.y < window.y + window.height,
-  );
-  const dateProps = getAdjustableProps({
-    label: t('chart.visibleDates'),
-    valueText: scene.formatter.formatDateRange(getDaysInSpan(scene, { x, width })),
-    onAdjust: (direction) => scheduleOnUI(offsetPosition, viewport, direction * width, 0),
-  });
-  const rowProps = getAdjustableProps({
-    label: t('chart.visibleRows'),
-    valueText: t('chart.rowPosition', { row: firstRowNumber, total: rowCount }),
-    onAdjust: (direction) => scheduleOnUI(offsetPosition, viewport, 0, direction * height),
-  });
-
+}: AnnotationButtonsProps & { readonly visibleRect: Rect }): ReactNode {
   return (
     <View style={[styles.overlay, { width: Math.max(width, SCROLL_BAR_WIDTH) }]}>
-      {width > 0 && <View {...dateProps} style={styles.header} />}
+      {width > 0 && <DateScrollControl viewport={viewport} offset={x} pageLength={width} />}
       <View style={styles.body}>
-        {annotationLayouts.length > 0 && (
-          <RowLayer viewport={viewport} height={metrics.contentHeight}>
-            {annotationLayouts.map(({ annotation: { id, text }, box }) => (
-              <View
-                key={id}
-                accessible
-                role="button"
-                aria-label={text}
-                accessibilityActions={ACTIVATE_ACTIONS}
-                onAccessibilityAction={() => onOpenAnnotation(id)}
-                onAccessibilityTap={() => onOpenAnnotation(id)}
-                style={[styles.annotation, { top: box.y, height: box.height }]}
-              />
-            ))}
-          </RowLayer>
-        )}
-        <View {...rowProps} style={styles.scrollBar} />
+        <AnnotationButtons
+          viewport={viewport}
+          contentHeight={contentHeight}
+          window={window}
+          onOpenAnnotation={onOpenAnnotation}
+        />
+        <RowScrollControl viewport={viewport} offset={y} pageLength={height} />
       </View>
     </View>
   );

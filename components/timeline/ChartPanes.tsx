@@ -77,7 +77,7 @@ export function ChartPanes({
       )}
       <ChartAccessibility
         viewport={viewport}
-        metrics={metrics}
+        contentHeight={metrics.contentHeight}
         window={window}
         visibleRect={visibleRect}
         onOpenAnnotation={pressHandlers.onOpenAnnotation}

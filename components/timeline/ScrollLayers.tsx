@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { useChartScenes } from '@/hooks/canvas/useChartScenes';
 import type { Viewport } from '@/hooks/canvas/useViewport';
-import type { TimeScale } from '@/types/chart.types';
 
 interface LayerProps {
   readonly viewport: Viewport;
@@ -47,12 +47,8 @@ export function TableLayer({ viewport: { tableOffset }, children }: LayerProps):
  * back by the width that it rendered. The product is right in every frame, whichever thread is
  * ahead, so a zoom never shows the content at a stale position.
  */
-export function TimeLayer({
-  viewport: { leftDay, dayWidth },
-  scale,
-  children,
-}: LayerProps & { readonly scale: TimeScale }): ReactNode {
-  const { originDay } = scale;
+export function TimeLayer({ viewport: { leftDay, dayWidth }, children }: LayerProps): ReactNode {
+  const { originDay, dayWidth: renderedDayWidth } = useChartScenes().scene;
   const scrollStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: -roundToPixel((leftDay.get() - originDay) * dayWidth.get()) },
@@ -61,7 +57,7 @@ export function TimeLayer({
   }));
   return (
     <Animated.View testID="time-layer" style={[styles.origin, scrollStyle]}>
-      <View style={[styles.origin, { transform: [{ scaleX: 1 / scale.dayWidth }] }]}>
+      <View style={[styles.origin, { transform: [{ scaleX: 1 / renderedDayWidth }] }]}>
         {children}
       </View>
     </Animated.View>

@@ -30,9 +30,8 @@ function GridColumn({ x }: GridColumnProps): ReactNode {
 
 /** The shading of non-working days and the period lines, from `x` to `x + width`. */
 export function TimeGrid({ viewport, x, width, height }: TimeGridProps): ReactNode {
-  const { scene } = useChartScenes();
   return (
-    <TimeLayer viewport={viewport} scale={scene}>
+    <TimeLayer viewport={viewport}>
       <View style={[styles.strip, { transform: [{ scaleY: height / STRIP_HEIGHT }] }]}>
         {listTileLefts({ x, width }).map((columnX, slotIndex) => (
           <GridColumn key={slotIndex} x={columnX} />

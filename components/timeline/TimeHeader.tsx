@@ -82,7 +82,7 @@ export function TimeHeader({ viewport, x, width }: TimeHeaderProps): ReactNode {
   );
   return (
     <View style={styles.header}>
-      <TimeLayer viewport={viewport} scale={scene}>
+      <TimeLayer viewport={viewport}>
         {header.upperCells.map((cell) => (
           <UpperCell
             key={cell.startDay}

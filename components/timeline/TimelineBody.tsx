@@ -52,7 +52,7 @@ export function TimelineBody({
         {bandTops.map((y, slotIndex) => (
           <RowLineBand key={slotIndex} y={y} rowCount={scene.rows.items.length} />
         ))}
-        <TimeLayer viewport={viewport} scale={scene}>
+        <TimeLayer viewport={viewport}>
           {preview?.type === 'dates' && <DragGhosts window={window} />}
           {bandTops.map((y, slotIndex) => (
             <TileBand key={slotIndex} x={window.x} y={y} width={window.width} />

@@ -1,3 +1,4 @@
+import { memoizeLatest } from '@/core/memoize';
 import { getScheduledTask } from '@/core/schedule/scheduledTask';
 import type { ChartLayout, ChartScene, Rect, RowLayout } from '@/types/chart.types';
 
@@ -26,17 +27,24 @@ export function computeRowLayout(scene: ChartScene, rowIndex: number): RowLayout
   };
 }
 
+/** Cached because the tiles of one band request the same rows in succession. */
+const layOutRows = memoizeLatest(
+  (scene: ChartScene, firstRowIndex: number, lastRowIndex: number) => {
+    const chartRows = Array.from({ length: lastRowIndex - firstRowIndex + 1 }, (_, offset) =>
+      computeRowLayout(scene, firstRowIndex + offset),
+    );
+    return { chartRows, labels: chartRows.flatMap((row) => computeBarLabels(scene, row)) };
+  },
+);
+
 /**
  * Returns the arrows, bars, markers and labels inside `window`, a rectangle in chart coordinates.
  * The cost depends on the content of the window, not on the size of the project.
  */
 export function computeChartLayout(scene: ChartScene, window: Rect): ChartLayout {
   const { firstRowIndex, lastRowIndex } = getRowsInWindow(scene, window);
-  const chartRows = Array.from({ length: lastRowIndex - firstRowIndex + 1 }, (_, offset) =>
-    computeRowLayout(scene, firstRowIndex + offset),
-  );
-  const texts = chartRows
-    .flatMap((row) => computeBarLabels(scene, row))
+  const { chartRows, labels } = layOutRows(scene, firstRowIndex, lastRowIndex);
+  const texts = labels
     .filter(({ x, width }) => x + width > window.x && x < window.x + window.width)
     .map((label) => ({ ...label, ...toRelativeRect(label, window) }));
   const rows = chartRows.map((row) => ({ ...row, bar: toRelativeRect(row.bar, window) }));

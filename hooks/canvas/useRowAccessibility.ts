@@ -10,12 +10,19 @@ import { useApplyEdit } from '@/hooks/useApplyEdit';
 import { useProjectActions } from '@/hooks/useProjectActions';
 import type { Edit } from '@/types/edit.types';
 import type { Formatter } from '@/types/format.types';
+import type { DateRange } from '@/types/project.types';
 import { TASK_STATUSES, type ScheduledTask, type TaskStatus } from '@/types/schedule.types';
 
 import type { PressHandlers } from './usePressHandlers';
 
+export interface RowSummary extends DateRange {
+  readonly name: string;
+  readonly percentDone: number;
+  readonly status: TaskStatus;
+}
+
 export interface RowAccessibility {
-  readonly getLabel: (scheduledTask: ScheduledTask, status: TaskStatus) => string;
+  readonly getLabel: (summary: RowSummary) => string;
   readonly getActions: (names: readonly RowActionName[]) => AccessibilityActionInfo[];
   readonly performAction: (name: string, taskId: string) => void;
 }
@@ -82,11 +89,11 @@ export function useRowAccessibility(
   const actions = ROW_ACTION_NAMES.map((name) => ({ name, label: t(`chart.actions.${name}`) }));
   const statusLabels = TASK_STATUSES.map((status) => t(`fields.statuses.${status}`));
   return {
-    getLabel: (scheduledTask, status) =>
+    getLabel: ({ name, start, end, percentDone, status }) =>
       formatter.formatList([
-        scheduledTask.task.name,
-        formatter.formatDateRange(scheduledTask),
-        formatter.formatPercent(scheduledTask.percentDone),
+        name,
+        formatter.formatDateRange({ start, end }),
+        formatter.formatPercent(percentDone),
         statusLabels[TASK_STATUSES.indexOf(status)],
       ]),
     getActions: (names) => [
