@@ -24,6 +24,7 @@ export interface Formatter {
   readonly formatWeekNumber: (weekNumber: number) => string;
   /** `3 days` */
   readonly formatDuration: (dayCount: number) => string;
+  readonly decimalSeparator: '.' | ',';
   /** `1,234.5` */
   readonly formatNumber: (value: number) => string;
   /** `41%`, for a `percent` of 41 */

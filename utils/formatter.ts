@@ -122,6 +122,7 @@ function createFormatter(language: LanguageCode, dateFormat: DateFormat): Format
     formatShortMonth: createDayFormatter(patterns.shortMonth, language),
     formatWeekNumber: memoize((number: number) => t('formats.weekNumber', { number })),
     formatDuration: memoize((count: number) => t('formats.duration', { count })),
+    decimalSeparator: numberFormat.format(0.5).includes(',') ? ',' : '.',
     formatNumber: memoize((value: number) => numberFormat.format(value)),
     formatPercent: memoize((percent: number) => percentFormat.format(percent / 100)),
     formatList: (items) => items.join(listSeparator),

@@ -7,6 +7,7 @@ import { createTaskForm, findInvalidFields, toTaskDraft } from '@/core/forms/tas
 import { previewTiming } from '@/core/forms/taskTiming';
 import { findScheduledTask } from '@/core/schedule/scheduledTask';
 import { useApplyEdit } from '@/hooks/useApplyEdit';
+import { useFormatter } from '@/hooks/useFormatter';
 import { useFormGuard } from '@/hooks/useFormGuard';
 import { useProjectSnapshot } from '@/hooks/useProjectSnapshot';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
@@ -33,23 +34,30 @@ export interface TaskFormState {
 function createInitialState(
   project: Project,
   params: TaskEditorParams,
+  decimalSeparator: string,
 ): { target: TaskTarget; initialForm: TaskForm } {
   if ('taskId' in params) {
     const draft = findTaskDraft(project, params.taskId);
     if (!draft) throw new Error(`The open project has no taskId "${params.taskId}"`);
-    return { target: params, initialForm: createTaskForm(draft) };
+    return { target: params, initialForm: createTaskForm(draft, decimalSeparator) };
   }
   const { draftName: name, type, afterTaskId: belowTaskId, linkToPrevious } = params;
   const draft = createTaskDraft(project, { name, type, belowTaskId, linkToPrevious });
-  return { target: { taskId: null, belowTaskId }, initialForm: createTaskForm(draft) };
+  return {
+    target: { taskId: null, belowTaskId },
+    initialForm: createTaskForm(draft, decimalSeparator),
+  };
 }
 
 export function useTaskForm(params: TaskEditorParams): TaskFormState {
   const navigation = useRootNavigation();
   const { createId } = useServices();
   const { project, schedule } = useProjectSnapshot();
+  const { decimalSeparator } = useFormatter();
   const applyEdit = useApplyEdit();
-  const [{ target, initialForm }] = useState(() => createInitialState(project, params));
+  const [{ target, initialForm }] = useState(() =>
+    createInitialState(project, params, decimalSeparator),
+  );
   // The preview is state so that only a change of `timing` reschedules the project.
   const [{ form, preview }, setState] = useState(() => ({
     form: initialForm,

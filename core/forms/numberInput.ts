@@ -33,6 +33,6 @@ export function parseDecimalInput(text: string): NumberInput {
   return parseNumberInput(text, DECIMAL_PATTERN, Number.isFinite);
 }
 
-export function formatNumberInput(value: number | null): string {
-  return value === null ? '' : String(value);
+export function formatNumberInput(value: number | null, decimalSeparator = '.'): string {
+  return value === null ? '' : String(value).replace('.', decimalSeparator);
 }

@@ -4,7 +4,10 @@ import type { TaskForm, TaskFormField, TaskPreview } from '@/types/form.types';
 import { getAssignmentChanges } from './assignmentForm';
 import { formatNumberInput, parseDecimalInput, parseIntegerInput } from './numberInput';
 
-export function createTaskForm({ fields, resourceIds, predecessors }: TaskDraft): TaskForm {
+export function createTaskForm(
+  { fields, resourceIds, predecessors }: TaskDraft,
+  decimalSeparator = '.',
+): TaskForm {
   const { name, type, start, percentDone, priority, deadline, notes, customText } = fields;
   const { color, fontFamily, fontSize, lineType, shadow } = fields;
   const durationDays = Math.max(fields.durationDays, 1);
@@ -24,7 +27,7 @@ export function createTaskForm({ fields, resourceIds, predecessors }: TaskDraft)
     },
     style: { color, fontFamily, fontSize, lineType, shadow },
     customIntText: formatNumberInput(fields.customInt),
-    customFloatText: formatNumberInput(fields.customFloat),
+    customFloatText: formatNumberInput(fields.customFloat, decimalSeparator),
   };
 }
 
