@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ColorSheet } from '@/components/overlay/ColorSheet';
 import { RADIUS, SIZES, SPACING } from '@/constants/theme';
@@ -11,6 +11,9 @@ import type { HexColor } from '@/types/project.types';
 import { Icon } from './Icon';
 import { SectionLabel } from './SectionLabel';
 import { Touchable } from './Touchable';
+
+/** In a narrower window, eight touch targets fit only by extending into the page gutters. */
+const MIN_REGULAR_WINDOW_WIDTH = 376;
 
 interface ColorSwatchesProps {
   readonly label: string;
@@ -24,12 +27,17 @@ export function ColorSwatches({ label, colors, value, onChange }: ColorSwatchesP
   const { t } = useTranslation();
   const { showSheet } = useOverlay();
   const styles = useThemedStyles(createStyles);
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
   const selectedIndex = colors.findIndex((color) => color.toUpperCase() === value?.toUpperCase());
   const isCustom = value !== null && selectedIndex === -1;
   return (
     <View style={styles.container}>
       <SectionLabel>{label}</SectionLabel>
-      <View role="radiogroup" aria-label={label} style={styles.row}>
+      <View
+        role="radiogroup"
+        aria-label={label}
+        style={[styles.row, isNarrow && styles.extendedRow]}
+      >
         {colors.map((color, index) => (
           <Touchable
             key={color}
@@ -68,6 +76,7 @@ export function ColorSwatches({ label, colors, value, onChange }: ColorSwatchesP
 const createStyles = defineStyles(({ colors }) => ({
   container: { gap: 2 },
   row: { flexDirection: 'row', marginHorizontal: -SPACING.xs },
+  extendedRow: { marginHorizontal: -SPACING.md },
   target: {
     flex: 1,
     maxWidth: 52,
