@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 
 import { App } from '@/app/App';
 
+import { injectFault } from './faults';
 import { FULL_WIDTH_PARAMETER, PhoneFrame } from './PhoneFrame';
 import { addSampleProjects } from './samples/sampleProjects';
 import { createBrowserServices } from './standIns/createBrowserServices';
@@ -22,7 +23,8 @@ async function startPreview(): Promise<void> {
   discardRetargetedMouseEvents();
   const services = await createBrowserServices();
   if (parameters.has('sample')) addSampleProjects(services);
-  registerRootComponent(() => <App services={services} />);
+  const appServices = injectFault(services, parameters.get('fault'));
+  registerRootComponent(() => <App services={appServices} />);
 }
 
 void startPreview();

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { createProjectDocument } from '@/core/storage/projectDocument';
 import { writeProjectDocument } from '@/core/storage/projectStorage';
 import { DEFAULT_SETTINGS, writeSettings } from '@/core/storage/settingsStorage';
+import type { Fault } from '@/dev/faults';
 import { createFakeFileStorage } from '@/test/fakes/createFakeFileStorage';
 import type { Project } from '@/types/project.types';
 import type { AppSettings } from '@/types/settings.types';
@@ -16,6 +17,7 @@ export interface PreviewOptions {
   /** Further stored files, by path. */
   files?: Record<string, string>;
   hasSampleProjects?: boolean;
+  fault?: Fault;
 }
 
 async function storeFiles(page: Page, files: [string, string][]) {
@@ -50,7 +52,10 @@ export async function openPreview(page: Page, options: PreviewOptions = {}) {
   }, START_TIMESTAMP - Date.now());
   // Keeps Fast Refresh from interrupting a run against the development server.
   await page.routeWebSocket(/\/(hot|message)/, () => {});
-  await page.goto(options.hasSampleProjects ? '/?sample' : '/');
+  const query = new URLSearchParams();
+  if (options.hasSampleProjects) query.set('sample', '');
+  if (options.fault) query.set('fault', options.fault);
+  await page.goto(`/?${query}`);
   await page.getByRole('tablist').waitFor();
 }
 
