@@ -1,11 +1,10 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import { parseProjectArchive } from '@/core/formats/backupFile';
+import { decodeText } from '@/core/formats/import/encodings';
 import { JSON_FILE_TYPE } from '@/core/formats/versionedJson';
 import { createBackupJob, createRestoreJob, type RestoreResult } from '@/core/storage/backupJobs';
-import type { ImportedProject } from '@/types/library.types';
 import { joinDetails } from '@/utils/joinDetails';
 
 import { useLibraryActions } from './useLibraryActions';
@@ -21,7 +20,7 @@ interface BackupActions {
   /** Asks for a file and restores it. */
   readonly restoreBackup: () => Promise<void>;
   /** Adds the projects of a backup or a project file to the Library. */
-  readonly restoreText: (text: string) => Promise<readonly ImportedProject[]>;
+  readonly restoreText: (text: string) => Promise<void>;
 }
 
 function describeRestore(
@@ -61,24 +60,23 @@ export function useBackup(): BackupActions {
     }
   }
 
-  async function restoreText(text: string): Promise<readonly ImportedProject[]> {
+  async function restoreText(text: string): Promise<void> {
     const archive = parseProjectArchive(text);
     if (!archive.ok) {
       const isNewer = archive.cause === 'newerVersion';
       showToast({ message: isNewer ? t('storage.newerVersion') : t('storage.invalidFile') });
-      return [];
+      return;
     }
     const job = createRestoreJob(archive.value, importDocument);
     const result = await runJob(job, t('storage.restoring'));
-    if (result === null) return [];
+    if (result === null) return;
     // The toast of a failed save must not be replaced by a report of success.
     if (library.retrySaves()) showToast({ message: describeRestore(result, t) });
-    return result.importedProjects;
   }
 
   async function restoreBackup(): Promise<void> {
     const file = await readPickedFile();
-    if (file) await restoreText(legacyHookDecode(file.bytes, 'utf-8'));
+    if (file) await restoreText(decodeText(file.bytes));
   }
 
   return {

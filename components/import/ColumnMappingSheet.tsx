@@ -12,7 +12,7 @@ import { useOverlay } from '@/hooks/useOverlay';
 import { usePendingImport } from '@/hooks/usePendingImport';
 import { IMPORT_FIELDS, type ImportColumn, type ImportField } from '@/types/import.types';
 
-import { getFieldName } from './importMessages';
+import { getColumnTitle, getFieldName } from './importMessages';
 import { useChangeImportChoices } from './useChangeImportChoices';
 
 export function ColumnMappingSheet(): ReactNode {
@@ -24,14 +24,12 @@ export function ColumnMappingSheet(): ReactNode {
 
   const getFieldLabel = (field: ImportField | null): string =>
     field === null ? t('importing.notImported') : getFieldName(field, t);
-  const getColumnTitle = ({ header, index }: ImportColumn): string =>
-    header || t('importing.unnamedColumn', { number: index + 1 });
 
   function showFieldOptions(column: ImportColumn): void {
     const overrides = pendingImport?.choices.columnOverrides;
     showSheet(
       <OptionSheet
-        title={getColumnTitle(column)}
+        title={getColumnTitle(column, t)}
         options={[null, ...IMPORT_FIELDS].map((value) => ({ value, label: getFieldLabel(value) }))}
         selectedValue={column.field}
         onSelect={(field) =>
@@ -50,7 +48,7 @@ export function ColumnMappingSheet(): ReactNode {
         {pendingImport?.taskImport?.columns.map((column) => (
           <ListRow
             key={column.index}
-            title={getColumnTitle(column)}
+            title={getColumnTitle(column, t)}
             subtitle={column.sampleValue}
             value={getFieldLabel(column.field)}
             onPress={() => showFieldOptions(column)}

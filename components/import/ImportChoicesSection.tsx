@@ -7,12 +7,15 @@ import { OptionSheet } from '@/components/overlay/OptionSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { ImportRequest } from '@/contexts/PendingImportContext';
+import { useFormatter } from '@/hooks/useFormatter';
 import { useOverlay } from '@/hooks/useOverlay';
 import type { TaskImport } from '@/types/import.types';
 
 import { ColumnMappingSheet } from './ColumnMappingSheet';
+import { listEncodingOptions } from './encodingOptions';
+import { describeIgnoredColumns } from './importMessages';
 import { useChangeImportChoices } from './useChangeImportChoices';
-import { useDateOrderOptions, useEncodingOptions } from './useChoiceOptions';
+import { useDateOrderOptions } from './useDateOrderOptions';
 
 interface ImportChoicesSectionProps {
   readonly request: ImportRequest;
@@ -28,14 +31,17 @@ export function ImportChoicesSection({
   const { encoding } = request.choices;
   const { t } = useTranslation();
   const { showSheet } = useOverlay();
+  const formatter = useFormatter();
   const changeChoices = useChangeImportChoices();
   const dateOrderOptions = useDateOrderOptions(dateOrder);
-  const encodingOptions = useEncodingOptions(request.source);
 
   if (columns.length === 0 && encoding === undefined) return null;
   const matchedCount = columns.filter((column) => column.field !== null).length;
   return (
-    <Section label={t('importing.choices')}>
+    <Section
+      label={t('importing.choices')}
+      footnote={describeIgnoredColumns(columns, t, formatter)}
+    >
       <RowGroup>
         {columns.length > 0 && (
           <ListRow
@@ -55,7 +61,7 @@ export function ImportChoicesSection({
         {encoding !== undefined && (
           <ChoiceRow
             title={t('importing.encoding')}
-            options={encodingOptions}
+            options={listEncodingOptions(request.source, t)}
             selectedValue={encoding}
             onSelect={(label) => changeChoices({ encoding: label })}
           />

@@ -7,6 +7,7 @@ import { computeSchedule } from '@/core/schedule/computeSchedule';
 import { getScheduledTask } from '@/core/schedule/scheduledTask';
 import { useFormatter } from '@/hooks/useFormatter';
 
+import { listEncodingOptions } from './encodingOptions';
 import { ImportChoicesSection } from './ImportChoicesSection';
 import { ImportCounts } from './ImportCounts';
 import { ImportedTaskRow } from './ImportedTaskRow';
@@ -14,7 +15,7 @@ import { describeSkippedRow, describeWarning } from './importMessages';
 import { ImportQuestion } from './ImportQuestion';
 import { PagedSection } from './PagedSection';
 import { useChangeImportChoices } from './useChangeImportChoices';
-import { useDateOrderOptions, useEncodingOptions } from './useChoiceOptions';
+import { useDateOrderOptions } from './useDateOrderOptions';
 
 /** Shows the open question about the source if there is one, and otherwise the result. */
 export function ImportReport({
@@ -26,11 +27,11 @@ export function ImportReport({
   const { t } = useTranslation();
   const formatter = useFormatter(taskImport?.project.dateFormat);
   const changeChoices = useChangeImportChoices();
-  const encodingOptions = useEncodingOptions(source);
   const dateOrderOptions = useDateOrderOptions(taskImport?.dateOrder ?? null);
 
   if (taskImport === null) {
     const invalidEncodings = ['utf-8', choices.encoding];
+    const encodingOptions = listEncodingOptions(source, t);
     return (
       <ImportQuestion
         question={choices.encoding ? t('importing.wrongEncoding') : t('importing.notUtf8')}

@@ -4,6 +4,7 @@ import { LIMITS } from '@/core/limits';
 import { MAX_IMPORT_MEGABYTES } from '@/hooks/useReadPickedFile';
 import type { Formatter } from '@/types/format.types';
 import type {
+  ImportColumn,
   ImportField,
   ImportLimit,
   ImportRefusal,
@@ -11,8 +12,9 @@ import type {
   RowWarningDetail,
   SkippedRow,
 } from '@/types/import.types';
+import { joinDetails } from '@/utils/joinDetails';
 
-export interface ReportLine {
+interface ReportLine {
   readonly title: string;
   readonly subtitle?: string;
 }
@@ -25,6 +27,33 @@ const LIMIT_KEYS = {
   yearRange: 'edit.errors.dateLimit',
   fileSize: 'storage.fileTooLarge',
 } as const satisfies Record<ImportLimit, string>;
+
+const MAX_LISTED_ITEM_COUNT = 8;
+
+function formatTruncatedList(items: readonly string[], t: TFunction, formatter: Formatter): string {
+  const listedItems = items.slice(0, MAX_LISTED_ITEM_COUNT);
+  const count = items.length - listedItems.length;
+  return formatter.formatList(
+    count > 0 ? [...listedItems, t('importing.showMore', { count })] : items,
+  );
+}
+
+export function getColumnTitle({ header, index }: ImportColumn, t: TFunction): string {
+  return header || t('importing.unnamedColumn', { number: index + 1 });
+}
+
+/** Names the columns that have values but no field, if there are any. */
+export function describeIgnoredColumns(
+  columns: readonly ImportColumn[],
+  t: TFunction,
+  formatter: Formatter,
+): string | undefined {
+  const titles = columns
+    .filter(({ field, sampleValue }) => field === null && sampleValue !== '')
+    .map((column) => getColumnTitle(column, t));
+  if (titles.length === 0) return undefined;
+  return joinDetails([t('importing.notImported'), formatTruncatedList(titles, t, formatter)]);
+}
 
 export function getFieldName(field: ImportField, t: TFunction): string {
   switch (field) {
@@ -44,6 +73,7 @@ export function getFieldName(field: ImportField, t: TFunction): string {
 }
 
 export function describeRefusal(refusal: ImportRefusal, t: TFunction): string {
+  if (refusal.reason === 'newerVersion') return t('storage.newerVersion');
   const text =
     refusal.reason === 'limitExceeded'
       ? t(LIMIT_KEYS[refusal.limit], { ...LIMITS, megabytes: MAX_IMPORT_MEGABYTES })
@@ -101,7 +131,7 @@ export function describeWarning(
     case 'extraWorkingDates':
       return {
         title: t('importing.warnings.extraWorkingDates', { count: warning.dates.length }),
-        subtitle: formatter.formatList(warning.dates.map(formatter.formatDate)),
+        subtitle: formatTruncatedList(warning.dates.map(formatter.formatDate), t, formatter),
       };
     case 'unsupportedFeature':
       return {

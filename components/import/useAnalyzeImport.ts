@@ -17,7 +17,7 @@ import { describeRefusal } from './importMessages';
 
 /**
  * Returns a function that converts a source and resolves to true if it became the pending import.
- * A refusal shows a toast. A project file or a backup needs no review and goes to the Library.
+ * A failure shows a toast. A project file or a backup needs no review and goes to the Library.
  */
 export function useAnalyzeImport(): (request: ImportRequest) => Promise<boolean> {
   const { t } = useTranslation();
@@ -40,7 +40,7 @@ export function useAnalyzeImport(): (request: ImportRequest) => Promise<boolean>
     };
   }
 
-  return async ({ targetKind, source, choices }) => {
+  async function analyzeImport({ targetKind, source, choices }: ImportRequest): Promise<boolean> {
     const job = await createImportJob(source, {
       ...choices,
       target: getTarget(targetKind),
@@ -60,5 +60,11 @@ export function useAnalyzeImport(): (request: ImportRequest) => Promise<boolean>
     const taskImport = result.kind === 'tasks' ? result : null;
     pendingImportStore.setState({ targetKind, source, choices, taskImport });
     return true;
-  };
+  }
+
+  return (request) =>
+    analyzeImport(request).catch(() => {
+      showToast({ message: t('storage.readFailed') });
+      return false;
+    });
 }

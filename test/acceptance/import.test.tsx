@@ -4,8 +4,8 @@ import { serializeProjectFile } from '@/core/formats/projectFile';
 import { LIMITS } from '@/core/limits';
 import { createProjectDocument } from '@/core/storage/projectDocument';
 import { listProjectIds } from '@/core/storage/projectStorage';
-import type { FakeServices } from '@/test/fakes/createFakeServices';
-import { openFromProjectMenu } from '@/test/support/formActions';
+import { createFakeServices, type FakeServices } from '@/test/fakes/createFakeServices';
+import { executeMenuCommand } from '@/test/support/editorActions';
 import { buildProject, formatOutline } from '@/test/support/projectBuilders';
 import { renderApp, renderEditor } from '@/test/support/renderApp';
 import { pressButton, pressControl } from '@/test/support/screenActions';
@@ -130,6 +130,19 @@ describe('a refused source', () => {
     expect(screen.getByText('Could not read the file')).toBeOnTheScreen();
   });
 
+  test('reports an exception during the conversion', async () => {
+    const services = createFakeServices();
+    jest.spyOn(services, 'createId').mockImplementation(() => {
+      throw new Error('createId failed');
+    });
+    await renderApp({ services });
+
+    await pressButton('Import');
+    await pickFile(services, 'Name\nPaint');
+
+    expect(screen.getByText('Could not read the file')).toBeOnTheScreen();
+  });
+
   test('reports an empty clipboard', async () => {
     await readClipboardInLibrary(({ clipboard }) => clipboard.setText(''));
 
@@ -182,6 +195,12 @@ describe('the review', () => {
     expect(screen.getByText('4 days')).toBeOnTheScreen();
   });
 
+  test('names the columns that are not imported', async () => {
+    await pickFileInLibrary('Name,Cost,Supplier\nPaint,40,Acme');
+
+    expect(screen.getByText('Not imported · Cost, Supplier')).toBeOnTheScreen();
+  });
+
   test('lists a link that was left out', async () => {
     await pickFileInLibrary('WBS,Name,Predecessors\n1,Paint,9');
 
@@ -200,7 +219,7 @@ describe('the review', () => {
 describe('from the editor', () => {
   async function appendTwoTasks() {
     const services = await renderEditor(buildProject({ tasks: [{ id: 'Existing' }] }));
-    await openFromProjectMenu('Import');
+    await executeMenuCommand('Import');
     await pickFile(services, 'Name,Duration\nPaint,2\nTile,3');
     await pressButton('Import 2 tasks');
     return services;

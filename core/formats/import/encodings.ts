@@ -1,7 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 
 /** The encodings that spreadsheets save in the supported languages, by WHATWG label. */
-export const ENCODINGS = [
+const ENCODINGS = [
   { label: 'utf-8', script: 'unicode' },
   { label: 'windows-1252', script: 'westernEuropean' },
   { label: 'windows-1250', script: 'centralEuropean' },
@@ -15,6 +15,8 @@ export const ENCODINGS = [
   { label: 'big5', script: 'traditionalChinese' },
 ] as const;
 
+type EncodingPreview = (typeof ENCODINGS)[number] & { readonly excerpt: string };
+
 const MAX_ASCII_BYTE = 0x7f;
 const PREVIEW_BYTES_BEFORE = 16;
 const PREVIEW_BYTES_AFTER = 256;
@@ -25,12 +27,23 @@ export function decodeText(bytes: Uint8Array, encoding: string = 'utf-8'): strin
   return legacyHookDecode(bytes, encoding);
 }
 
-/** Returns the text around the first non-ASCII byte, where the encodings differ. */
-export function previewEncoding(bytes: Uint8Array, encoding: string): string {
+export function hasDecodingErrors(text: string): boolean {
+  return text.includes('\ufffd');
+}
+
+function decodeExcerpt(bytes: Uint8Array, encoding: string): string {
+  const lines = decodeText(bytes, encoding).split(/[\r\n]+/);
+  const nonAsciiLine = lines.find((line) => /[^\t -~]/.test(line)) ?? lines[0];
+  return nonAsciiLine.trim().slice(0, PREVIEW_LENGTH);
+}
+
+/** Returns the encodings that can decode the text around the first non-ASCII byte, with that text. */
+export function listEncodingPreviews(bytes: Uint8Array): EncodingPreview[] {
   const byteIndex = bytes.findIndex((byte) => byte > MAX_ASCII_BYTE);
   const startIndex = Math.max(0, byteIndex - PREVIEW_BYTES_BEFORE);
-  const excerpt = decodeText(bytes.subarray(startIndex, byteIndex + PREVIEW_BYTES_AFTER), encoding);
-  const lines = excerpt.split(/[\r\n]+/);
-  const previewLine = lines.find((line) => /[^\t -~]/.test(line)) ?? lines[0];
-  return previewLine.trim().slice(0, PREVIEW_LENGTH);
+  const excerptBytes = bytes.subarray(startIndex, byteIndex + PREVIEW_BYTES_AFTER);
+  return ENCODINGS.map((encoding) => ({
+    ...encoding,
+    excerpt: decodeExcerpt(excerptBytes, encoding.label),
+  })).filter(({ excerpt }) => !hasDecodingErrors(excerpt));
 }

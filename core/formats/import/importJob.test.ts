@@ -11,7 +11,7 @@ import { buildProject, createIdSequence, formatOutline } from '@/test/support/pr
 
 import { serializeBackupFile } from '../backupFile';
 import { serializeProjectFile } from '../projectFile';
-import { previewEncoding } from './encodings';
+import { listEncodingPreviews } from './encodings';
 import { createImportJob } from './importJob';
 
 describe('text and clipboard', () => {
@@ -33,6 +33,22 @@ describe('text and clipboard', () => {
     const { project } = await importTasks(createClipboardSource(text));
 
     expect(listTaskDates(project)).toEqual(['Paint 2027-03-02 2027-03-03']);
+  });
+
+  test.each([
+    ['a header word', 'Brief\tTask\t2027-03-01\nLogo\tTask\t2027-03-02'],
+    ['two header words', 'Summary\tDone\t2027-03-01\nLogo\tOpen\t2027-03-02'],
+    ['no number', 'Brief\tAnn\t\nLogo\tBen\t3'],
+  ])('keeps a first row of copied cells that has %s', async (_trait, text) => {
+    expect((await importTasks(createClipboardSource(text))).taskCount).toBe(2);
+  });
+
+  test('keeps every line of an outline in which one line resembles a header', async () => {
+    const names = ['Book band', 'Agree venue, date, owner', 'Send invitations'];
+
+    const { project } = await importTasks(createClipboardSource(names.join('\n')));
+
+    expect(project.tasks.map(({ name }) => name)).toEqual(names);
   });
 
   test('reads a text file that has CSV headers as a table', async () => {
@@ -68,7 +84,15 @@ describe('encodings', () => {
   });
 
   test('previews the line on which the encodings differ', () => {
-    expect(previewEncoding(windowsBytes, 'windows-1251')).toBe('Cafй');
+    expect(listEncodingPreviews(windowsBytes)).toContainEqual({
+      label: 'windows-1251',
+      script: 'cyrillic',
+      excerpt: 'Cafй',
+    });
+  });
+
+  test('omits an encoding that cannot decode the preview', () => {
+    expect(listEncodingPreviews(windowsBytes).map(({ label }) => label)).not.toContain('shift_jis');
   });
 });
 

@@ -1,6 +1,6 @@
 import type { ImportSource } from '@/types/import.types';
 
-import { decodeText } from './encodings';
+import { decodeText, hasDecodingErrors } from './encodings';
 import { assertWithinLimit, ImportError } from './importError';
 import { iterateLines, removeBullet } from './outlineReader';
 import { chooseDelimiter } from './table/delimitedReader';
@@ -31,8 +31,11 @@ function hasTabsBetweenValues(sample: string): boolean {
 }
 
 function classifyPlainText(text: string, fileName: string, matcher: HeaderMatcher): SourceContent {
-  const { delimiter, headerFieldCount } = chooseDelimiter(text, matcher);
-  if (TABLE_EXTENSION_PATTERN.test(fileName) || headerFieldCount >= MIN_HEADER_FIELD_COUNT) {
+  const { delimiter, headerFieldCount, splitRowShare } = chooseDelimiter(text, matcher);
+  // One line of an outline can resemble a header, as in `Agree venue, date, owner`.
+  const isDelimited = delimiter === '\t' || splitRowShare > 1 / 2;
+  const hasTableHeader = isDelimited && headerFieldCount >= MIN_HEADER_FIELD_COUNT;
+  if (TABLE_EXTENSION_PATTERN.test(fileName) || hasTableHeader) {
     return { format: 'delimited', text, delimiter };
   }
   if (!OUTLINE_EXTENSION_PATTERN.test(fileName))
@@ -67,7 +70,7 @@ export function classifySource(
   const text = decodeText(bytes, encoding);
   if (BINARY_CONTENT_PATTERN.test(text.slice(0, SAMPLE_LENGTH)))
     throw new ImportError({ reason: 'unsupportedFile' });
-  return text.includes('\ufffd')
+  return hasDecodingErrors(text)
     ? { format: 'invalidEncoding' }
     : classifyText(text, name, matcher);
 }

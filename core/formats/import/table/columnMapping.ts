@@ -58,6 +58,20 @@ function mapDatesByContent(columns: readonly SampledColumn[], fields: FieldByCol
   if (dateIndices.length > 1) fields.set(dateIndices[1], 'end');
 }
 
+/** Finds the column that states when each task ends in a table that has no end header. */
+function findImpliedEndColumn(
+  columns: readonly SampledColumn[],
+  fields: FieldByColumn,
+): SampledColumn | undefined {
+  // In a to-do list the deadline is the only statement of when a task ends.
+  const deadlineColumn = columns.find(({ index }) => fields.get(index) === 'deadline');
+  if (deadlineColumn && !isFieldMapped(fields, 'duration')) return deadlineColumn;
+  // `Completion` is the header of percentages in some sheets and of end dates in others.
+  return columns.find(
+    ({ index, values }) => fields.get(index) === 'percentDone' && hasValuesOfField(values, 'end'),
+  );
+}
+
 function mapAutomatically(
   columns: readonly SampledColumn[],
   matcher: HeaderMatcher,
@@ -69,9 +83,8 @@ function mapAutomatically(
   if (nameColumn) fields.set(nameColumn.index, 'name');
   if (isFieldMapped(fields, 'end')) return fields;
 
-  // In a to-do list the deadline is the only statement of when a task ends.
-  const deadlineColumn = columns.find(({ index }) => fields.get(index) === 'deadline');
-  if (deadlineColumn && !isFieldMapped(fields, 'duration')) fields.set(deadlineColumn.index, 'end');
+  const endColumn = findImpliedEndColumn(columns, fields);
+  if (endColumn) fields.set(endColumn.index, 'end');
   else mapDatesByContent(columns, fields);
   return fields;
 }

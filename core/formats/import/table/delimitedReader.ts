@@ -7,6 +7,7 @@ import { countHeaderFields, type HeaderMatcher } from './headerMatcher';
 import {
   appendRow,
   HEADER_SEARCH_ROW_COUNT,
+  isFilledCell,
   MAX_COLUMN_COUNT,
   type Table,
   type TableRow,
@@ -21,24 +22,27 @@ export interface DelimiterChoice {
   readonly delimiter: string;
   /** The number of fields that the best header candidate names. */
   readonly headerFieldCount: number;
+  /** The share of the sampled rows that have several cells, from 0 to 1. */
+  readonly splitRowShare: number;
 }
 
 function scoreDelimiter(
   sample: string,
   delimiter: string,
   matcher: HeaderMatcher,
-): DelimiterChoice & { readonly splitRowCount: number } {
+): DelimiterChoice {
   const { data: rows } = Papa.parse<string[]>(sample, {
     delimiter,
     newline: '\n',
     preview: HEADER_SEARCH_ROW_COUNT,
   });
   const splitRows = rows.filter((cells) => cells.length > 1);
+  const unsplitRows = rows.filter((cells) => cells.length === 1 && isFilledCell(cells[0]));
   const fieldCounts = splitRows.map((cells) => countHeaderFields(cells, matcher));
   return {
     delimiter,
     headerFieldCount: Math.max(0, ...fieldCounts),
-    splitRowCount: splitRows.length,
+    splitRowShare: splitRows.length / Math.max(1, splitRows.length + unsplitRows.length),
   };
 }
 
@@ -49,12 +53,12 @@ export function chooseDelimiter(text: string, matcher: HeaderMatcher): Delimiter
   scores.sort(
     (first, second) =>
       second.headerFieldCount - first.headerFieldCount ||
-      second.splitRowCount - first.splitRowCount,
+      second.splitRowShare - first.splitRowShare,
   );
-  const { delimiter, headerFieldCount } = scores[0];
+  const [choice] = scores;
   // A quote opens a cell only directly after the delimiter, which must then include the space.
-  const isPadded = delimiter === ',' && text.includes(', "') && !/,(?! )/.test(text);
-  return { delimiter: isPadded ? ', ' : delimiter, headerFieldCount };
+  const isPadded = choice.delimiter === ',' && text.includes(', "') && !/,(?! )/.test(text);
+  return isPadded ? { ...choice, delimiter: ', ' } : choice;
 }
 
 /** Returns the complete rows of `chunk`. Unless `isLastChunk`, its final row may be cut off. */
@@ -68,13 +72,26 @@ function parseChunk(
   return isLastChunk ? results : results.slice(0, -1);
 }
 
+/** Returns the empty rows that start `chunk`. A formatted sheet can end in a million of them. */
+function getLeadingEmptyRows(chunk: string, delimiter: string): string {
+  const valueIndex = chunk.search(new RegExp(`[^\\s${delimiter}]`));
+  return chunk.slice(0, chunk.lastIndexOf('\n', valueIndex === -1 ? chunk.length : valueIndex) + 1);
+}
+
 /** Reads `text`, whose lines end in LF. */
 export function* readDelimitedText(text: string, delimiter: string): Job<Table> {
   const rows: TableRow[] = [];
   let rowNumber = 1;
   let offset = 0;
   while (offset < text.length) {
+    yield offset / text.length;
     const chunk = text.slice(offset, offset + CHUNK_LENGTH);
+    const emptyRowsText = getLeadingEmptyRows(chunk, delimiter);
+    if (emptyRowsText !== '') {
+      rowNumber += emptyRowsText.split('\n').length - 1;
+      offset += emptyRowsText.length;
+      continue;
+    }
     const isLastChunk = offset + chunk.length === text.length;
     const results = parseChunk(chunk, delimiter, isLastChunk);
     if (results.length === 0) throw new ImportError({ reason: 'unbalancedQuote', rowNumber });
@@ -85,7 +102,7 @@ export function* readDelimitedText(text: string, delimiter: string): Job<Table> 
       rowNumber += 1;
     }
     offset += isLastChunk ? chunk.length : results[results.length - 1].meta.cursor;
-    yield offset / text.length;
   }
+  yield 1;
   return { rows, delimiter };
 }

@@ -22,6 +22,9 @@ const CONTENT_CHECKED_FIELDS: readonly ImportField[] = ['name', 'level', 'milest
 /** Headers of derived values, as in `Total slack (days)` or `Baseline start`. */
 const DERIVED_HEADER_PATTERN =
   /slack|float|variance|remaining|baseline|\blag\b|delay|elapsed|left/i;
+/** Headers such as `Actual start`, whose column is empty for the tasks that have not begun. */
+const ACTUAL_HEADER_PATTERN =
+  /actual|\bist\b|tatsächlich|réel|\breale?\b|effettiv|werkelijk|fakti|toteutu|skuteč|rzeczywist|факт|gerçek|thực tế|จริง|実績|実際|실제|실적|实际|實際/i;
 
 export interface SampledColumn {
   readonly index: number;
@@ -32,6 +35,7 @@ export interface SampledColumn {
 interface Candidate extends HeaderMatch {
   readonly columnIndex: number;
   readonly contentScore: number;
+  readonly isActual: boolean;
 }
 
 export type FieldByColumn = Map<number, ImportField | null>;
@@ -49,13 +53,14 @@ function isAcceptedMatch({ field, isExact }: HeaderMatch, column: SampledColumn)
 
 function listCandidates(column: SampledColumn, matcher: HeaderMatcher): Candidate[] {
   const { index, header, values } = column;
+  const isActual = ACTUAL_HEADER_PATTERN.test(header);
   return matcher
     .findMatches(header)
     .filter((match) => isAcceptedMatch(match, column))
     .map((match) => {
       const hasUniqueNames = match.field === 'name' && isMostlyUnique(values);
       const contentScore = Number(hasValuesOfField(values, match.field)) + Number(hasUniqueNames);
-      return { ...match, columnIndex: index, contentScore };
+      return { ...match, columnIndex: index, contentScore, isActual };
     });
 }
 
@@ -64,6 +69,7 @@ function compareCandidates(first: Candidate, second: Candidate): number {
   return (
     CONTAINED_MATCH_FIELDS.indexOf(first.field) - CONTAINED_MATCH_FIELDS.indexOf(second.field) ||
     second.contentScore - first.contentScore ||
+    Number(first.isActual) - Number(second.isActual) ||
     first.aliasIndex - second.aliasIndex
   );
 }
@@ -72,7 +78,7 @@ export function isFieldMapped(fields: FieldByColumn, field: ImportField): boolea
   return [...fields.values()].includes(field);
 }
 
-/** An exact match beats a contained one; among equals, the content of the column decides. */
+/** An exact match beats a contained one; then valid content wins, then planned beats actual. */
 export function mapByHeader(
   columns: readonly SampledColumn[],
   matcher: HeaderMatcher,

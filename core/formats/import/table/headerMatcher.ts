@@ -8,7 +8,7 @@ const MAX_HEADER_LENGTH = 80;
 /** In an unspaced script, each character counts as a word. */
 const MAX_ALIAS_WORD_COUNT = 12;
 /** Too common inside other headers to identify a field unless they are the whole header. */
-const EXACT_ONLY_KEYWORDS = new Set(['date', 'datum', 'fecha', 'from', 'to', 'von', 'bis', 'ad']);
+const EXACT_ONLY_KEYWORDS = new Set(splitWords('date datum fecha from to von bis od do ad'));
 /** Thai, Hangul and CJK, in which a header is not split into words by spaces. */
 const UNSPACED_SCRIPT_PATTERN = /[\u0e00-\u0e7f\u1100-\u11ff\u3040-\ud7af]/;
 

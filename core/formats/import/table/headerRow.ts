@@ -6,8 +6,26 @@ import { getCell, HEADER_SEARCH_ROW_COUNT, isFilledCell, type TableRow } from '.
 /** A data row can contain one header word by chance, as in a task named `Start`. */
 export const MIN_HEADER_FIELD_COUNT = 2;
 
-function hasDateOrNumber(row: TableRow): boolean {
-  return row.cells.some((cell) => parseNumber(cell.trim()) !== null || isDateText(cell.trim()));
+function isDateCell(cell: string): boolean {
+  return isDateText(cell.trim());
+}
+
+function isDateOrNumber(cell: string): boolean {
+  return parseNumber(cell.trim()) !== null || isDateCell(cell);
+}
+
+/** True if a date of the row is part of a column of dates, unlike the heading of a timeline. */
+function isDatedDataRow(rows: readonly TableRow[], rowIndex: number): boolean {
+  const adjacentRow = rows[rowIndex + 1] ?? rows[rowIndex - 1] ?? rows[rowIndex];
+  return rows[rowIndex].cells.some(
+    (cell, columnIndex) => isDateCell(cell) && isDateCell(getCell(adjacentRow, columnIndex)),
+  );
+}
+
+function hasLabelAboveValue(row: TableRow, valueRow: TableRow): boolean {
+  return valueRow.cells.some(
+    (cell, columnIndex) => isDateOrNumber(cell) && isFilledCell(getCell(row, columnIndex)),
+  );
 }
 
 function countFilledCells(row: TableRow): number {
@@ -20,10 +38,15 @@ function getLeadingLabels(row: TableRow): readonly string[] {
   return valueIndex === -1 ? row.cells : row.cells.slice(0, valueIndex);
 }
 
-function scoreHeaderRow(row: TableRow, matcher: HeaderMatcher): number {
+function scoreHeaderRow(
+  rows: readonly TableRow[],
+  rowIndex: number,
+  matcher: HeaderMatcher,
+): number {
+  const row = rows[rowIndex];
   const fieldCount = countHeaderFields(row.cells, matcher);
-  const isWeakCandidate = fieldCount === MIN_HEADER_FIELD_COUNT;
-  return isWeakCandidate ? countHeaderFields(getLeadingLabels(row), matcher) : fieldCount;
+  if (fieldCount !== MIN_HEADER_FIELD_COUNT) return fieldCount;
+  return isDatedDataRow(rows, rowIndex) ? 0 : countHeaderFields(getLeadingLabels(row), matcher);
 }
 
 function hasNameHeader(row: TableRow, matcher: HeaderMatcher): boolean {
@@ -43,20 +66,26 @@ export function findHeaderIndex(
   matcher: HeaderMatcher,
   isHeaderRequired: boolean,
 ): number | null {
-  const scores = rows.map((row) => scoreHeaderRow(row, matcher));
+  const scores = rows.map((_row, index) => scoreHeaderRow(rows, index, matcher));
   const bestScore = Math.max(...scores);
   if (bestScore >= MIN_HEADER_FIELD_COUNT) return scores.indexOf(bestScore);
 
   // With too few known headers, the header is a row of labels above the dates and numbers.
   const firstWideIndex = findFirstWideRow(rows);
   const firstValueIndex = rows.findIndex(
-    (row, index) => index >= firstWideIndex && hasDateOrNumber(row),
+    (row, index) => index >= firstWideIndex && row.cells.some(isDateOrNumber),
   );
   const nameHeaderIndex = rows
     .slice(0, firstValueIndex === -1 ? rows.length : firstValueIndex + 1)
-    .findIndex((row, index) => index >= firstWideIndex && hasNameHeader(row, matcher));
+    .findIndex(
+      (row, index) =>
+        index >= firstWideIndex && hasNameHeader(row, matcher) && !isDatedDataRow(rows, index),
+    );
   if (nameHeaderIndex !== -1) return nameHeaderIndex;
-  const isLabelRow = firstValueIndex === -1 ? isHeaderRequired : firstValueIndex > firstWideIndex;
+  if (firstValueIndex === -1) return isHeaderRequired ? firstWideIndex : null;
+  const isLabelRow =
+    firstValueIndex > firstWideIndex &&
+    hasLabelAboveValue(rows[firstWideIndex], rows[firstValueIndex]);
   return isLabelRow ? firstWideIndex : null;
 }
 

@@ -23,6 +23,8 @@ import {
   type ReferenceCell,
 } from './rowResolvers';
 
+const NUMERIC_CODE_PATTERN = /^\d+(?:[.,]\d{1,3})*\.?$/;
+
 interface Hierarchy {
   readonly field: ImportField;
   readonly parentIndices: ParentIndices;
@@ -56,9 +58,25 @@ function findParentsByCode(values: ColumnCells): ParentIndices {
   return codes.map((code, rowIndex) => findClosestAncestor(code, createResolver(rowIndex)));
 }
 
+/**
+ * Lists the numeric codes that a spreadsheet has converted: `1.2` into a date such as `01. Feb`,
+ * or the exported `1.10` into a second `1.1`. Other tools repeat a code on purpose.
+ */
+function listConvertedCodes(table: MappedTable, parentIndices: ParentIndices): ReferenceCell[] {
+  const cells = listReferenceCells([table.getValues('wbs')]);
+  if (!cells.some(({ text }) => NUMERIC_CODE_PATTERN.test(text))) return [];
+  const previousCodes = new Set<string>();
+  return cells.filter(({ rowIndex, text }) => {
+    const isRepeated = table.hasExportHeaders && previousCodes.has(text);
+    previousCodes.add(text);
+    return isRepeated || (parentIndices[rowIndex] === null && !NUMERIC_CODE_PATTERN.test(text));
+  });
+}
+
 function readWbsCodes(table: MappedTable): Hierarchy | null {
   if (!table.hasField('wbs')) return null;
-  return { field: 'wbs', parentIndices: findParentsByCode(table.getValues('wbs')) };
+  const parentIndices = findParentsByCode(table.getValues('wbs'));
+  return { field: 'wbs', parentIndices, invalidCells: listConvertedCodes(table, parentIndices) };
 }
 
 function readDottedIds(table: MappedTable): Hierarchy | null {

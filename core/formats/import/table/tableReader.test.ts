@@ -42,6 +42,7 @@ describe('layout', () => {
       'Site plan\nStart,2027-01-04,End,2027-09-01\n\nName,Start,Duration\n"Sand, paint",2027-03-02,2',
     ],
     ['a two-row header', 'Task,Planned,\n,Start,End\n"Sand, paint",2027-03-02,2027-03-03'],
+    ['timeline headings', 'Name,Start,Days,March\n,,,Week 1\n"Sand, paint",2027-03-02,2,'],
     ['a repeated header', 'Name,Start,Days\n"Sand, paint",2027-03-02,2\nName,Start,Days'],
     ['a total row', 'Name,Start,Duration\n"Sand, paint",2027-03-02,2\nTotal,,2'],
     ['unknown headers', 'Feladat,Kezdés,Vége\n"Sand, paint",2027-03-02,2027-03-03'],
@@ -78,6 +79,12 @@ describe('layout', () => {
     expect(skippedRows).toMatchObject([{ rowNumber: 2502 }]);
   });
 
+  test('counts skipped empty rows in the row numbers', async () => {
+    const { skippedRows } = await importTasks(`Name;Notes\nA;\n${';\n'.repeat(1_000_000)};x`);
+
+    expect(skippedRows).toMatchObject([{ rowNumber: 1_000_003 }]);
+  });
+
   test('refuses a file without a header row', async () => {
     expect(await getRefusal('Paint,2027-03-01,2\nTile,2027-03-03,1')).toEqual({
       reason: 'missingHeader',
@@ -107,7 +114,10 @@ describe('column mapping', () => {
     'Summary,Custom field (Start date),Due date',
     'タスク名,予定開始日,予定終了日',
     'Задача,Дата начала,Дата окончания',
+    'Zadanie,Od,Do',
     'Task,Start,Deadline',
+    'Task,Start,Completion',
+    '작업,시작,완료',
   ])('maps %s to the name, start and end', async (headers) => {
     expect(await readMappedFields(`${headers}\nA,2027-03-01,2027-03-02`)).toEqual([
       'name',
@@ -141,6 +151,17 @@ describe('column mapping', () => {
       await readMappedFields('Project name,Actual start,Name,Start\nP,2027-03-01,A,2027-03-02'),
     ).toEqual([null, null, 'name', 'start']);
   });
+
+  test.each(['Task,Actual start,Plan start', '作業名,開始実績日,開始予定日'])(
+    'prefers the planned date to the actual date in %s',
+    async (headers) => {
+      expect(await readMappedFields(`${headers}\nA,2027-03-03,2027-03-01`)).toEqual([
+        'name',
+        null,
+        'start',
+      ]);
+    },
+  );
 
   test('takes the first mostly unique text column as the name', async () => {
     expect(
@@ -209,6 +230,7 @@ describe('rows', () => {
   test.each([
     ['Name,Completion\nA,1\nB,0.8', [100, 80]],
     ['Name,Status\nA,Done\nB,In review', [100, 0]],
+    ['Name,Status\nA,100%\nB,40%', [100, 40]],
     ['Name,Completed At\nA,2027-03-01\nB,', [100, 0]],
   ])('reads the progress of %j', async (csv, expected) => {
     expect((await importTasks(csv)).project.tasks.map((task) => task.percentDone)).toEqual(

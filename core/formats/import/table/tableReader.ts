@@ -1,5 +1,10 @@
 import { scaleProgress, type Job } from '@/core/progress';
-import type { DateOrderDecision, ImportOptions, ImportWarning } from '@/types/import.types';
+import type {
+  DateOrderDecision,
+  ImportColumn,
+  ImportOptions,
+  ImportWarning,
+} from '@/types/import.types';
 
 import { ImportError } from '../importError';
 import { createRowWarning, type ImportPlan, type ImportRow } from '../importPlan';
@@ -8,7 +13,7 @@ import { inferGroupSeparator, type GroupSeparator } from '../values/number';
 import { mapColumns } from './columnMapping';
 import type { HeaderMatcher } from './headerMatcher';
 import { createMappedTable, type MappedTable } from './mappedTable';
-import { getCell, isFilledCell, type Table } from './table';
+import { getCell, isFilledCell, type Table, type TableRow } from './table';
 import { readTableHierarchy } from './tableHierarchy';
 import { findTableLayout } from './tableLayout';
 import { readTableLinks } from './tableLinks';
@@ -60,6 +65,17 @@ function reportExtraCells(
   });
 }
 
+/** Removes the leading rows that fill no mapped column, such as the day letters of a timeline. */
+function removeTimelineHeadings(
+  rows: readonly TableRow[],
+  columns: readonly ImportColumn[],
+): readonly TableRow[] {
+  const firstTaskIndex = rows.findIndex((row) =>
+    columns.some(({ index, field }) => field !== null && isFilledCell(getCell(row, index))),
+  );
+  return rows.slice(Math.max(0, firstTaskIndex));
+}
+
 function* interpretTable(source: Table, options: TableOptions): Job<ImportPlan> {
   const { matcher, isHeaderRequired } = options;
   if (source.rows.length === 0) throw new ImportError({ reason: 'nothingToImport' });
@@ -68,7 +84,7 @@ function* interpretTable(source: Table, options: TableOptions): Job<ImportPlan> 
     throw new ImportError({ reason: 'missingHeader' });
   if (layout.dataRows.length === 0) throw new ImportError({ reason: 'nothingToImport' });
   const columns = mapColumns(layout, matcher, options.columnOverrides);
-  const table = createMappedTable(layout.dataRows, columns);
+  const table = createMappedTable(removeTimelineHeadings(layout.dataRows, columns), columns);
 
   const warnings: ImportWarning[] = [];
   const dateOrder = yield* scaleProgress(decideTableDateOrder(table, options), 0, 0.1);

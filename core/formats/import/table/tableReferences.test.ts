@@ -1,3 +1,4 @@
+import { CSV_HEADERS } from '@/core/formats/csvConventions';
 import { importTasks, listNamedLinks } from '@/test/support/importHelpers';
 import { formatOutline } from '@/test/support/projectBuilders';
 
@@ -25,6 +26,21 @@ describe('hierarchy', () => {
     ['a skipped parent', 'WBS,Name\n1,P\n1.1,\n1.1.1,C\n2,Q'],
   ])('nests by %s', async (_notation, csv) => {
     expect(await readOutline(csv)).toEqual(['1 P', '1.1 C', '2 Q']);
+  });
+
+  test.each(['01. Feb', '01.01.2001', '#REF!'])(
+    'reports a WBS code that a spreadsheet converted to %s',
+    async (value) => {
+      const { warnings } = await importTasks(`WBS;Name\n1;P\n${value};C`);
+
+      expect(warnings).toMatchObject([{ kind: 'invalidValue', field: 'wbs', value }]);
+    },
+  );
+
+  test('reports the exported code 1.10 after a spreadsheet saved it as 1.1', async () => {
+    const { warnings } = await importTasks(`${CSV_HEADERS.join()}\n1,P\n1.1,A\n1.9,B\n1.1,C`);
+
+    expect(warnings).toMatchObject([{ kind: 'invalidValue', field: 'wbs', taskName: 'C' }]);
   });
 
   test('cuts a cycle of parent keys and reports it', async () => {

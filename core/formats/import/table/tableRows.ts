@@ -9,7 +9,7 @@ import type { ImportRow, OptionalTaskFields } from '../importPlan';
 import { findRowError } from '../rowValidation';
 import { parseHexColor } from '../values/color';
 import { parseDateCell, parseSupportedDate } from '../values/date';
-import { findHeaderUnit, parseDuration } from '../values/duration';
+import { inferDurationNotation, parseDuration } from '../values/duration';
 import { parseInteger, parseNumber, type GroupSeparator } from '../values/number';
 import { isFractionalColumn, parsePercent, parseStatusPercent } from '../values/percent';
 import { isMspdiPriorityColumn, parsePriority } from '../values/priority';
@@ -77,7 +77,9 @@ function createFieldsReader(
   const readPercent = createReportingReader('percentDone', (text) =>
     parsePercent(text, isFractional),
   );
-  const readStatus = createCellReader(table, 'status', parseStatusPercent);
+  const readStatus = createCellReader(table, 'status', (text) =>
+    text.includes('%') ? parsePercent(text) : parseStatusPercent(text),
+  );
   const readPriority = createReportingReader('priority', (text) =>
     parsePriority(text, isMspdiScale),
   );
@@ -145,7 +147,7 @@ export function readTableRows(context: RowContext): Job<ImportRow[]> {
   const names = table.getTexts('name').map(cleanName);
   const [starts, ends, durations] = (['start', 'end', 'duration'] as const).map(table.getValues);
   const durationHeader = table.columns.find(({ field }) => field === 'duration')?.header ?? '';
-  const notation = { defaultUnit: findHeaderUnit(durationHeader), groupSeparator };
+  const notation = { ...inferDurationNotation(durationHeader), groupSeparator };
   const readStart = createCellReader(table, 'start', (text) => parseDateCell(text, dateOrder));
   const readEnd = createCellReader(table, 'end', (text) => parseDateCell(text, dateOrder));
   const readDuration = createCellReader(table, 'duration', (text) => parseDuration(text, notation));

@@ -10,6 +10,9 @@ const TWO_DIGIT_YEAR_BASE = 2000;
 const BUDDHIST_ERA_OFFSET = 543;
 /** Thai spreadsheets write 2000 to 2099 as these years, which are otherwise unsupported. */
 const BUDDHIST_YEARS = { min: 2543, max: 2642 };
+/** Year 1 of the Japanese era, written `R1` or `令和1`, is 2019. */
+const REIWA_ERA_OFFSET = 2018;
+const REIWA_YEAR_PATTERN = /^(?:R|令和) ?(\d{1,2})/;
 
 /** Day 0 of the serial numbers in which spreadsheets store dates. */
 export const SERIAL_EPOCH = toEpochDay(1899, 12, 30);
@@ -70,6 +73,7 @@ export function parseDate(text: string, order: DateOrder = 'dayFirst'): EpochDay
   const dateText = text
     .normalize('NFKC')
     .replace(TIME_PATTERN, '')
+    .replace(REIWA_YEAR_PATTERN, (_match, year) => String(REIWA_ERA_OFFSET + Number(year)))
     .replace(ORDINAL_SUFFIX_PATTERN, '$1')
     .replace(FILLER_WORD_PATTERN, ' ');
   for (const [pattern, fixedOrder] of FIXED_ORDER_PATTERNS) {

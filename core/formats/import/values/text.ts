@@ -5,7 +5,7 @@ const MAX_INDENT_LENGTH = 1024;
 const INVISIBLE_MARK_PATTERN = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 /** Case-sensitive, because `Na` and `Nan` are names of people. */
 const PLACEHOLDER_PATTERN = /^(?:[-–—]+|[Nn]one|NONE|null|NULL|nan|NaN|N\/?A|n\/a)$/;
-const WORD_PATTERN = /[%#]|\d+|[\p{L}\p{M}]+/gu;
+const WORD_PATTERN = /[%#]|\d+|\p{L}[\p{L}\p{M}]*/gu;
 
 /** Removes direction marks, zero-width spaces and surrounding whitespace. */
 export function cleanText(text: string): string {

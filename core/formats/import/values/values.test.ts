@@ -4,7 +4,7 @@ import type { DateOrder } from '@/types/import.types';
 
 import { parseDate, parseDateCell } from './date';
 import { decideDateOrder } from './dateOrder';
-import { findHeaderUnit, parseDuration } from './duration';
+import { inferDurationNotation, parseDuration } from './duration';
 import { inferGroupSeparator, parseInteger, parseNumber } from './number';
 import { isFractionalColumn, parsePercent } from './percent';
 import { parsePredecessors } from './predecessor';
@@ -19,6 +19,8 @@ describe('parseDate', () => {
     '20270302',
     '2027. 3. 2.',
     '2027年3月2日',
+    '令和9年3月2日',
+    'R9.03.02',
     '２０２７/３/２',
     '02.03.2027',
     '2. 3. 27',
@@ -125,6 +127,8 @@ describe('parseDuration', () => {
     ['0.5 hrs', 1],
     ['9h', 2],
     ['480 min', 1],
+    ['30m', 1],
+    ['5 días hábiles', 5],
     ['20 días', 20],
     ['1,5 Tage', 2],
     ['3w 2d 4h', 18],
@@ -141,7 +145,21 @@ describe('parseDuration', () => {
   });
 
   test('reads a bare number in the unit of the header', () => {
-    expect(parseDuration('24.0', { defaultUnit: findHeaderUnit('Duración (Horas)') })).toBe(3);
+    expect(parseDuration('24.0', inferDurationNotation('Duración (Horas)'))).toBe(3);
+  });
+
+  test.each([
+    ['16 t', 'Dauer', 16],
+    ['16 t', 'Varighed', 2],
+    ['16', 'Kesto (t)', 2],
+    ['2 u', 'Duur', 1],
+    ['2 u', 'Varighet', 10],
+  ])('reads %s in the language of the header %s as %i days', (text, header, expected) => {
+    expect(parseDuration(text, inferDurationNotation(header))).toBe(expected);
+  });
+
+  test('rejects 3m, which can be minutes or months', () => {
+    expect(parseDuration('3m')).toBeNull();
   });
 });
 
@@ -194,6 +212,7 @@ describe('parsePriority', () => {
   test.each([
     ['High', 4],
     ['medium', 3],
+    ['Critical ⚠️', 5],
     ['Niedrig', 2],
     ['1', 1],
     ['0', 3],

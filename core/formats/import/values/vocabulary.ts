@@ -11,7 +11,9 @@ export const DURATION_UNITS = indexKeywords<DurationUnit>([
     `d, dy, dys, day, days, workday, workdays, working day, working days, business days, wd, t,
     tag, tage, tagen, j, jr, jrs, jour, jours, día, días, den, dny, dní, dnů, dag, dage, dagen,
     dager, dagar, pv, päivä, päivää, g, gg, giorno, giorni, dzień, dniach, dn, д, дн, день, дня,
-    дней, дни, gün, ngày, วัน, 日, 日間, 일, 天, 工作日, 个工作日`,
+    дней, дни, gün, ngày, วัน, 日, 日間, 일, 天, 工作日, 个工作日, 営業日, at, arbeitstag,
+    arbeitstage, werktage, j ouvrés, jour ouvré, jours ouvrés, día hábil, días hábiles, dia útil,
+    dias úteis, giorni lavorativi, werkdagen, dni robocze, dni roboczych, раб. дн., рабочих дней`,
   ],
   ['elapsedDay', 'ed, eday, edays'],
   [
@@ -40,6 +42,14 @@ export const DURATION_UNITS = indexKeywords<DurationUnit>([
   ],
 ]);
 
+/** `t` and `u` are German days and Dutch hours, but hours and weeks in the Nordic languages. */
+export const NORDIC_DURATION_UNITS: ReadonlyMap<string, DurationUnit> = new Map([
+  ...DURATION_UNITS,
+  ['t', 'hour'],
+  ['u', 'week'],
+  ['v', 'week'],
+]);
+
 export const PRIORITIES = indexKeywords<number>([
   [
     5,
@@ -50,8 +60,8 @@ export const PRIORITIES = indexKeywords<number>([
   ],
   [
     4,
-    `high, major, hoch, haute, haut, élevée, élevé, alta, alto, vysoká, høj, høy, hög, korkea,
-    hoog, wysoki, высокий, yüksek, cao, สูง, 高, 높음`,
+    `high, major, important, hoch, haute, haut, élevée, élevé, alta, alto, vysoká, høj, høy, hög,
+    korkea, hoog, wysoki, высокий, yüksek, cao, สูง, 高, 높음`,
   ],
   [
     3,
