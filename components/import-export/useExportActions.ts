@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { formatClipboardText, formatCsv } from '@/core/formats/export/delimitedText';
 import { formatMspdi } from '@/core/formats/export/mspdi';
 import { formatOutlineText } from '@/core/formats/export/outlineText';
+import type { Job } from '@/core/progress';
 import { createExportFileName } from '@/core/storage/exportFileName';
 import { useOverlay } from '@/hooks/useOverlay';
+import { useRunJob } from '@/hooks/useRunJob';
 import { useServices } from '@/hooks/useServices';
 import { useShareFile } from '@/hooks/useShareFile';
 import { useShareProjectFile } from '@/hooks/useShareProjectFile';
 import type { ExportFormat, ExportSource, ImageFormat, PageSetup } from '@/types/export.types';
-import { runJobAsync } from '@/utils/runJobAsync';
 
 import { createImageFile, createPdfFile } from './chartFiles';
 import { FILE_TYPES } from './exportFormats';
@@ -20,8 +21,6 @@ export interface ExportActions {
   readonly printChart: () => void;
 }
 
-const TEXT_WRITERS = { csv: formatCsv, text: formatOutlineText };
-
 export function useExportActions(source: ExportSource, pageSetup: PageSetup): ExportActions {
   const { t } = useTranslation();
   const { showToast } = useOverlay();
@@ -29,6 +28,7 @@ export function useExportActions(source: ExportSource, pageSetup: PageSetup): Ex
   const shareFile = useShareFile();
   const shareProjectFile = useShareProjectFile();
   const runExport = useCancelableExport();
+  const runJob = useRunJob();
   const { project } = source.scene.schedule;
   const { title } = project;
 
@@ -56,17 +56,15 @@ export function useExportActions(source: ExportSource, pageSetup: PageSetup): Ex
     if (content !== null) await shareFile({ ...FILE_TYPES[format], title, content });
   }
 
-  async function shareText(format: keyof typeof TEXT_WRITERS): Promise<void> {
-    await shareFile({ ...FILE_TYPES[format], title, content: TEXT_WRITERS[format](project) });
-  }
-
-  async function shareMspdi(): Promise<void> {
-    const content = await runExport((progress) => runJobAsync(formatMspdi(project), progress));
-    if (content !== null) await shareFile({ ...FILE_TYPES.mspdi, title, content });
+  async function shareTaskList(format: 'csv' | 'mspdi', job: Job<string>): Promise<void> {
+    const content = await runJob(job, t('exporting.preparing'));
+    if (content !== null) await shareFile({ ...FILE_TYPES[format], title, content });
   }
 
   async function copyTasks(): Promise<void> {
-    await clipboard.writeText(formatClipboardText(project));
+    const text = await runJob(formatClipboardText(project), t('exporting.preparing'));
+    if (text === null) return;
+    await clipboard.writeText(text);
     showToast({ message: t('editor.clipboard.copied', { count: project.tasks.length }) });
   }
 
@@ -83,9 +81,11 @@ export function useExportActions(source: ExportSource, pageSetup: PageSetup): Ex
       case 'projectFile':
         return shareProjectFile(project.id);
       case 'mspdi':
-        return shareMspdi();
-      default:
-        return shareText(format);
+        return shareTaskList(format, formatMspdi(project));
+      case 'csv':
+        return shareTaskList(format, formatCsv(project));
+      case 'text':
+        return shareFile({ ...FILE_TYPES.text, title, content: formatOutlineText(project) });
     }
   }
 

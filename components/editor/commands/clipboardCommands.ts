@@ -2,6 +2,7 @@ import { createSelection } from '@/components/editor/viewChanges';
 import { addAnnotation } from '@/core/edits/annotationEdits';
 import { copyTasks, pasteTasks } from '@/core/edits/fragmentEdits';
 import { formatClipboardText } from '@/core/formats/export/delimitedText';
+import { runJob } from '@/core/progress';
 import type { TaskFragment } from '@/types/edit.types';
 
 import type { Command, CommandEnvironment } from './command.types';
@@ -32,7 +33,7 @@ function pasteFragment(environment: CommandEnvironment, fragment: TaskFragment):
 
 async function copySelection(environment: CommandEnvironment): Promise<void> {
   const { state, taskIds, services, overlay, t } = environment;
-  const text = formatClipboardText(state.project, taskIds);
+  const text = runJob(formatClipboardText(state.project, taskIds));
   try {
     await services.clipboard.writeText(text);
   } catch {

@@ -92,13 +92,17 @@ function createMspdiSource(plan: Project) {
 
 describe('CSV', () => {
   test('has a byte order mark, 13 columns and ISO dates', () => {
-    expect(formatCsv(project).split('\r\n')).toEqual([
+    expect(runJob(formatCsv(project)).split('\r\n')).toEqual([
       '\ufeffWBS,Name,Type,Start,Duration,PercentDone,Priority,Resources,Predecessors,CustomText,CustomInt,CustomFloat,Notes',
       '1,P,task,2027-03-01,2,0,3,,,,,,',
       '1.1,A,task,2027-03-01,2,0,3,Ann;Ben,,,-4,,',
       '2,M,milestone,2027-03-08,0,0,3,,1.1+3d,,,,"Call, then sign"',
       '',
     ]);
+  });
+
+  test('reports progress while it writes a long plan', () => {
+    expect([...formatCsv(generatePlan({ taskCount: 1000 }))]).toEqual([0, 0.5]);
   });
 
   test('keeps its 13 columns when reimported on the same calendar', async () => {
@@ -112,7 +116,7 @@ describe('CSV', () => {
         annotations: [],
       };
 
-      const result = await appendTasks(emptyPlan, formatCsv(plan));
+      const result = await appendTasks(emptyPlan, runJob(formatCsv(plan)));
 
       expect(describeColumns(result.project)).toEqual(describeColumns(plan));
       expect(result.warnings).toEqual([]);
@@ -124,13 +128,15 @@ describe('CSV', () => {
 
 describe('copied text', () => {
   test('has the selected subtrees, without links that leave them', () => {
-    expect(formatClipboardText(project, ['M']).split('\n').slice(1)).toEqual([
-      '2\tM\tmilestone\t2027-03-08\t0\t0\t3\t\t\t\t\t\tCall, then sign',
-    ]);
+    expect(
+      runJob(formatClipboardText(project, ['M']))
+        .split('\n')
+        .slice(1),
+    ).toEqual(['2\tM\tmilestone\t2027-03-08\t0\t0\t3\t\t\t\t\t\tCall, then sign']);
   });
 
   test('reimports as a table', async () => {
-    const result = await importTasks(createClipboardSource(formatClipboardText(project)));
+    const result = await importTasks(createClipboardSource(runJob(formatClipboardText(project))));
 
     expect(describeColumns(result.project)).toEqual(describeColumns(project));
   });
@@ -185,8 +191,8 @@ describe('user text', () => {
   const plan = buildProject({ tasks: SPECIAL_NAMES.map((id) => ({ id })) });
 
   test.each([
-    ['CSV', () => createFileSource('plan.csv', formatCsv(plan))],
-    ['copied text', () => createClipboardSource(formatClipboardText(plan))],
+    ['CSV', () => createFileSource('plan.csv', runJob(formatCsv(plan)))],
+    ['copied text', () => createClipboardSource(runJob(formatClipboardText(plan)))],
     ['outline text', () => createFileSource('plan.txt', formatOutlineText(plan))],
     ['MSPDI', () => createMspdiSource(plan)],
   ])('reimports unchanged from %s', async (_format, createSource) => {
@@ -196,8 +202,8 @@ describe('user text', () => {
   });
 
   test('is not a formula in a spreadsheet', () => {
-    expect(formatCsv(plan)).toContain(",'=SUM(A1),");
-    expect(formatClipboardText(plan)).toContain("\t'=SUM(A1)\t");
+    expect(runJob(formatCsv(plan))).toContain(",'=SUM(A1),");
+    expect(runJob(formatClipboardText(plan))).toContain("\t'=SUM(A1)\t");
   });
 
   test('is not markup in XML', () => {
