@@ -22,7 +22,7 @@ const DRAG_NOTE = {
 } as const;
 
 function previewDrag(drag: Drag) {
-  return computeDragPreview(scene, drag, EMPTY_SELECTION);
+  return computeDragPreview(scene, drag);
 }
 
 test('a preview pushes the successors', () => {

@@ -117,11 +117,7 @@ export function computePreviewScene(
   return result.ok ? { ...scene, schedule: computeSchedule(result.project) } : scene;
 }
 
-export function computeDragPreview(
-  scene: ChartScene,
-  drag: Drag,
-  selection: Selection,
-): DragPreview | null {
+export function computeDragPreview(scene: ChartScene, drag: Drag): DragPreview | null {
   if (drag.type === 'annotation') {
     const annotation = getDraggedAnnotation(scene, drag);
     return annotation && { type: 'annotation', annotation };

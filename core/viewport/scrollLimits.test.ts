@@ -24,6 +24,12 @@ test('zooming stops at 96 points a day', () => {
   expect(zoomPosition({ leftDay: 100, top: 0, dayWidth: 90 }, 200, 0).dayWidth).toBe(96);
 });
 
+test.each([0, NaN, Infinity])('zooming ignores a day width of %d', (dayWidth) => {
+  const position = { leftDay: 100, top: 0, dayWidth: 10 };
+
+  expect(zoomPosition(position, dayWidth, 100)).toEqual(position);
+});
+
 test('the scroll indicator reaches the end of its track', () => {
   expect(computeThumb(1200, [0, 1200], 400)).toMatchObject({ start: 300, length: 100 });
 });

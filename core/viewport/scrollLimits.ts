@@ -51,6 +51,8 @@ export function zoomPosition(
   focalX: number,
 ): ScrollPosition {
   'worklet';
+  // A pinch whose fingers meet reports a scale change of 0, NaN or Infinity.
+  if (!Number.isFinite(requestedDayWidth) || requestedDayWidth <= 0) return position;
   const dayWidth = clamp(requestedDayWidth, MIN_DAY_WIDTH, MAX_DAY_WIDTH);
   const focalDay = position.leftDay + focalX / position.dayWidth;
   return { leftDay: focalDay - focalX / dayWidth, top: position.top, dayWidth };

@@ -86,7 +86,7 @@ export function useChartDrag(scene: ChartScene): ChartDrag {
   const dragHandlers = useDragHandlers(scene, setDrag);
   return {
     scene: drag ? computePreviewScene(scene, drag, storedSelection) : scene,
-    preview: drag && computeDragPreview(scene, drag, storedSelection),
+    preview: drag && computeDragPreview(scene, drag),
     selection: drag ? getDragSelection(drag, storedSelection) : storedSelection,
     dragHandlers,
   };
