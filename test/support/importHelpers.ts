@@ -106,6 +106,8 @@ interface WorkbookSpec {
   /** The content of each `si` element. */
   readonly sharedStrings?: readonly string[];
   readonly properties?: string;
+  /** The content of the first tab's `sheetPr` element. */
+  readonly sheetProperties?: string;
 }
 
 /** Returns a workbook whose first tab is stored as `sheet2.xml`, before a second tab. */
@@ -113,6 +115,7 @@ export function buildWorkbook({
   rows,
   sharedStrings = [],
   properties = '',
+  sheetProperties = '',
 }: WorkbookSpec): Uint8Array {
   const parts = {
     'xl/workbook.xml': `<workbook><workbookPr ${properties}/><sheets>
@@ -129,7 +132,8 @@ export function buildWorkbook({
       <xf numFmtId="0"><alignment indent="1"/></xf><xf numFmtId="164"/></cellXfs></styleSheet>`,
     'xl/sharedStrings.xml': `<sst>${sharedStrings.map((item) => `<si>${item}</si>`).join('')}</sst>`,
     'xl/worksheets/sheet1.xml': '<worksheet><sheetData/></worksheet>',
-    'xl/worksheets/sheet2.xml': `<worksheet><sheetData>${rows}</sheetData></worksheet>`,
+    'xl/worksheets/sheet2.xml': `<worksheet><sheetPr>${sheetProperties}</sheetPr>
+      <sheetData>${rows}</sheetData></worksheet>`,
   };
   const entries = Object.entries(parts).map(([partPath, xml]) => [partPath, strToU8(xml)] as const);
   return zipSync(Object.fromEntries(entries), { level: 1, mtime: new Date(2027, 2, 1) });

@@ -10,6 +10,8 @@ export interface TableRow {
   /** The spreadsheet's row number, from 1. */
   readonly rowNumber: number;
   readonly cells: readonly string[];
+  /** For each cell of a worksheet, its indent plus the group level of the row. */
+  readonly indentLevels?: readonly number[];
 }
 
 export interface Table {

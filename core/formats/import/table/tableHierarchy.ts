@@ -105,8 +105,12 @@ function readParentKeys(table: MappedTable): Hierarchy | null {
 }
 
 function readIndentation(table: MappedTable): Hierarchy {
-  // One leading space is a typing slip or follows the delimiter; exports indent by two or more.
-  const levels = table.getTexts('name').map((name) => Math.floor(measureIndent(name) / 2));
+  const nameColumnIndex = table.columns.find(({ field }) => field === 'name')?.index ?? 0;
+  const levels = table.getTexts('name').map((name, rowIndex) => {
+    // A single leading space is accidental or follows the delimiter; exports indent by two or more.
+    const textLevel = Math.floor(measureIndent(name) / 2);
+    return textLevel + (table.rows[rowIndex].indentLevels?.[nameColumnIndex] ?? 0);
+  });
   return { field: 'name', parentIndices: findParentsByLevel(levels) };
 }
 

@@ -64,6 +64,35 @@ test('nests by cell indentation', async () => {
   expect(formatOutline(project)).toEqual(['1 A', '1.1 B']);
 });
 
+test.each([
+  ['nests a row group below its summary row', '0', '1.1 B'],
+  ['does not nest a row group whose summary row follows it', '1', '2 B'],
+])('%s', async (_title, summaryBelow, expected) => {
+  const { project } = await importWorkbook({
+    sheetProperties: `<outlinePr summaryBelow="${summaryBelow}"/>`,
+    rows: `<row>${NAME_CELL}</row><row outlineLevel="1">${renderTextCells('B')}</row>`,
+  });
+
+  expect(formatOutline(project)).toEqual(['1 A', expected]);
+});
+
+test.each([
+  [
+    'an indented note without its indent',
+    'Notes',
+    '<c s="3" t="str"><v>Call</v></c>',
+    { notes: 'Call' },
+  ],
+  ['a ticked checkbox as complete', 'Done', '<c t="b"><v>1</v></c>', { percentDone: 100 }],
+  ['a duration in a date format as days', 'Duration', '<c s="4"><v>5</v></c>', { durationDays: 5 }],
+])('reads %s', async (_title, header, cell, expected) => {
+  const rows = `<row>${renderTextCells('Name', header)}</row><row>${NAME_CELL}${cell}</row>`;
+
+  const { project } = await importTasks(createFileSource('plan.xlsx', buildWorkbook({ rows })));
+
+  expect(project.tasks).toMatchObject([expected]);
+});
+
 test("reports the sheet's own row numbers", async () => {
   const { skippedRows } = await importWorkbook({
     rows: `<row r="9">${renderTextCells('A', 'soon')}</row>`,

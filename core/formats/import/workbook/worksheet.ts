@@ -15,9 +15,11 @@ import {
 import type { CellStyle } from './cellStyles';
 
 const SHARED_STRING_ELEMENT_NAMES = listElementNames('si r t');
-const SHEET_ELEMENT_NAMES = listElementNames('sheetData row c v is r t');
+const SHEET_ELEMENT_NAMES = listElementNames('sheetPr outlinePr sheetData row c v is r t');
 const ESCAPED_CHARACTER_PATTERN = /_x([\dA-F]{4})_/g;
 const SERIAL_EPOCHS = { 1900: SERIAL_EPOCH, 1904: toEpochDay(1904, 1, 1) };
+/** 1 January 1901. A lower serial is the difference of two dates, which inherits their format. */
+const MIN_DATE_SERIAL = 367;
 /** 31 December 9999. */
 const MAX_DATE_SERIAL = 2_958_465;
 const SIGNIFICANT_DIGIT_COUNT = 15;
@@ -66,21 +68,26 @@ function formatNumericCell(
   if (style?.numberFormat === 'percent') return `${formatNumber(value * 100)}%`;
   if (style?.numberFormat !== 'date' || !(value <= MAX_DATE_SERIAL)) return formatNumber(value);
   // A formula over empty cells gives a serial of 0 or less.
-  return value < 1 ? '' : formatIsoDate(SERIAL_EPOCHS[context.dateSystem] + Math.floor(value));
+  if (value < 1) return '';
+  if (value < MIN_DATE_SERIAL) return formatNumber(value);
+  return formatIsoDate(SERIAL_EPOCHS[context.dateSystem] + Math.floor(value));
 }
 
-function readCell(cell: XmlElement, context: WorkbookContext): string {
+function readCell(
+  cell: XmlElement,
+  style: CellStyle | undefined,
+  context: WorkbookContext,
+): string {
   const type = getAttribute(cell, 't');
   const value = getChildText(cell, 'v');
-  const style = context.styles.at(Number(getAttribute(cell, 's')));
   if (type === '' || type === 'n')
     return value === '' ? '' : formatNumericCell(Number(value), style, context);
-  const indent = '\t'.repeat(style?.indentLevel ?? 0);
-  if (type === 'inlineStr') return indent + readRichText(cell);
-  if (type !== 's' || value === '') return indent + value;
+  if (type === 'b') return value === '1' ? 'TRUE' : 'FALSE';
+  if (type === 'inlineStr') return readRichText(cell);
+  if (type !== 's' || value === '') return value;
   const sharedString = context.sharedStrings.at(Number(value));
   if (sharedString === undefined) throw new ImportError({ reason: 'malformedFile' });
-  return indent + sharedString;
+  return sharedString;
 }
 
 /** Returns the index from 0 of the column in a reference such as `AB12`. */
@@ -93,26 +100,39 @@ function parseColumnIndex(reference: string): number {
 }
 
 /** A cell without a reference follows the previous one. */
-function readCells(row: XmlElement, context: WorkbookContext): string[] {
+function readCells(
+  row: XmlElement,
+  groupLevel: number,
+  context: WorkbookContext,
+): Omit<TableRow, 'rowNumber'> {
   const cells: string[] = [];
+  const indentLevels: number[] = [];
   let columnIndex = -1;
   for (const cell of row.children) {
     columnIndex = Math.max(columnIndex + 1, parseColumnIndex(getAttribute(cell, 'r')));
     if (cell.children.length === 0 || columnIndex >= MAX_COLUMN_COUNT) continue;
     while (cells.length < columnIndex) cells.push('');
-    cells.push(readCell(cell, context));
+    const style = context.styles.at(Number(getAttribute(cell, 's')));
+    cells.push(readCell(cell, style, context));
+    indentLevels[columnIndex] = groupLevel + (style?.indentLevel ?? 0);
   }
-  return cells;
+  return { cells, indentLevels };
 }
 
-/** Returns the cells as text, with dates in ISO form and cell indentation as leading tabs. */
+/** Returns the cells as text, with dates in ISO form. */
 export function* readWorksheet(xml: string, context: WorkbookContext): Job<TableRow[]> {
   const rows: TableRow[] = [];
   let rowNumber = 0;
+  // Row groups are a hierarchy only if the sheet declares that each summary row precedes its group.
+  let isSummaryAbove = false;
   function consumeElement(element: XmlElement): boolean {
+    if (element.name === 'outlinePr') {
+      isSummaryAbove = ['0', 'false'].includes(getAttribute(element, 'summaryBelow'));
+    }
     if (element.name !== 'row') return false;
     rowNumber = Number(getAttribute(element, 'r')) || rowNumber + 1;
-    appendRow(rows, { rowNumber, cells: readCells(element, context) });
+    const groupLevel = isSummaryAbove ? Number(getAttribute(element, 'outlineLevel')) || 0 : 0;
+    appendRow(rows, { rowNumber, ...readCells(element, groupLevel, context) });
     return true;
   }
   yield* parseXml(xml, { elementNames: SHEET_ELEMENT_NAMES, consumeElement });
