@@ -31,6 +31,8 @@ const ELEMENT_NAMES = listElementNames(`calendars day-types calendar default-wee
   date tasks task notes depend customproperty resources resource rate allocations allocation
   vacations vacation previous previous-tasks`);
 
+/** The name that GanttProject saves until the user enters one. */
+const PLACEHOLDER_TITLE = 'Untitled Gantt Project';
 /** Indexed by the `priority` attribute, whose order is low, normal, high, lowest, highest. */
 const PRIORITIES = [2, 3, 4, 1, 5];
 const LINK_TYPE_BY_CODE = new Map<string, LinkType>([
@@ -147,8 +149,9 @@ export function* readGanttProject(text: string): Job<ImportPlan> {
   const tasksJob = mapInBatches(nestedTasks, (task, index) =>
     readTask(task, index + 1, workCalendar),
   );
+  const title = getAttribute(root, 'name');
   return resolveXmlPlan({
-    title: getAttribute(root, 'name'),
+    title: title === PLACEHOLDER_TITLE ? undefined : title,
     calendar,
     tasks: yield* scaleProgress(tasksJob, 0.6, 1),
     resourceNameById: new Map(

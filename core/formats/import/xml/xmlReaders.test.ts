@@ -118,6 +118,14 @@ describe('MSPDI', () => {
 });
 
 describe('GanttProject', () => {
+  test('names an untitled project after its file', async () => {
+    const { project } = await importFixture('kitchen.gan', (text) =>
+      text.replace('Café kitchen', 'Untitled Gantt Project'),
+    );
+
+    expect(project.title).toBe('kitchen');
+  });
+
   test('repeats a yearless holiday and ignores a neutral date', async () => {
     const { project } = await importFixture('kitchen.gan');
 
