@@ -170,6 +170,17 @@ describe('MSPDI', () => {
     expect({ ...result.project.tasks[0], id: 'A' }).toEqual(plan.tasks[0]);
   });
 
+  test('gives an assignment the completed and remaining work of its task', () => {
+    const plan = buildProject({
+      tasks: [{ id: 'A', durationDays: 5, percentDone: 40, people: ['Ann'] }],
+    });
+
+    const xml = runJob(formatMspdi(plan));
+
+    expect(xml).toContain('<ActualWork>PT16H0M0S</ActualWork>');
+    expect(xml).toContain('<RemainingWork>PT24H0M0S</RemainingWork>');
+  });
+
   test('cuts a holiday around an extra working date', () => {
     const holiday = {
       id: 'H',

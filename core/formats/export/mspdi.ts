@@ -1,14 +1,15 @@
 import { scaleProgress, type Job } from '@/core/progress';
 import { getTaskResources } from '@/core/schedule/assignments';
 import { computeSchedule } from '@/core/schedule/computeSchedule';
+import { getScheduledTask } from '@/core/schedule/scheduledTask';
 import type { Project, Resource } from '@/types/project.types';
 import type { Schedule } from '@/types/schedule.types';
 
 import { mapInBatches } from '../mapInBatches';
 import { MSPDI_CUSTOM_FIELDS, MSPDI_MINUTES_PER_DAY } from '../mspdiCodes';
 import { CALENDAR_UID, renderCalendar, WORKDAY_END, WORKDAY_START } from './mspdiCalendar';
-import { getTaskUid, renderTask } from './mspdiTask';
-import { formatDateTime, renderElement, renderFields, type XmlFields } from './xmlMarkup';
+import { buildAssignmentFields, renderTask } from './mspdiTask';
+import { formatDateTime, renderElement, renderFields } from './xmlMarkup';
 
 const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>';
 const MSPDI_NAMESPACE = 'http://schemas.microsoft.com/project';
@@ -46,19 +47,27 @@ function renderResource({ name }: Resource, resourceIndex: number): string {
   );
 }
 
-function listAssignmentFields(project: Project): XmlFields[] {
+interface IndexedAssignment {
+  readonly taskIndex: number;
+  readonly resourceUid: number | null;
+}
+
+function listAssignments(project: Project): IndexedAssignment[] {
   const uidByResourceId = new Map(project.resources.map(({ id }, index) => [id, index + 1]));
   return project.tasks.flatMap((task, taskIndex) =>
     getTaskResources(project, task.id).map(({ id }) => ({
-      TaskUID: getTaskUid(taskIndex),
-      ResourceUID: uidByResourceId.get(id) ?? null,
-      PercentWorkComplete: task.percentDone,
-      Units: 1,
+      taskIndex,
+      resourceUid: uidByResourceId.get(id) ?? null,
     })),
   );
 }
 
-function renderAssignment(fields: XmlFields, assignmentIndex: number): string {
+function renderAssignment(
+  schedule: Schedule,
+  { taskIndex, resourceUid }: IndexedAssignment,
+  assignmentIndex: number,
+): string {
+  const fields = buildAssignmentFields(getScheduledTask(schedule, taskIndex), resourceUid);
   return renderElement('Assignment', renderFields({ UID: assignmentIndex + 1, ...fields }));
 }
 
@@ -68,11 +77,13 @@ export function* formatMspdi(project: Project): Job<string> {
   const tasks = yield* scaleProgress(
     mapInBatches(project.tasks, (_task, taskIndex) => renderTask(schedule, taskIndex)),
     0,
-    0.9,
+    0.6,
   );
   const assignments = yield* scaleProgress(
-    mapInBatches(listAssignmentFields(project), renderAssignment),
-    0.9,
+    mapInBatches(listAssignments(project), (assignment, assignmentIndex) =>
+      renderAssignment(schedule, assignment, assignmentIndex),
+    ),
+    0.6,
     1,
   );
   return [

@@ -20,7 +20,7 @@ const START_NO_EARLIER_THAN = 4;
 const CUSTOM_FIELD_NAMES = ['customText', 'customInt', 'customFloat'] as const;
 
 /** UID 0 is reserved for the project summary task. */
-export function getTaskUid(taskIndex: number): number {
+function getTaskUid(taskIndex: number): number {
   return taskIndex + 1;
 }
 
@@ -64,6 +64,27 @@ function buildTaskFields(scheduledTask: ScheduledTask): XmlFields {
     ConstraintDate: isParent ? null : start,
     Deadline: formatDateTime(task.deadline, WORKDAY_END),
     Notes: task.notes || null,
+  };
+}
+
+/** Microsoft Project recomputes an assigned task's duration and progress from these work fields. */
+export function buildAssignmentFields(
+  scheduledTask: ScheduledTask,
+  resourceUid: number | null,
+): XmlFields {
+  const taskFields = buildTaskFields(scheduledTask);
+  return {
+    TaskUID: taskFields.UID,
+    ResourceUID: resourceUid,
+    PercentWorkComplete: taskFields.PercentComplete,
+    ActualFinish: taskFields.ActualFinish,
+    ActualStart: taskFields.ActualStart,
+    ActualWork: taskFields.ActualDuration,
+    Finish: taskFields.Finish,
+    RemainingWork: taskFields.RemainingDuration,
+    Start: taskFields.Start,
+    Units: 1,
+    Work: taskFields.Duration,
   };
 }
 
