@@ -36,19 +36,13 @@ export function OverviewSummary({ schedule, overview }: OverviewSummaryProps): R
         <StatCard
           value={`${formatNumber(overview.doneLeafCount)}/${formatNumber(overview.leafCount)}`}
           label={t('overview.tasksDone')}
-          style={styles.statistic}
         />
         <StatCard
           value={formatNumber(overdueCount)}
           label={t('fields.statuses.overdue')}
           color={overdueCount > 0 ? 'statusError' : undefined}
-          style={styles.statistic}
         />
-        <StatCard
-          value={formatNumber(remainingDayCount)}
-          label={t('overview.daysLeft')}
-          style={styles.statistic}
-        />
+        <StatCard value={formatNumber(remainingDayCount)} label={t('overview.daysLeft')} />
       </View>
     </View>
   );
@@ -88,9 +82,7 @@ function EndDateCard({ schedule: { project }, overview }: OverviewSummaryProps):
 
 const styles = StyleSheet.create({
   summary: { gap: SPACING.sm, paddingTop: SPACING.xs },
-  statistics: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  // Each card is at least as wide as its text, and wraps to a new row if necessary.
-  statistic: { flex: 0, flexGrow: 1, flexBasis: 'auto', paddingRight: SPACING.md },
+  statistics: { flexDirection: 'row', gap: SPACING.sm },
   endRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

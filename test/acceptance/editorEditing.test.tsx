@@ -2,4 +2,5 @@
 import './editor/quickEntry.cases';
 import './editor/selection.cases';
 import './editor/commands.cases';
+import './editor/deletion.cases';
 import './editor/clipboard.cases';

@@ -1,7 +1,8 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextInput } from 'react-native';
+import { useWindowDimensions, View, type TextInput } from 'react-native';
 
+import { estimateLabelWidth } from '@/components/editor/estimateLabelWidth';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
@@ -13,6 +14,9 @@ import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import { useWindowClass } from '@/hooks/useWindowClass';
 
 import type { QuickEntryController } from './useQuickEntry';
+
+/** The padding, gaps and icon of the option row, in points. */
+const OPTION_ROW_FIXED_WIDTH = 132;
 
 /** The name field above the keyboard. Return adds the task and keeps the field open. */
 export function QuickEntry({
@@ -80,7 +84,7 @@ export function QuickEntry({
             onPress={() => updateDraft({ linkToPrevious: !draft.linkToPrevious })}
             style={styles.shrinking}
           />
-          <Chip label={t('editor.entry.details')} onPress={openDetails} />
+          <DetailsChip onPress={openDetails} />
           <Button
             variant="text"
             label={t('common.done')}
@@ -90,6 +94,26 @@ export function QuickEntry({
         </View>
       </View>
     </BottomBar>
+  );
+}
+
+/** Shows only an icon when the three labels of the option row do not fit side by side. */
+function DetailsChip({ onPress }: { readonly onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const label = t('editor.entry.details');
+  const labelsWidth =
+    estimateLabelWidth(t('editor.entry.linkToPrevious'), 'control', fontScale) +
+    estimateLabelWidth(label, 'control', fontScale) +
+    estimateLabelWidth(t('common.done'), 'button', fontScale);
+  const isIconOnly = labelsWidth + OPTION_ROW_FIXED_WIDTH > width;
+  return (
+    <Chip
+      label={label}
+      icon={isIconOnly ? 'edit' : undefined}
+      isIconOnly={isIconOnly}
+      onPress={onPress}
+    />
   );
 }
 

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { CommandIconButton } from '@/components/editor/commands/CommandIconButton';
 import { findSelectedAnnotation } from '@/components/editor/commands/selectors';
 import { useCommand } from '@/components/editor/commands/useCommand';
+import { estimateLabelWidth } from '@/components/editor/estimateLabelWidth';
 import { Chip } from '@/components/ui/Chip';
 import { ColorMark } from '@/components/ui/ColorMark';
 import { Icon } from '@/components/ui/Icon';
@@ -18,6 +19,9 @@ import type { ScheduledTask } from '@/types/schedule.types';
 import { joinDetails } from '@/utils/joinDetails';
 
 import { SelectionRow } from './SelectionRow';
+
+/** An Edit label wider than this part of the window would truncate the summary beside it. */
+const MAX_EDIT_LABEL_RATIO = 0.12;
 
 /** Describes what is selected, or what the next tap on the chart will do. */
 export function SelectionCard(): ReactNode {
@@ -43,7 +47,6 @@ interface TaskSummaryProps {
 function TaskSummary({ scheduledTask, dateFormat }: TaskSummaryProps): ReactNode {
   const { colors } = useTheme();
   const formatter = useFormatter(dateFormat);
-  const editProps = useCommand('edit');
   const { task, isParent, durationDays, percentDone } = scheduledTask;
   const subtitle = joinDetails([
     formatter.formatShortDateRange(scheduledTask),
@@ -56,22 +59,28 @@ function TaskSummary({ scheduledTask, dateFormat }: TaskSummaryProps): ReactNode
       title={task.name}
       subtitle={subtitle}
     >
-      <Chip {...editProps} isSelected />
+      <EditChip />
       <CommandIconButton commandId="clearSelection" color="foregroundSubtle" />
     </SelectionRow>
   );
 }
 
 function AnnotationSummary({ annotation }: { readonly annotation: Annotation }): ReactNode {
-  const editProps = useCommand('edit');
   return (
     <SelectionRow leading={<ColorMark color={annotation.border} />} title={annotation.text}>
-      <Chip {...editProps} isSelected style={styles.chipBeforeIcon} />
+      <EditChip />
       <CommandIconButton commandId="duplicate" color="brand" />
       <CommandIconButton commandId="delete" color="statusError" />
       <CommandIconButton commandId="clearSelection" color="foregroundSubtle" />
     </SelectionRow>
   );
+}
+
+function EditChip(): ReactNode {
+  const editProps = useCommand('edit');
+  const { width, fontScale } = useWindowDimensions();
+  const labelWidth = estimateLabelWidth(editProps.label, 'control', fontScale);
+  return <Chip {...editProps} isSelected isIconOnly={labelWidth > width * MAX_EDIT_LABEL_RATIO} />;
 }
 
 function SelectionCount({ count }: { readonly count: number }): ReactNode {
@@ -103,6 +112,5 @@ function LinkPrompt({ taskName }: { readonly taskName: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chipBeforeIcon: { marginRight: SPACING.xs },
   lastChip: { marginRight: SPACING.md },
 });

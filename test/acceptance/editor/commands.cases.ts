@@ -10,14 +10,7 @@ import {
   tapTask,
   readSavedProject,
 } from '@/test/support/editorActions';
-import {
-  buildAnnotation,
-  buildProject,
-  formatLinks,
-  formatOutline,
-  getStart,
-  getTask,
-} from '@/test/support/projectBuilders';
+import { formatLinks, formatOutline, getStart, getTask } from '@/test/support/projectBuilders';
 import { pressButton, pressControl } from '@/test/support/screenActions';
 
 import { FLAT_PLAN, GROUPED_PLAN, LINKED_PLAN } from './plans';
@@ -204,52 +197,5 @@ describe('task commands', () => {
       'B',
       'C',
     ]);
-  });
-});
-
-describe('delete', () => {
-  const plan = { ...GROUPED_PLAN, annotations: [buildAnnotation({ taskId: 'A', x: 8 })] };
-
-  async function requestGroupDeletion() {
-    const services = await openPlan(plan);
-    await tapTask('P');
-    await executeMoreCommand('Delete 3 tasks');
-    return services;
-  }
-
-  test('asks with a count that includes the subtasks', async () => {
-    await requestGroupDeletion();
-
-    expect(screen.getByText('Delete 3 tasks?')).toBeOnTheScreen();
-  });
-
-  test('removes the subtasks, links, assignments and anchored annotations', async () => {
-    const services = await requestGroupDeletion();
-
-    await pressButton('Delete');
-
-    expect(readSavedProject(services)).toMatchObject({
-      tasks: [{ id: 'C' }],
-      links: [],
-      assignments: [],
-      annotations: [],
-    });
-  });
-
-  test('is one undo step', async () => {
-    const services = await requestGroupDeletion();
-    await pressButton('Delete');
-
-    await pressButton('Undo');
-
-    expect(readSavedProject(services)).toEqual(buildProject(plan));
-  });
-
-  test('changes nothing when cancelled', async () => {
-    await requestGroupDeletion();
-
-    await pressButton('Cancel');
-
-    expect(getRowNames()).toEqual(['P', 'A', 'B', 'C']);
   });
 });
