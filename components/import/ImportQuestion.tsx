@@ -23,7 +23,7 @@ export function ImportQuestion<Value>({
         {options.map((option) => (
           <OptionRow
             key={option.label}
-            option={option}
+            option={{ ...option, icon: 'radio-button-unchecked' }}
             isSelected={false}
             onPress={() => onSelect(option.value)}
           />

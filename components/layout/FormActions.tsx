@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
+import { SPACING } from '@/constants/theme';
 import { useWindowClass } from '@/hooks/useWindowClass';
 import type { ButtonVariant } from '@/types/overlay.types';
 
@@ -50,6 +51,6 @@ export function FormActions(props: FormActionsProps): ReactNode {
 // Labels that do not fit side by side wrap into two full-width rows.
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: 10 },
-  cancelButton: { flexGrow: 1, minWidth: 96, maxWidth: '100%' },
-  submitButton: { flexGrow: 20, maxWidth: '100%' },
+  cancelButton: { flexGrow: 1, minWidth: 96, maxWidth: '100%', paddingHorizontal: SPACING.md },
+  submitButton: { flexGrow: 5, maxWidth: '100%', paddingHorizontal: SPACING.md },
 });

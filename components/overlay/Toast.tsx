@@ -64,20 +64,26 @@ const createStyles = defineStyles(({ colors }) => ({
   toast: {
     minHeight: SIZES.fieldHeight,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     borderRadius: 14,
     backgroundColor: colors.inverseSurface,
     boxShadow: SHADOWS.floating,
   },
   passThrough: { pointerEvents: 'none' },
+  // A long action wraps below the message instead of narrowing it.
   message: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: '62%',
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     fontFamily: FONTS.medium,
   },
   action: {
-    maxWidth: '45%',
+    maxWidth: '100%',
+    minHeight: SIZES.touchTarget,
     alignSelf: 'stretch',
     justifyContent: 'center',
     paddingRight: SPACING.lg,

@@ -28,6 +28,7 @@ export function ColorSwatches({ label, colors, value, onChange }: ColorSwatchesP
   const { showSheet } = useOverlay();
   const styles = useThemedStyles(createStyles);
   const isNarrow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
+  const ringStyle = [styles.ring, isNarrow && styles.smallRing];
   const selectedIndex = colors.findIndex((color) => color.toUpperCase() === value?.toUpperCase());
   const isCustom = value !== null && selectedIndex === -1;
   return (
@@ -47,7 +48,7 @@ export function ColorSwatches({ label, colors, value, onChange }: ColorSwatchesP
             onPress={() => onChange(color)}
             style={styles.target}
           >
-            <View style={[styles.ring, index === selectedIndex && styles.selectedRing]}>
+            <View style={[ringStyle, index === selectedIndex && styles.selectedRing]}>
               <View style={[styles.swatch, { backgroundColor: color }]} />
             </View>
           </Touchable>
@@ -60,7 +61,7 @@ export function ColorSwatches({ label, colors, value, onChange }: ColorSwatchesP
           }
           style={styles.target}
         >
-          <View style={[styles.ring, isCustom && styles.selectedRing]}>
+          <View style={[ringStyle, isCustom && styles.selectedRing]}>
             <View
               style={[styles.swatch, isCustom && [styles.customSwatch, { borderColor: value }]]}
             >
@@ -85,6 +86,7 @@ const createStyles = defineStyles(({ colors }) => ({
     justifyContent: 'center',
   },
   ring: { padding: 2, borderRadius: RADIUS.full, borderWidth: 2, borderColor: 'transparent' },
+  smallRing: { transform: [{ scale: 0.85 }] },
   selectedRing: { borderColor: colors.actionForeground },
   swatch: {
     width: 34,

@@ -65,7 +65,8 @@ test('first launch', async ({ app, page }) => {
   await app.captureScreen('overview-empty');
   await app.tapButtons('overview.backToChart', 'editor.commands.menu', 'common.tabs.resources');
   await app.captureScreen('resources-empty');
-  await app.tapButtons('common.close', 'editor.commands.menu', 'common.export');
+  await app.tapButtons('common.close', 'editor.commands.menu', 'common.import');
+  await app.tapLabel('common.export', 'radio');
   await app.captureScreen('export-empty');
   await app.tapButtons('common.close', 'editor.empty.addTask');
   for (const taskId of ['measure', 'drawLayout', 'orderMaterials'] as const) {

@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { hasTasks } from '@/components/editor/commands/selectors';
 import { useCommand } from '@/components/editor/commands/useCommand';
+import { estimateLabelWidth } from '@/components/editor/estimateLabelWidth';
 import { describeVariance } from '@/components/editor/variance';
 import { Icon } from '@/components/ui/Icon';
 import { MAX_COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
@@ -11,29 +11,12 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SIZES, SPACING, TONES } from '@/constants/theme';
 import { memoizeLatest } from '@/core/memoize';
 import { getProjectVarianceDays } from '@/core/schedule/baseline';
-import { useFormatter } from '@/hooks/useFormatter';
 import { useProjectSelector } from '@/hooks/useProjectSelector';
 import { joinDetails } from '@/utils/joinDetails';
 
-const NO_BREAK_SPACE = '\u00a0';
+import { useProjectSubtitles } from './useProjectSubtitles';
 
 const getCachedVarianceDays = memoizeLatest(getProjectVarianceDays);
-
-function useSubtitle(): string {
-  const { t } = useTranslation();
-  const dateFormat = useProjectSelector((state) => state.project.dateFormat);
-  const { formatDate, formatPercent } = useFormatter(dateFormat);
-  const isEmpty = !useProjectSelector(hasTasks);
-  const startDate = useProjectSelector((state) => state.project.startDate);
-  const endDate = useProjectSelector((state) => state.schedule.range.end);
-  const percentDone = useProjectSelector((state) => state.schedule.percentDone);
-  if (isEmpty) return t('editor.header.starts', { date: formatDate(startDate) });
-  const progress = t('editor.header.percentDone', { percent: formatPercent(percentDone) });
-  return joinDetails([
-    t('editor.header.ends', { date: formatDate(endDate) }),
-    progress.replaceAll(' ', NO_BREAK_SPACE),
-  ]);
-}
 
 export function ProjectTitle(): ReactNode {
   const { t } = useTranslation();
@@ -41,11 +24,21 @@ export function ProjectTitle(): ReactNode {
   const title = useProjectSelector((state) => state.project.title);
   const varianceDays = useProjectSelector((state) => getCachedVarianceDays(state.schedule));
   const variance = varianceDays === null ? null : describeVariance(t, varianceDays);
-  const subtitle = useSubtitle();
+  const { fontScale } = useWindowDimensions();
+  const [rowWidth, setRowWidth] = useState(Infinity);
+  const subtitles = useProjectSubtitles();
+
+  function fitsInRow(text: string): boolean {
+    return (
+      estimateLabelWidth(joinDetails([text, variance?.label]), 'caption', fontScale) <= rowWidth
+    );
+  }
+
+  const subtitle = subtitles.find(fitsInRow) ?? subtitles[subtitles.length - 1];
   return (
     <Touchable
       label={label}
-      aria-valuetext={joinDetails([title, subtitle, variance?.label])}
+      aria-valuetext={joinDetails([title, subtitles[0], variance?.label])}
       onPress={onPress}
       style={styles.button}
     >
@@ -60,11 +53,14 @@ export function ProjectTitle(): ReactNode {
         </Text>
         <Icon name="expand-more" size={18} color="foregroundSubtle" />
       </View>
-      <View style={styles.subtitleRow}>
+      <View
+        style={styles.subtitleRow}
+        onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}
+      >
         <Text
           variant="caption"
           color="foregroundSubtle"
-          numberOfLines={2}
+          numberOfLines={1}
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           style={styles.subtitle}
         >
