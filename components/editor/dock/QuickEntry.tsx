@@ -129,7 +129,7 @@ const createStyles = defineStyles(({ colors }) => ({
   optionRow: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: 6,
     paddingRight: SPACING.sm,
   },
   secondRow: { flexWrap: 'wrap', rowGap: 0, paddingLeft: SIZES.pageGutter },
@@ -137,5 +137,5 @@ const createStyles = defineStyles(({ colors }) => ({
   shrinking: { flexShrink: 1 },
   fieldButton: { width: SIZES.fieldHeight, height: SIZES.fieldHeight },
   addButton: { backgroundColor: colors.action },
-  doneButton: { marginLeft: 'auto' },
+  doneButton: { marginLeft: 'auto', paddingHorizontal: SPACING.sm },
 }));
