@@ -38,7 +38,7 @@ export function createExportCaptions(
   language: LanguageCode,
 ): ExportCaptions {
   const { t } = getI18n(language);
-  const varianceDays = getProjectVarianceDays(schedule);
+  const varianceDays = getProjectVarianceDays(schedule, today);
   const conditions = describeFilter(filter, schedule.project, t, formatter);
   return {
     language,

@@ -188,11 +188,23 @@ describe('baseline', () => {
   test('measures the project end against the baseline', () => {
     const project = unwrapEdit(shiftTasks(baselined, { taskIds: ['A'], dayCount: 3 }));
 
-    expect(getProjectVarianceDays(computeSchedule(project))).toBe(3);
+    expect(getProjectVarianceDays(computeSchedule(project), plan.startDate)).toBe(3);
+  });
+
+  test('does not report the project on schedule while a task is overdue', () => {
+    const today = parseIsoDate('2027-03-08');
+
+    expect(getProjectVarianceDays(computeSchedule(baselined), today)).toBeNull();
+  });
+
+  test('reports a delay while a task is overdue', () => {
+    const project = unwrapEdit(shiftTasks(baselined, { taskIds: ['A'], dayCount: 3 }));
+
+    expect(getProjectVarianceDays(computeSchedule(project), parseIsoDate('2027-04-01'))).toBe(3);
   });
 
   test('has no variance before it is saved', () => {
-    expect(getProjectVarianceDays(computeSchedule(plan))).toBeNull();
+    expect(getProjectVarianceDays(computeSchedule(plan), plan.startDate)).toBeNull();
   });
 
   test('can be cleared', () => {

@@ -2,6 +2,8 @@ import { diffWorkingDays } from '@/core/calendar/workCalendar';
 import type { EpochDay, Project } from '@/types/project.types';
 import type { Schedule, ScheduledTask } from '@/types/schedule.types';
 
+import { countOverdueTasks } from './status';
+
 export function hasBaseline(project: Project): boolean {
   return project.tasks.some((task) => task.baselineEnd !== null);
 }
@@ -27,7 +29,12 @@ export function getVarianceDays(schedule: Schedule, { task, end }: ScheduledTask
   return diffEnds(schedule, task.baselineEnd, end);
 }
 
-/** Like `getVarianceDays`, for the end of the project. */
-export function getProjectVarianceDays(schedule: Schedule): number | null {
-  return diffEnds(schedule, getBaselineEnd(schedule.project), schedule.range.end);
+/**
+ * Like `getVarianceDays`, for the end of the project. Returns null instead of 0 or less while tasks
+ * are overdue on `today`, because the scheduled end does not include their delay yet.
+ */
+export function getProjectVarianceDays(schedule: Schedule, today: EpochDay): number | null {
+  const varianceDays = diffEnds(schedule, getBaselineEnd(schedule.project), schedule.range.end);
+  if (varianceDays === null || varianceDays > 0) return varianceDays;
+  return countOverdueTasks(schedule, today) === 0 ? varianceDays : null;
 }

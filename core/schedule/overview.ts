@@ -1,6 +1,7 @@
 import { DAYS_PER_WEEK, doRangesOverlap } from '@/core/calendar/epochDay';
+import { countWorkingDays } from '@/core/calendar/workCalendar';
 import type { DateRange, EpochDay } from '@/types/project.types';
-import type { Schedule } from '@/types/schedule.types';
+import type { Schedule, WorkCalendar } from '@/types/schedule.types';
 
 import { getProjectVarianceDays } from './baseline';
 import { filterLeafIndices, getTaskRange } from './scheduledTask';
@@ -9,7 +10,7 @@ import { isDeadlineMissed, isTaskOverdue } from './status';
 /** Each list holds task indices, sorted by start. Only `missedDeadlineIndices` has parents. */
 export interface ProjectOverview {
   readonly end: EpochDay;
-  /** Working days behind the baseline; negative if ahead, null without a baseline. */
+  /** The result of `getProjectVarianceDays`. */
   readonly varianceDays: number | null;
   readonly percentDone: number;
   readonly leafCount: number;
@@ -25,6 +26,11 @@ export interface ProjectOverview {
 /** Returns the 14 days that begin `today`. */
 export function getNextTwoWeeks(today: EpochDay): DateRange {
   return { start: today, end: today + 2 * DAYS_PER_WEEK - 1 };
+}
+
+/** Counts the working days after `dueDate` up to `date`. A delay of only days off counts as 1. */
+export function countDelayDays(calendar: WorkCalendar, dueDate: EpochDay, date: EpochDay): number {
+  return Math.max(1, countWorkingDays(calendar, { start: dueDate + 1, end: date }));
 }
 
 function findMissedDeadlineIndices(schedule: Schedule): number[] {
@@ -57,7 +63,7 @@ export function computeOverview(schedule: Schedule, today: EpochDay): ProjectOve
   );
   return {
     end: schedule.range.end,
-    varianceDays: getProjectVarianceDays(schedule),
+    varianceDays: getProjectVarianceDays(schedule, today),
     percentDone: schedule.percentDone,
     leafCount: leafIndices.length,
     doneLeafCount: leafIndices.length - unfinished.length,

@@ -96,8 +96,8 @@ test('brings a three-week-old template up to date in two taps and states the del
   await tapButton(page, 'Project menu');
   await tapButton(page, 'Save baseline');
   await executeOnTasks(page, ['Measure up', 'Draw layout', 'Plan approved'], 'Mark done');
-  await expect(page.getByText('On schedule')).toBeVisible();
   await expect(page.getByText(/tasks are overdue/)).toBeVisible();
+  await expect(page.getByText('On schedule')).toBeHidden();
 
   await tapButton(page, 'Reschedule');
   await page.getByRole('dialog').getByRole('button', { name: 'Reschedule' }).tap();

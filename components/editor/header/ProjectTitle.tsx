@@ -12,6 +12,7 @@ import { SIZES, SPACING, TONES } from '@/constants/theme';
 import { memoizeLatest } from '@/core/memoize';
 import { getProjectVarianceDays } from '@/core/schedule/baseline';
 import { useProjectSelector } from '@/hooks/useProjectSelector';
+import { useToday } from '@/hooks/useToday';
 import { joinDetails } from '@/utils/joinDetails';
 
 import { useProjectSubtitles } from './useProjectSubtitles';
@@ -21,8 +22,9 @@ const getCachedVarianceDays = memoizeLatest(getProjectVarianceDays);
 export function ProjectTitle(): ReactNode {
   const { t } = useTranslation();
   const { label, onPress } = useCommand('openOverview');
+  const today = useToday();
   const title = useProjectSelector((state) => state.project.title);
-  const varianceDays = useProjectSelector((state) => getCachedVarianceDays(state.schedule));
+  const varianceDays = useProjectSelector((state) => getCachedVarianceDays(state.schedule, today));
   const variance = varianceDays === null ? null : describeVariance(t, varianceDays);
   const { fontScale } = useWindowDimensions();
   const [rowWidth, setRowWidth] = useState(Infinity);
