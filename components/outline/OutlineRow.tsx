@@ -16,6 +16,8 @@ interface OutlineRowProps extends RowState, RowSummary {
   readonly taskId: string;
   readonly iconKind: RowIconKind;
   readonly indent: number;
+  /** The width at the end of the row that the scrolling columns cover. */
+  readonly tableWidth: number;
   readonly leadingCells: ReactNode;
   readonly accessibility: RowAccessibility;
 }
@@ -30,6 +32,7 @@ export function OutlineRow({
   status,
   iconKind,
   indent,
+  tableWidth,
   leadingCells,
   accessibility,
   isParent,
@@ -65,6 +68,7 @@ export function OutlineRow({
       onAccessibilityTap={() => performAction('activate')}
       style={[
         styles.row,
+        { paddingRight: tableWidth },
         leadingCells !== null && styles.paddedRow,
         isSelected && styles.selectedRow,
       ]}
@@ -95,6 +99,7 @@ const createStyles = defineStyles(({ colors }) => ({
   name: {
     ...TYPOGRAPHY.outline,
     flex: 1,
+    minWidth: 0,
     paddingHorizontal: SPACING.xs,
     lineHeight: 16,
     color: colors.foreground,

@@ -21,7 +21,7 @@ interface RowContentProps {
 
 function TaskRow({
   rowIndex,
-  layout: { leadingColumns, nameWidth },
+  layout: { leadingColumns, nameWidth, tableWidth },
   selection,
   accessibility,
 }: RowContentProps & { readonly rowIndex: number }): ReactNode {
@@ -48,6 +48,7 @@ function TaskRow({
       status={status}
       iconKind={iconKind}
       indent={getRowIndent(depth, nameWidth)}
+      tableWidth={tableWidth}
       leadingCells={leadingCells}
       accessibility={accessibility}
       isParent={isParent}

@@ -4,7 +4,7 @@ import { buildAnnotation, buildProject, type ProjectSpec } from '@/test/support/
 
 import { openEditor } from './support/preview';
 import { test } from './support/test';
-import { createTouchscreen, getCenterPoint, offsetPoint } from './support/touchscreen';
+import { createTouchscreen, getBounds, getCenterPoint, offsetPoint } from './support/touchscreen';
 
 const DAY_WIDTH = 12;
 /** The left edge of the project's first day when the editor opens. */
@@ -200,6 +200,18 @@ test('the divider opens the outline to a full-width table', async ({ page }) => 
   await touchscreen.drag(divider, offsetPoint(divider, 220));
 
   await expect(page.getByTestId('outline')).toHaveCSS('width', '390px');
+});
+
+test('a long name ends before the next column', async ({ page }) => {
+  const name = 'Obtain approvals to proceed with the concept, the timeline and the budget';
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await openChart(page, { tasks: [{ id: 'A', name }] });
+  const outline = page.getByTestId('outline');
+
+  const nameBounds = await getBounds(outline.getByText(name));
+  const startBounds = await getBounds(outline.getByText('Start'));
+
+  expect(nameBounds.x + nameBounds.width).toBeLessThanOrEqual(startBounds.x);
 });
 
 test('10,000 tasks mount as many nodes as 100, and at most 700', async ({ browser }) => {
