@@ -6,12 +6,13 @@ import { getLocalDay } from '@/utils/localDay';
 import { useOverlay } from './useOverlay';
 import { useServices } from './useServices';
 
-export type ShareRequest = {
+export interface ShareRequest {
   readonly title: string;
   /** Without the dot. */
   readonly extension: string;
   readonly mimeType: string;
-} & ({ readonly content: string | Uint8Array } | { readonly sourceUri: string });
+  readonly content: string | Uint8Array;
+}
 
 /**
  * Returns a function that puts a file in the export cache and opens the share sheet. It reports
@@ -29,10 +30,7 @@ export function useShareFile(): (request: ShareRequest) => Promise<void> {
   async function shareFile(request: ShareRequest): Promise<void> {
     const today = getLocalDay(clock.getTimestamp());
     const fileName = createExportFileName(request.title, today, request.extension);
-    const uri =
-      'content' in request
-        ? exportCache.writeFile(fileName, request.content)
-        : exportCache.moveFile(request.sourceUri, fileName);
+    const uri = exportCache.writeFile(fileName, request.content);
     if (await sharing.isAvailable()) sharing.shareFile(uri, request.mimeType).catch(reportFailure);
     else showToast({ message: t('storage.sharingUnavailable') });
   }

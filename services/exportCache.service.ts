@@ -6,22 +6,13 @@ function getExportDirectory(): Directory {
   return new Directory(Paths.cache, 'exports');
 }
 
-/** Creates the directory on demand, because the system can clear the cache at any time. */
-function prepareExportFile(fileName: string): File {
-  const directory = getExportDirectory();
-  directory.create({ intermediates: true, idempotent: true });
-  return new File(directory, fileName);
-}
-
 export const exportCacheService: ExportCache = {
   writeFile: (fileName, content) => {
-    const file = prepareExportFile(fileName);
+    // The system can clear the cache at any time.
+    const directory = getExportDirectory();
+    directory.create({ intermediates: true, idempotent: true });
+    const file = new File(directory, fileName);
     file.write(content);
-    return file.uri;
-  },
-  moveFile: (sourceUri, fileName) => {
-    const file = prepareExportFile(fileName);
-    new File(sourceUri).moveSync(file, { overwrite: true });
     return file.uri;
   },
   deleteAllFiles: () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { WebView } from 'react-native-webview';
 
@@ -23,18 +24,36 @@ function getWebView() {
 }
 
 describe('printing', () => {
+  function renderPdf(outputUri = PDF_URI) {
+    jest
+      .mocked(printToFileAsync)
+      .mockResolvedValue({ uri: outputUri, base64: 'AQID', numberOfPages: 1 });
+    return printingService.renderPdf({ html: '<p>', pageWidth: 842, pageHeight: 595 });
+  }
+
+  test('returns the PDF when its output file is not accessible', async () => {
+    expect(await renderPdf()).toEqual(Uint8Array.of(1, 2, 3));
+  });
+
+  test('deletes an accessible output file', async () => {
+    const outputFile = new File(Paths.cache, 'output.pdf');
+    outputFile.write('%PDF');
+
+    await renderPdf(outputFile.uri);
+
+    expect(outputFile.exists).toBe(false);
+  });
+
   test('renders at the page size without margins', async () => {
-    jest.mocked(printToFileAsync).mockResolvedValue({ uri: PDF_URI, numberOfPages: 1 });
+    await renderPdf();
 
-    const uri = await printingService.renderPdf({ html: '<p>', pageWidth: 842, pageHeight: 595 });
-
-    expect(uri).toBe(PDF_URI);
     expect(printToFileAsync).toHaveBeenCalledWith({
       html: '<p>',
       width: 842,
       height: 595,
       margins: { top: 0, right: 0, bottom: 0, left: 0 },
       textZoom: 100,
+      base64: true,
     });
   });
 

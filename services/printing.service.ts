@@ -1,3 +1,5 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
+import { File } from 'expo-file-system';
 import { Orientation, printAsync, printToFileAsync } from 'expo-print';
 
 import type { PrintingService } from '@/types/export.types';
@@ -11,14 +13,19 @@ function isCancellation(error: unknown): boolean {
 
 export const printingService: PrintingService = {
   renderPdf: async ({ html, pageWidth, pageHeight }) => {
-    const { uri } = await printToFileAsync({
+    const { uri, base64 } = await printToFileAsync({
       html,
       width: pageWidth,
       height: pageHeight,
       margins: { top: 0, right: 0, bottom: 0, left: 0 },
       textZoom: 100,
+      // Expo Go on Android denies access to the output file, and `exists` is then false.
+      base64: true,
     });
-    return uri;
+    const outputFile = new File(uri);
+    if (outputFile.exists) outputFile.delete();
+    if (base64 === undefined) throw new Error(`printToFileAsync returned no base64: uri=${uri}`);
+    return fromBase64(base64);
   },
   printPdf: async (uri, orientation) => {
     try {

@@ -79,8 +79,7 @@ export interface PdfRequest {
 }
 
 export interface PrintingService {
-  /** Returns the URI of a temporary PDF file. */
-  readonly renderPdf: (request: PdfRequest) => Promise<string>;
+  readonly renderPdf: (request: PdfRequest) => Promise<Uint8Array>;
   /** Opens the print dialog. Resolves on cancellation too. */
   readonly printPdf: (uri: string, orientation: PageOrientation) => Promise<void>;
 }

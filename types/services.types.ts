@@ -20,8 +20,6 @@ export interface FileStorage {
 export interface ExportCache {
   /** Returns the URI of the written file. */
   readonly writeFile: (fileName: string, content: string | Uint8Array) => string;
-  /** Moves the file at `sourceUri` into the directory and returns its new URI. */
-  readonly moveFile: (sourceUri: string, fileName: string) => string;
   readonly deleteAllFiles: () => void;
 }
 

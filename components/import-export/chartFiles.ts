@@ -21,13 +21,13 @@ function ignoreProgress({ signal }: ExportProgress): ExportProgress {
   return { signal, onProgress: () => undefined };
 }
 
-/** Resolves to the URI of a temporary file, or to null if `progress.signal` aborts first. */
+/** Resolves to the file content, or to null if `progress.signal` aborts first. */
 export async function createPdfFile(
   printing: PrintingService,
   source: ExportSource,
   pageSetup: PageSetup,
   progress: ExportProgress,
-): Promise<string | null> {
+): Promise<Uint8Array | null> {
   const layout = await runJobAsync(layOutPdf(source, pageSetup), ignoreProgress(progress));
   if (layout === null) return null;
   if (layout.pages.length > MAX_PAGE_COUNT) {

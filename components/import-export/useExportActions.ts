@@ -32,21 +32,21 @@ export function useExportActions(source: ExportSource, pageSetup: PageSetup): Ex
   const { project } = source.scene.schedule;
   const { title } = project;
 
-  function createPdf(): Promise<string | null> {
+  function createPdf(): Promise<Uint8Array | null> {
     return runExport((progress) => createPdfFile(printing, source, pageSetup, progress));
   }
 
   async function sharePdf(): Promise<void> {
-    const sourceUri = await createPdf();
-    if (sourceUri !== null) await shareFile({ ...FILE_TYPES.pdf, title, sourceUri });
+    const content = await createPdf();
+    if (content !== null) await shareFile({ ...FILE_TYPES.pdf, title, content });
   }
 
   async function printPdf(): Promise<void> {
-    const sourceUri = await createPdf();
-    if (sourceUri === null) return;
+    const content = await createPdf();
+    if (content === null) return;
     // The print job takes its name from the file.
     const fileName = createExportFileName(title, source.scene.today, FILE_TYPES.pdf.extension);
-    await printing.printPdf(exportCache.moveFile(sourceUri, fileName), pageSetup.orientation);
+    await printing.printPdf(exportCache.writeFile(fileName, content), pageSetup.orientation);
   }
 
   async function shareImage(format: ImageFormat): Promise<void> {

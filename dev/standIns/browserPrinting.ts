@@ -11,7 +11,7 @@ export const browserPrinting: PrintingService = {
       body: JSON.stringify(request),
     });
     if (!response.ok) throw new Error(`The PDF server responded with status ${response.status}.`);
-    return URL.createObjectURL(await response.blob());
+    return new Uint8Array(await response.arrayBuffer());
   },
   printPdf: (uri) => {
     document.getElementById(PRINT_FRAME_ID)?.remove();

@@ -2,18 +2,16 @@ import type { ExportCache, SharingService } from '@/types/services.types';
 
 const fileNameByUrl = new Map<string, string>();
 
-function registerUrl(url: string, fileName: string): string {
-  fileNameByUrl.set(url, fileName);
-  return url;
-}
-
 /** Holds each file as a `blob:` URL. */
 export const browserExportCache: ExportCache = {
   writeFile: (fileName, content) => {
-    const blob = new Blob([typeof content === 'string' ? content : new Uint8Array(content)]);
-    return registerUrl(URL.createObjectURL(blob), fileName);
+    const blobPart = typeof content === 'string' ? content : new Uint8Array(content);
+    // The print frame shows a blob as a PDF only if it has that type.
+    const type = fileName.endsWith('.pdf') ? 'application/pdf' : '';
+    const url = URL.createObjectURL(new Blob([blobPart], { type }));
+    fileNameByUrl.set(url, fileName);
+    return url;
   },
-  moveFile: registerUrl,
   deleteAllFiles: () => {
     for (const url of fileNameByUrl.keys()) URL.revokeObjectURL(url);
     fileNameByUrl.clear();

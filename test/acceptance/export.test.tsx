@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { FAKE_IMAGE_BYTES } from '@/test/fakes/createFakeImageEncoder';
+import { FAKE_PDF_BYTES } from '@/test/fakes/createFakePrinting';
 import { generatePlan } from '@/test/support/generatePlan';
 import { buildProject } from '@/test/support/projectBuilders';
 import { renderEditor, TABLET_WINDOW } from '@/test/support/renderApp';
@@ -42,7 +43,7 @@ describe('PDF', () => {
       {
         fileName: 'New kitchen 2027-03-01.pdf',
         mimeType: 'application/pdf',
-        content: 'file:///cache/Print/1.pdf',
+        content: FAKE_PDF_BYTES,
       },
     ]);
   });
@@ -196,7 +197,9 @@ describe('states', () => {
     const { printing, sharing } = await openExport(KITCHEN);
     jest
       .spyOn(printing, 'renderPdf')
-      .mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 5000, 'late.pdf')));
+      .mockImplementation(
+        () => new Promise((resolve) => setTimeout(resolve, 5000, FAKE_PDF_BYTES)),
+      );
 
     await pressButton('Share PDF');
     await pressButton('Cancel');

@@ -1,5 +1,7 @@
 import type { PageOrientation, PdfRequest, PrintingService } from '@/types/export.types';
 
+export const FAKE_PDF_BYTES = new TextEncoder().encode('%PDF');
+
 export interface FakePrinting extends PrintingService {
   readonly pdfRequests: PdfRequest[];
   readonly printJobs: { uri: string; orientation: PageOrientation }[];
@@ -13,7 +15,7 @@ export function createFakePrinting(): FakePrinting {
     printJobs,
     renderPdf: (request) => {
       pdfRequests.push(request);
-      return Promise.resolve(`file:///cache/Print/${pdfRequests.length}.pdf`);
+      return Promise.resolve(FAKE_PDF_BYTES);
     },
     printPdf: (uri, orientation) => {
       printJobs.push({ uri, orientation });

@@ -9,7 +9,7 @@ export interface SharedFile {
 }
 
 export interface FakeExportCache extends ExportCache {
-  /** Content by file name. The content of a moved file is its source URI. */
+  /** Content by file name. */
   readonly files: Map<string, string | Uint8Array>;
 }
 
@@ -20,16 +20,12 @@ export interface FakeSharing extends SharingService {
 
 export function createFakeExportCache(): FakeExportCache {
   const files: FakeExportCache['files'] = new Map();
-
-  function writeFile(fileName: string, content: string | Uint8Array): string {
-    files.set(fileName, content);
-    return EXPORT_DIRECTORY_URI + fileName;
-  }
-
   return {
     files,
-    writeFile,
-    moveFile: (sourceUri, fileName) => writeFile(fileName, sourceUri),
+    writeFile: (fileName, content) => {
+      files.set(fileName, content);
+      return EXPORT_DIRECTORY_URI + fileName;
+    },
     deleteAllFiles: () => files.clear(),
   };
 }
