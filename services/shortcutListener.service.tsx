@@ -16,5 +16,6 @@ export function ShortcutListener({ active, onShortcut }: ShortcutListenerProps):
 }
 
 const styles = StyleSheet.create({
-  view: { position: 'absolute', width: 1, height: 1, pointerEvents: 'none' },
+  // On iOS, `pointerEvents: 'none'` disables user interaction, which includes key events.
+  view: { position: 'absolute', width: 1, height: 1 },
 });
