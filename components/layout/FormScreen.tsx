@@ -41,15 +41,14 @@ export function FormScreen({
   const styles = useThemedStyles(createStyles);
   const screenPadding = useScreenPadding();
   const { isShort } = useWindowClass();
+  const closeScreen = onClose ?? (() => navigation.goBack());
   return (
-    <KeyboardAvoider style={[styles.screen, !isFocused && styles.inert]}>
+    <KeyboardAvoider
+      onAccessibilityEscape={closeScreen}
+      style={[styles.screen, !isFocused && styles.inert]}
+    >
       <View style={[styles.body, screenPadding]}>
-        <TitleBar
-          title={title}
-          subtitle={subtitle}
-          exitIcon={exitIcon}
-          onExit={onClose ?? (() => navigation.goBack())}
-        />
+        <TitleBar title={title} subtitle={subtitle} exitIcon={exitIcon} onExit={closeScreen} />
         {isScrollable ? <FormBody hasFooter={Boolean(footer)}>{children}</FormBody> : children}
       </View>
       {footer ? (

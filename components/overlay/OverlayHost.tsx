@@ -1,6 +1,7 @@
 import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PressGuardContext } from '@/contexts/PressGuardContext';
 import { getTopSheetId } from '@/contexts/stores/overlayStore';
 import { useOverlayStore } from '@/hooks/useOverlayStore';
 
@@ -19,7 +20,9 @@ export function OverlayHost({ children }: { readonly children: ReactNode }): Rea
   return (
     <View style={styles.fill}>
       <View aria-hidden={topSheetId !== null} collapsable={false} style={styles.fill}>
-        {children}
+        <PressGuardContext value={() => getTopSheetId(getState()) === null}>
+          {children}
+        </PressGuardContext>
       </View>
       {state.sheets.map((sheet) => (
         <SheetSlot key={sheet.id} sheet={sheet} isActive={sheet.id === topSheetId} />

@@ -87,7 +87,11 @@ export function Sheet(props: SheetProps): ReactNode {
         style={[
           styles.positioner,
           !isActive && styles.inert,
-          { paddingTop: insets.top + SPACING.sm },
+          {
+            paddingTop: insets.top + SPACING.sm,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
         ]}
       >
         <Animated.View

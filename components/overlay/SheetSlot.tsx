@@ -1,7 +1,9 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { ANIMATION_DURATION_MS } from '@/constants/theme';
+import { PressGuardContext } from '@/contexts/PressGuardContext';
 import { SheetContext, type SheetState } from '@/contexts/SheetContext';
+import { getTopSheetId } from '@/contexts/stores/overlayStore';
 import { useOverlayStore } from '@/hooks/useOverlayStore';
 import type { SheetContent, SheetEntry } from '@/types/overlay.types';
 import { getLastPressedViewRef, moveAccessibilityFocus } from '@/utils/accessibilityFocus';
@@ -31,7 +33,13 @@ export function SheetSlot({ sheet, isActive }: SheetSlotProps): ReactNode {
     return () => clearTimeout(timeout);
   }, [store, id, isClosing, openerRef]);
 
-  return <SheetContext value={state}>{renderContent(content)}</SheetContext>;
+  return (
+    <SheetContext value={state}>
+      <PressGuardContext value={() => getTopSheetId(store.getState()) === id}>
+        {renderContent(content)}
+      </PressGuardContext>
+    </SheetContext>
+  );
 }
 
 function renderContent(content: SheetContent): ReactNode {

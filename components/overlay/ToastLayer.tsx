@@ -14,12 +14,14 @@ interface ToastLayerProps {
   readonly insets: OverlayState['toastInsets'];
 }
 
-/** Stays mounted without a toast, because it learns the keyboard's height only from events. */
+/** Stays mounted without a toast, because on iOS it learns the keyboard's height only from events. */
 export function ToastLayer({ toast, insets }: ToastLayerProps): ReactNode {
   const safeArea = useSafeAreaInsets();
   const bottomInset = Math.max(safeArea.bottom, ...insets.map((inset) => inset.height));
   return (
-    <KeyboardAvoider style={styles.layer}>
+    <KeyboardAvoider
+      style={[styles.layer, { paddingLeft: safeArea.left, paddingRight: safeArea.right }]}
+    >
       {toast && (
         <ContentColumn style={[styles.column, { marginBottom: bottomInset + SPACING.md }]}>
           <Toast key={toast.id} toast={toast} />

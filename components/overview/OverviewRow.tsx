@@ -49,6 +49,7 @@ export function OverviewRow({
   const today = useToday();
   const scheduledTask = getScheduledTask(schedule, taskIndex);
   const { task, percentDone } = scheduledTask;
+  const urgency = describeUrgency(t, sectionKey, scheduledTask, today);
   const subtitle = joinDetails([
     formatter.formatShortDateRange(scheduledTask),
     percentDone > 0 && formatter.formatPercent(percentDone),
@@ -60,7 +61,8 @@ export function OverviewRow({
       title={task.name}
       subtitle={subtitle}
       leading={<ColorMark color={task.color} />}
-      trailing={<Badge {...describeUrgency(t, sectionKey, scheduledTask, today)} />}
+      trailing={<Badge {...urgency} />}
+      trailingLabel={urgency.label}
       onPress={() => onSelectTask(task.id)}
     />
   );

@@ -49,7 +49,13 @@ export function Chip({
       onPress={() => onPress()}
       style={[styles.target, style]}
     >
-      <View style={[styles.pill, isSelected && styles.selected]}>
+      <View
+        style={[
+          styles.pill,
+          isSelected && styles.selected,
+          isSelected && role === 'radio' && styles.checkedRadio,
+        ]}
+      >
         {iconName && <Icon name={iconName} size={16} color={color} />}
         {!isIconOnly && (
           <Text variant="control" color={color} numberOfLines={1} style={styles.label}>
@@ -76,5 +82,6 @@ const createStyles = defineStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.progressFill, backgroundColor: colors.actionTint },
+  checkedRadio: { borderWidth: 2, paddingHorizontal: SPACING.md - 1 },
   label: { flexShrink: 1 },
 }));

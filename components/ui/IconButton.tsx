@@ -45,7 +45,10 @@ export function IconButton({
       style={[
         styles.button,
         variant === 'outlined' && styles.outlined,
-        isSelected && { backgroundColor: colors[tint] },
+        isSelected && [
+          styles.selected,
+          { backgroundColor: colors[tint], borderColor: colors[foreground] },
+        ],
         style,
       ]}
     >
@@ -62,5 +65,6 @@ const createStyles = defineStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  selected: { borderWidth: 1.5 },
   outlined: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.borderDefault },
 }));

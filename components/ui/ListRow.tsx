@@ -23,6 +23,8 @@ interface ListRowProps {
   readonly leading?: ReactNode;
   /** May hold controls only in a row without `onPress`. */
   readonly trailing?: ReactNode;
+  /** What a screen reader speaks for `trailing` in a row with `onPress`. */
+  readonly trailingLabel?: string;
   readonly onPress?: () => void;
   readonly remove?: LabeledAction;
   /** Defaults to true for a row with `onPress` and without `remove`. */
@@ -31,7 +33,7 @@ interface ListRowProps {
 }
 
 export function ListRow(props: ListRowProps): ReactNode {
-  const { title, subtitle, value, onPress, remove, isDisabled } = props;
+  const { title, subtitle, value, trailingLabel, onPress, remove, isDisabled } = props;
   const rowStyles = useThemedStyles(createRowStyles);
   const contentStyle = [rowStyles.row, styles.content, remove && styles.contentBeforeRemove];
   return (
@@ -39,7 +41,7 @@ export function ListRow(props: ListRowProps): ReactNode {
       {onPress ? (
         <Touchable
           label={title}
-          aria-valuetext={[subtitle, value].filter(Boolean).join(', ')}
+          aria-valuetext={[subtitle, value, trailingLabel].filter(Boolean).join(', ')}
           isDisabled={isDisabled}
           onPress={() => onPress()}
           style={contentStyle}

@@ -1,16 +1,17 @@
 import { useState, type ReactNode } from 'react';
-import { View, type AccessibilityActionEvent } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { OPACITY, RADIUS, SHADOWS, SIZES } from '@/constants/theme';
 import { clamp } from '@/core/math';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
+import { getAdjustableProps } from '@/utils/accessibilityActions';
 
 const THUMB_SIZE = 26;
-const DRAG_ACTIVATION_DISTANCE = 4;
+/** A scroll view's own threshold, so that a mostly vertical swipe scrolls the form. */
+const DRAG_ACTIVATION_DISTANCE = 10;
 /** A screen reader crosses the whole range in at most this many adjustments. */
 const MAX_ADJUSTMENT_COUNT = 20;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export interface SliderProps {
   readonly label: string;
@@ -42,9 +43,8 @@ export function Slider(props: SliderProps): ReactNode {
     changeValue(min + ((x - THUMB_SIZE / 2) / thumbTravel) * (max - min));
   }
 
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    const delta = Math.max(step, (max - min) / MAX_ADJUSTMENT_COUNT);
-    changeValue(nativeEvent.actionName === 'increment' ? value + delta : value - delta);
+  function adjustValue(direction: 1 | -1): void {
+    changeValue(value + direction * Math.max(step, (max - min) / MAX_ADJUSTMENT_COUNT));
   }
 
   const gesture = Gesture.Race(
@@ -52,25 +52,17 @@ export function Slider(props: SliderProps): ReactNode {
       .runOnJS(true)
       .activeOffsetX([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE])
       .onUpdate(handleTouch),
-    Gesture.Tap()
-      .runOnJS(true)
-      .maxDistance(2 * DRAG_ACTIVATION_DISTANCE)
-      .onStart(handleTouch),
+    Gesture.Tap().runOnJS(true).maxDistance(DRAG_ACTIVATION_DISTANCE).onStart(handleTouch),
   );
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label={label}
+        {...getAdjustableProps({ label, valueText, onAdjust: adjustValue })}
         aria-disabled={isDisabled}
         aria-valuemin={min}
         aria-valuemax={max}
         aria-valuenow={value}
-        aria-valuetext={valueText}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={handleAccessibilityAction}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
         style={[styles.container, isDisabled && styles.disabled]}
       >

@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  PixelRatio,
+  Platform,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
 import { TYPOGRAPHY, type ColorName, type TextVariant } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -14,6 +20,12 @@ export interface TextProps extends NativeTextProps {
   readonly color?: ColorName;
   readonly isTabular?: boolean;
   readonly isCentered?: boolean;
+  readonly maxFontSizeMultiplier?: number;
+}
+
+/** Android limits only `fontSize` to `maxFontScale`, and scales `lineHeight` without a limit. */
+function isLineHeightOverscaled(maxFontScale: number): boolean {
+  return Platform.OS === 'android' && PixelRatio.getFontScale() > maxFontScale;
 }
 
 export function Text({
@@ -21,13 +33,14 @@ export function Text({
   color = 'foreground',
   isTabular = false,
   isCentered = false,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   style,
   ...textProps
 }: TextProps): ReactNode {
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...textProps}
       style={[
         TYPOGRAPHY[variant],
@@ -35,6 +48,7 @@ export function Text({
         isTabular && styles.tabular,
         isCentered && styles.centered,
         style,
+        isLineHeightOverscaled(maxFontSizeMultiplier) && styles.fontLineHeight,
       ]}
     />
   );
@@ -42,5 +56,6 @@ export function Text({
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
+  fontLineHeight: { lineHeight: undefined, includeFontPadding: false },
   centered: { textAlign: 'center' },
 });

@@ -45,6 +45,8 @@ export function TextField({
   const fieldStyles = useThemedStyles(createFieldStyles);
   const { fieldRef, isFocused, handleFocus, handleBlur } = useFieldFocus();
   const returnKeyProps = nextFieldRef ? NEXT_KEY_PROPS : DONE_KEY_PROPS;
+  // On iOS, a font change at the first character would interrupt a CJK input method's composition.
+  const hasValueFont = isFocused || value !== '';
   return (
     <View ref={fieldRef} collapsable={false} style={[fieldStyles.container, style]}>
       {!isLabelHidden && <SectionLabel>{label}</SectionLabel>}
@@ -73,7 +75,7 @@ export function TextField({
             nextFieldRef?.current?.focus();
             onSubmitEditing?.(event);
           }}
-          style={[styles.input, multiline ? styles.multiline : value !== '' && styles.filled]}
+          style={[styles.input, multiline ? styles.multiline : hasValueFont && styles.valueFont]}
         />
         {hasCounter && (
           <Text variant="caption" color="foregroundSubtle" isTabular style={styles.counter}>
@@ -91,7 +93,7 @@ const DONE_KEY_PROPS: TextInputProps = { returnKeyType: 'done' };
 
 const styles = StyleSheet.create({
   input: { minHeight: SIZES.fieldHeight - 2, paddingHorizontal: SPACING.md },
-  filled: { fontFamily: FONTS.semiBold },
+  valueFont: { fontFamily: FONTS.semiBold },
   multiline: {
     minHeight: 68,
     maxHeight: 160,

@@ -31,7 +31,6 @@ export function TextInput({ style, ...inputProps }: TextInputProps): ReactNode {
       cursorColor={colors.progressFill}
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      disableFullscreenUI
       {...(inputProps.submitBehavior === 'submit' && KEEP_FOCUS_PROPS)}
       {...inputProps}
       style={[styles.input, style]}

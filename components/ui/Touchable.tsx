@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 
 import { OPACITY } from '@/constants/theme';
+import { usePressGuard } from '@/hooks/usePressGuard';
 import { recordPressedView } from '@/utils/accessibilityFocus';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled' | 'aria-label'> {
@@ -32,8 +33,10 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactNode {
   const viewRef = useRef<View>(null);
+  const canPress = usePressGuard();
 
   function handlePress(event: GestureResponderEvent): void {
+    if (!canPress()) return;
     recordPressedView(viewRef);
     onPress?.(event);
   }
