@@ -7,11 +7,12 @@ import { Badge } from '@/components/ui/Badge';
 import { ColorMark } from '@/components/ui/ColorMark';
 import { ListRow } from '@/components/ui/ListRow';
 import type { Tone } from '@/constants/theme';
+import { countDelayDays } from '@/core/schedule/overview';
 import { getScheduledTask } from '@/core/schedule/scheduledTask';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';
 import type { EpochDay } from '@/types/project.types';
-import type { Schedule, ScheduledTask } from '@/types/schedule.types';
+import type { Schedule, ScheduledTask, WorkCalendar } from '@/types/schedule.types';
 import { joinDetails } from '@/utils/joinDetails';
 
 import type { SectionKey } from './overviewSections';
@@ -23,15 +24,18 @@ interface OverviewRowProps {
   readonly onSelectTask: (taskId: string) => void;
 }
 
-/** Counts calendar days. */
+/** A delay counts working days, as the baseline variance does. A countdown counts calendar days. */
 function describeUrgency(
   t: TFunction,
   sectionKey: SectionKey,
   { task, start, end, percentDone }: ScheduledTask,
+  calendar: WorkCalendar,
   today: EpochDay,
 ): { label: string; tone: Tone } {
-  if (sectionKey === 'overdue') return describeVariance(t, today - end);
-  if (sectionKey === 'missedDeadlines') return describeVariance(t, end - (task.deadline ?? end));
+  if (sectionKey === 'overdue') return describeVariance(t, countDelayDays(calendar, end, today));
+  if (sectionKey === 'missedDeadlines') {
+    return describeVariance(t, countDelayDays(calendar, task.deadline ?? end, end));
+  }
   if (percentDone > 0) return { label: t('fields.statuses.inProgress'), tone: 'action' };
   if (start < today) return { label: t('fields.statuses.notStarted'), tone: 'warning' };
   if (start === today) return { label: t('ui.date.today'), tone: 'action' };
@@ -49,7 +53,7 @@ export function OverviewRow({
   const today = useToday();
   const scheduledTask = getScheduledTask(schedule, taskIndex);
   const { task, percentDone } = scheduledTask;
-  const urgency = describeUrgency(t, sectionKey, scheduledTask, today);
+  const urgency = describeUrgency(t, sectionKey, scheduledTask, schedule.calendar, today);
   const subtitle = joinDetails([
     formatter.formatShortDateRange(scheduledTask),
     percentDone > 0 && formatter.formatPercent(percentDone),
