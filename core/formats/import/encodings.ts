@@ -21,6 +21,8 @@ const MAX_ASCII_BYTE = 0x7f;
 const PREVIEW_BYTES_BEFORE = 16;
 const PREVIEW_BYTES_AFTER = 256;
 const PREVIEW_LENGTH = 48;
+/** A Windows encoding decodes an unassigned byte to a C1 control, and the others to U+FFFD. */
+const UNDECODED_BYTE_PATTERN = /[\u0080-\u009f\ufffd]/;
 
 /** A byte order mark takes precedence over `encoding`. */
 export function decodeText(bytes: Uint8Array, encoding: string = 'utf-8'): string {
@@ -45,5 +47,5 @@ export function listEncodingPreviews(bytes: Uint8Array): EncodingPreview[] {
   return ENCODINGS.map((encoding) => ({
     ...encoding,
     excerpt: decodeExcerpt(excerptBytes, encoding.label),
-  })).filter(({ excerpt }) => !hasDecodingErrors(excerpt));
+  })).filter(({ excerpt }) => !UNDECODED_BYTE_PATTERN.test(excerpt));
 }

@@ -91,6 +91,14 @@ describe('encodings', () => {
     });
   });
 
+  test('omits an encoding in which a byte is unassigned', () => {
+    const shiftJisBytes = Uint8Array.of(0x8d, 0xec, 0x8b, 0xc6);
+
+    expect(listEncodingPreviews(shiftJisBytes).map(({ label }) => label)).not.toContain(
+      'windows-1252',
+    );
+  });
+
   test('omits an encoding that cannot decode the preview', () => {
     expect(listEncodingPreviews(windowsBytes).map(({ label }) => label)).not.toContain('shift_jis');
   });

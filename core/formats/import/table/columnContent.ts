@@ -51,6 +51,12 @@ export function sampleColumn(rows: readonly TableRow[], columnIndex: number): st
   return values;
 }
 
+/** True if most of the first rows leave the column empty, as below a merged phase name. */
+export function isSparseColumn(rows: readonly TableRow[], columnIndex: number): boolean {
+  const firstRows = rows.slice(0, SAMPLE_SIZE);
+  return sampleColumn(firstRows, columnIndex).length < firstRows.length / 2;
+}
+
 /** True if most of `values` are valid for `field`. */
 export function hasValuesOfField(values: readonly string[], field: ImportField): boolean {
   const validValues = values.filter((value) => VALUE_PREDICATES[field]?.(value) ?? true);

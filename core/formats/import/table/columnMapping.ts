@@ -1,6 +1,6 @@
 import type { ImportColumn } from '@/types/import.types';
 
-import { hasValuesOfField, isMostlyUnique, sampleColumn } from './columnContent';
+import { hasValuesOfField, isMostlyUnique, isSparseColumn, sampleColumn } from './columnContent';
 import { overrideColumn, type ColumnOverrides } from './columnOverrides';
 import {
   isFieldMapped,
@@ -20,6 +20,10 @@ function countDistinctValues({ values }: SampledColumn): number {
   return new Set(values).size;
 }
 
+function hasTaskNames({ values, isSparse }: SampledColumn): boolean {
+  return !isSparse && isMostlyUnique(values) && !values.every((value) => CODE_PATTERN.test(value));
+}
+
 function findNameColumn(
   columns: readonly SampledColumn[],
   fields: FieldByColumn,
@@ -33,9 +37,7 @@ function findNameColumn(
       (fields.get(index) ?? 'notes') === 'notes' && hasValuesOfField(values, 'name'),
   );
   return (
-    textColumns.find(
-      ({ values }) => isMostlyUnique(values) && !values.every((value) => CODE_PATTERN.test(value)),
-    ) ??
+    textColumns.find(hasTaskNames) ??
     titledColumn ??
     textColumns
       .sort((first, second) => countDistinctValues(second) - countDistinctValues(first))
@@ -98,6 +100,7 @@ function sampleColumns({ headers, dataRows }: TableLayout): SampledColumn[] {
     index,
     header: headers?.[index] ?? '',
     values: sampleColumn(dataRows, index),
+    isSparse: isSparseColumn(dataRows, index),
   })).filter(({ header, values }) => header !== '' || values.length > 0);
 }
 

@@ -30,6 +30,7 @@ export interface SampledColumn {
   readonly index: number;
   readonly header: string;
   readonly values: readonly string[];
+  readonly isSparse: boolean;
 }
 
 interface Candidate extends HeaderMatch {

@@ -169,6 +169,13 @@ describe('column mapping', () => {
     ).toEqual([null, 'name']);
   });
 
+  test('does not take a column of merged cells as the name', async () => {
+    expect(await readMappedFields('Phase,Step\nBuild,Sand\n,Prime\n,Paint')).toEqual([
+      null,
+      'name',
+    ]);
+  });
+
   test('does not take a creation date as the start', async () => {
     expect(await readMappedFields('Summary,Created\nA,2027-01-04')).toEqual(['name', null]);
   });
