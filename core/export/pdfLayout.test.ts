@@ -59,6 +59,14 @@ test('fits the outermost labels inside the page', () => {
   expect(rightLabel.x + rightLabel.width).toBeLessThan(pages[0].window.width);
 });
 
+test('breaks tiles between days', () => {
+  const project = buildProject({ tasks: [{ id: 'A', durationDays: 40 }] });
+
+  const { pages } = paginateProject(project, { scaling: 'tile' }, { dayWidth: 48 });
+
+  expect(pages[1].window.x % 48).toBe(0);
+});
+
 test('extends the page to an annotation past the last task', () => {
   const project = buildProject({
     tasks: [{ id: 'A' }],

@@ -83,6 +83,11 @@ function paginateRows(scene: ChartScene, rows: VerticalSpan, bodyHeight: number)
   return pageRows;
 }
 
+/** Moves both edges of `tile` to day boundaries, so that no day is split between two pages. */
+function alignTileToDays({ x, width }: HorizontalSpan, dayWidth: number): HorizontalSpan {
+  return { x: Math.floor(x / dayWidth) * dayWidth, width: Math.floor(width / dayWidth) * dayWidth };
+}
+
 /** Returns the tiles that overlap `span`, on the grid that starts with `firstTile`. */
 function listTiles(firstTile: HorizontalSpan, span: HorizontalSpan): HorizontalSpan[] {
   if (span.width === 0) return [];
@@ -120,10 +125,12 @@ export function* layOutPdf(source: ExportSource, pageSetup: PageSetup): Job<Expo
   }
 
   const { x } = yield* measureExportedSpan(scene, visibleRange);
+  const firstTile =
+    pageSetup.scaling === 'tile' ? alignTileToDays({ x, width }, scene.dayWidth) : { x, width };
   const pages: ExportPage[] = [];
   for (const pageRows of paginateRows(scene, rows, bodyHeight)) {
     const span = yield* measureExportedSpan(scene, visibleRange, pageRows);
-    for (const tile of listTiles({ x, width }, span)) {
+    for (const tile of listTiles(firstTile, span)) {
       pages.push({ columns, window: { ...tile, ...pageRows } });
     }
     for (const table of otherTables) {
