@@ -1,7 +1,12 @@
 import { readVersion1Fixture, unwrapRead } from '@/test/support/storageHelpers';
 
 import { parseProjectArchive } from './backupFile';
-import { decodeProjectFile, decodeProjectHeader, parseProjectFile } from './projectFile';
+import {
+  decodeProjectFile,
+  decodeProjectHeader,
+  parseProjectFile,
+  serializeProjectFile,
+} from './projectFile';
 
 const FIXTURE_TEXT = readVersion1Fixture('project');
 const FIXTURE = JSON.parse(FIXTURE_TEXT);
@@ -61,6 +66,15 @@ describe('project file', () => {
     expect(unwrapRead(decodeProjectFile({ ...FIXTURE, dayWidth: 500 })).viewState.dayWidth).toBe(
       96,
     );
+  });
+
+  test('saves a day width of NaN as the default', () => {
+    const document = unwrapRead(decodeProjectFile(FIXTURE));
+    const viewState = { ...document.viewState, dayWidth: NaN };
+
+    const text = serializeProjectFile({ ...document, viewState });
+
+    expect(unwrapRead(parseProjectFile(text)).viewState.dayWidth).toBe(12);
   });
 
   test('reads the header without validating the tasks', () => {

@@ -1,4 +1,5 @@
 import { MAX_DAY_WIDTH, MIN_DAY_WIDTH } from '@/core/chart/timeScale';
+import { setTaskStart } from '@/core/edits/taskList';
 import { clamp } from '@/core/math';
 import { findProjectViolation } from '@/core/schedule/invariants';
 import type { ProjectHeader, ReadResult } from '@/types/library.types';
@@ -13,30 +14,9 @@ import {
 } from './projectFileSchema';
 import { parseJson, validateVersionedJson } from './versionedJson';
 
-/** Lists every field, because a rest pattern is several times slower on Hermes. */
+/** `setTaskStart` copies only the fields of `Task`. A rest pattern is much slower on Hermes. */
 function omitViewFields(task: ProjectFile['tasks'][number]): Task {
-  return {
-    id: task.id,
-    parentId: task.parentId,
-    name: task.name,
-    type: task.type,
-    start: task.start,
-    durationDays: task.durationDays,
-    percentDone: task.percentDone,
-    priority: task.priority,
-    color: task.color,
-    fontFamily: task.fontFamily,
-    fontSize: task.fontSize,
-    lineType: task.lineType,
-    shadow: task.shadow,
-    notes: task.notes,
-    customText: task.customText,
-    customInt: task.customInt,
-    customFloat: task.customFloat,
-    deadline: task.deadline,
-    baselineStart: task.baselineStart,
-    baselineEnd: task.baselineEnd,
-  };
+  return setTaskStart(task, task.start);
 }
 
 function convertToDocument(file: ProjectFile): ProjectDocument {

@@ -1,6 +1,6 @@
 import { formatIsoDate } from '@/core/calendar/epochDay';
 import { getZoomLevel } from '@/core/chart/timeScale';
-import { memoize } from '@/core/memoize';
+import { DEFAULT_STORED_VIEW_STATE } from '@/core/defaults';
 import { computeSchedule } from '@/core/schedule/computeSchedule';
 import { summarizeSchedule } from '@/core/storage/projectSummary';
 import type { ProjectSummary } from '@/types/library.types';
@@ -8,23 +8,25 @@ import type { EpochDay, Project, ProjectDocument, Timestamp } from '@/types/proj
 
 import { PROJECT_SIGNATURE, type ProjectFileJson } from './projectFileSchema';
 
-/** Many tasks share a date, and every save formats the same dates again. */
-const encodeDate = memoize(formatIsoDate);
+/** No edit validates `dayWidth`, and JSON writes NaN as null, which the schema refuses. */
+function encodeDayWidth(dayWidth: number): number {
+  return Number.isFinite(dayWidth) ? dayWidth : DEFAULT_STORED_VIEW_STATE.dayWidth;
+}
 
 function encodeTimestamp(timestamp: Timestamp): string {
   return new Date(timestamp).toISOString();
 }
 
 function encodeOptionalDate(day: EpochDay | null): string | null {
-  return day === null ? null : encodeDate(day);
+  return day === null ? null : formatIsoDate(day);
 }
 
 function encodeSummary(summary: ProjectSummary): ProjectFileJson['summary'] {
   return {
     ...summary,
-    span: { start: encodeDate(summary.span.start), end: encodeDate(summary.span.end) },
+    span: { start: formatIsoDate(summary.span.start), end: formatIsoDate(summary.span.end) },
     dueCounts: summary.dueCounts.map(({ date, taskCount }) => ({
-      date: encodeDate(date),
+      date: formatIsoDate(date),
       taskCount,
     })),
   };
@@ -39,7 +41,7 @@ function encodeTasks({ project, viewState }: ProjectDocument): ProjectFileJson['
     order,
     name: task.name,
     type: task.type,
-    start: encodeDate(task.start),
+    start: formatIsoDate(task.start),
     durationDays: task.durationDays,
     percentDone: task.percentDone,
     priority: task.priority,
@@ -77,16 +79,16 @@ export function encodeProjectFile(document: ProjectDocument): ProjectFileJson {
     ...PROJECT_SIGNATURE,
     id: projectId,
     title: project.title,
-    startDate: encodeDate(project.startDate),
+    startDate: formatIsoDate(project.startDate),
     workingWeekdays: [...project.workingWeekdays],
-    extraWorkingDates: project.extraWorkingDates.map(encodeDate),
+    extraWorkingDates: project.extraWorkingDates.map(formatIsoDate),
     dateFormat: project.dateFormat,
     showWeekNumbers: project.showWeekNumbers,
     leftLabelField: project.leftLabelField,
     rightLabelField: project.rightLabelField,
     visibleColumns: [...project.visibleColumns],
     zoomLevel: getZoomLevel(viewState.dayWidth),
-    dayWidth: viewState.dayWidth,
+    dayWidth: encodeDayWidth(viewState.dayWidth),
     showCriticalPath: viewState.showCriticalPath,
     showBaseline: viewState.showBaseline,
     thumbnail: document.thumbnail,
@@ -97,8 +99,8 @@ export function encodeProjectFile(document: ProjectDocument): ProjectFileJson {
     holidays: project.holidays.map((holiday) => ({
       ...holiday,
       projectId,
-      startDate: encodeDate(holiday.startDate),
-      endDate: encodeDate(holiday.endDate),
+      startDate: formatIsoDate(holiday.startDate),
+      endDate: formatIsoDate(holiday.endDate),
     })),
     tasks: encodeTasks(document),
     links: encodeLinks(project),
