@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -10,6 +10,7 @@ import {
 
 import { SPACING } from '@/constants/theme';
 import { FocusedFieldContext, type FocusedFieldListener } from '@/contexts/FocusedFieldContext';
+import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 
 import { ContentColumn } from './ContentColumn';
 import { computeRevealOffset } from './revealOffset';
@@ -23,6 +24,8 @@ interface ScrollBodyProps {
 
 /** The scrolling part of a screen or sheet. Keeps the focused field in view as the keyboard opens. */
 export function ScrollBody({ children, contentStyle }: ScrollBodyProps): ReactNode {
+  const styles = useThemedStyles(createStyles);
+  const [isScrolled, setIsScrolled] = useState(false);
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const focusedFieldRef = useRef<View>(null);
@@ -60,7 +63,9 @@ export function ScrollBody({ children, contentStyle }: ScrollBodyProps): ReactNo
       onLayout={handleLayout}
       onScroll={(event) => {
         viewportRef.current.top = event.nativeEvent.contentOffset.y;
+        setIsScrolled(viewportRef.current.top > 0);
       }}
+      style={[styles.scrollView, isScrolled && styles.scrolled]}
     >
       <View ref={contentRef} collapsable={false}>
         <ContentColumn style={[styles.content, contentStyle]}>
@@ -71,6 +76,8 @@ export function ScrollBody({ children, contentStyle }: ScrollBodyProps): ReactNo
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = defineStyles(({ colors }) => ({
+  scrollView: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: 'transparent' },
+  scrolled: { borderTopColor: colors.borderDefault },
   content: { gap: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
-});
+}));
