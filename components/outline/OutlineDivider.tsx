@@ -5,12 +5,12 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { getAdjustableProps } from '@/components/timeline/adjustableProps';
 import { RADIUS, SIZES } from '@/constants/theme';
 import { clamp } from '@/core/math';
 import { snapOutlineWidth } from '@/core/viewport/outlineLayout';
 import { useFormatter } from '@/hooks/useFormatter';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
+import { getAdjustableProps } from '@/utils/accessibilityActions';
 
 interface OutlineDividerProps {
   readonly outlineWidth: number;

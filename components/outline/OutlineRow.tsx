@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 
-import { MAX_COMPACT_FONT_SCALE } from '@/components/ui/Text';
-import { FONTS, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { MAX_COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { FONTS, SPACING } from '@/constants/theme';
 import { ROW_HEIGHT } from '@/core/chart/metrics';
 import { listRowActionNames, type RowState } from '@/core/gestures/rowActions';
 import { TABLE_PADDING } from '@/core/viewport/outlineLayout';
@@ -76,6 +76,7 @@ export function OutlineRow({
       {leadingCells}
       <RowIcon kind={iconKind} indent={indent} />
       <Text
+        variant="outline"
         numberOfLines={2}
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={[styles.name, isParent && styles.parentName, isDimmed && styles.dimmedName]}
@@ -97,12 +98,10 @@ const createStyles = defineStyles(({ colors }) => ({
   paddedRow: { paddingLeft: TABLE_PADDING },
   selectedRow: { backgroundColor: colors.actionTint },
   name: {
-    ...TYPOGRAPHY.outline,
     flex: 1,
     minWidth: 0,
     paddingHorizontal: SPACING.xs,
     lineHeight: 16,
-    color: colors.foreground,
   },
   parentName: { fontFamily: FONTS.bold },
   dimmedName: { fontFamily: FONTS.medium, color: colors.foregroundSubtle },

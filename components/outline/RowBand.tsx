@@ -40,6 +40,8 @@ function TaskRow({
 
   return (
     <OutlineRow
+      // On Android, a view keeps its expanded state when `aria-expanded` is removed.
+      key={isParent ? 'parent' : 'leaf'}
       taskId={task.id}
       name={task.name}
       start={start}

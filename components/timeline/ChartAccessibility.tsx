@@ -9,8 +9,8 @@ import { getDaysInSpan } from '@/core/chart/timeScale';
 import { useChartScenes } from '@/hooks/canvas/useChartScenes';
 import { offsetPosition, type Viewport } from '@/hooks/canvas/useViewport';
 import type { Rect } from '@/types/chart.types';
+import { getAdjustableProps, listStandardActions } from '@/utils/accessibilityActions';
 
-import { getAdjustableProps } from './adjustableProps';
 import { RowLayer } from './ScrollLayers';
 
 interface ScrollControlProps {
@@ -27,7 +27,6 @@ interface AnnotationButtonsProps {
   readonly onOpenAnnotation: (annotationId: string) => void;
 }
 
-const ACTIVATE_ACTIONS = [{ name: 'activate' }];
 const SCROLL_BAR_WIDTH = 24;
 
 function DateScrollControl({ viewport, offset, pageLength }: ScrollControlProps): ReactNode {
@@ -74,7 +73,7 @@ function AnnotationButtons({
           accessible
           role="button"
           aria-label={text}
-          accessibilityActions={ACTIVATE_ACTIONS}
+          accessibilityActions={listStandardActions('activate')}
           onAccessibilityAction={() => onOpenAnnotation(id)}
           onAccessibilityTap={() => onOpenAnnotation(id)}
           style={[styles.annotation, { top: box.y, height: box.height }]}

@@ -26,7 +26,8 @@ export const PathSurface = memo(function PathSurface({
   return (
     <Svg width={width} height={height} style={getRectStyle({ x, y, width, height })}>
       {paths.map((path, index) => (
-        <Path key={index} {...path} />
+        // On iOS, a path keeps its dashes when `strokeDasharray` is removed.
+        <Path key={`${index} ${path.strokeDasharray}`} {...path} />
       ))}
     </Svg>
   );

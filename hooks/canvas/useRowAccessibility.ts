@@ -12,6 +12,7 @@ import type { Edit } from '@/types/edit.types';
 import type { Formatter } from '@/types/format.types';
 import type { DateRange } from '@/types/project.types';
 import { TASK_STATUSES, type ScheduledTask, type TaskStatus } from '@/types/schedule.types';
+import { listStandardActions } from '@/utils/accessibilityActions';
 
 import type { PressHandlers } from './usePressHandlers';
 
@@ -97,7 +98,7 @@ export function useRowAccessibility(
         statusLabels[TASK_STATUSES.indexOf(status)],
       ]),
     getActions: (names) => [
-      { name: 'activate' },
+      ...listStandardActions('activate'),
       ...actions.filter(({ name }) => names.includes(name)),
     ],
     performAction,

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { Path } from 'react-native-svg';
 
+import { PathSurface } from '@/components/timeline/PathSurface';
 import { LIGHT_COLORS } from '@/constants/theme';
 import {
   createChartDriver,
@@ -398,6 +399,17 @@ describe('outline', () => {
     expect(getRow('A')).toHaveTextContent(/^1\.1/);
     expect(screen.getByText('Days', INCLUDE_HIDDEN)).toBeOnTheScreen();
   });
+});
+
+test('a solid path does not reuse the native view of a dashed one', () => {
+  const rect = { x: 0, y: 0, width: 10, height: 10 };
+  const path = { d: 'M0 0H10', fill: 'none', stroke: '#000000' };
+  render(<PathSurface {...rect} paths={[{ ...path, strokeDasharray: '5 3' }]} />);
+  const dashedInstance = screen.UNSAFE_getByType(Path).instance;
+
+  screen.rerender(<PathSurface {...rect} paths={[path]} />);
+
+  expect(screen.UNSAFE_getByType(Path).instance).not.toBe(dashedInstance);
 });
 
 describe('screen reader', () => {

@@ -58,6 +58,7 @@ export function QuickEntry({
             label={t(isMilestone ? 'editor.entry.milestoneName' : 'editor.entry.taskName')}
             isLabelHidden
             autoFocus
+            disableFullscreenUI
             value={draft.name}
             maxLength={LIMITS.maxTaskNameLength}
             returnKeyType="next"

@@ -48,6 +48,14 @@ describe('Overview', () => {
     expect(getRow('A').getByText(expectedBadge)).toBeOnTheScreen();
   });
 
+  test('a row speaks its badge', async () => {
+    await openOverview({ tasks: [{ id: 'A', start: '2027-02-26' }] });
+
+    expect(screen.getByRole('button', { name: 'A' })).toHaveAccessibilityValue({
+      text: /1 day late/,
+    });
+  });
+
   test('says that nothing is planned when the first task is weeks away', async () => {
     await openOverview({ tasks: [{ id: 'A', start: '2027-03-15' }] });
 
