@@ -23,7 +23,7 @@ import {
   type ReferenceCell,
 } from './rowResolvers';
 
-const NUMERIC_CODE_PATTERN = /^\d+(?:[.,]\d{1,3})*\.?$/;
+const NUMERIC_CODE_PATTERN = /^\d+(?:\.\d{1,3})*$/;
 
 interface Hierarchy {
   readonly field: ImportField;
@@ -58,18 +58,22 @@ function findParentsByCode(values: ColumnCells): ParentIndices {
   return codes.map((code, rowIndex) => findClosestAncestor(code, createResolver(rowIndex)));
 }
 
+function isNumericCode(text: string): boolean {
+  return NUMERIC_CODE_PATTERN.test(normalizeKey(text));
+}
+
 /**
  * Lists the numeric codes that a spreadsheet has converted: `1.2` into a date such as `01. Feb`,
  * or the exported `1.10` into a second `1.1`. Other tools repeat a code on purpose.
  */
 function listConvertedCodes(table: MappedTable, parentIndices: ParentIndices): ReferenceCell[] {
   const cells = listReferenceCells([table.getValues('wbs')]);
-  if (!cells.some(({ text }) => NUMERIC_CODE_PATTERN.test(text))) return [];
+  if (!cells.some(({ text }) => isNumericCode(text))) return [];
   const previousCodes = new Set<string>();
   return cells.filter(({ rowIndex, text }) => {
     const isRepeated = table.hasExportHeaders && previousCodes.has(text);
     previousCodes.add(text);
-    return isRepeated || (parentIndices[rowIndex] === null && !NUMERIC_CODE_PATTERN.test(text));
+    return isRepeated || (parentIndices[rowIndex] === null && !isNumericCode(text));
   });
 }
 

@@ -37,6 +37,10 @@ describe('hierarchy', () => {
     },
   );
 
+  test('does not report a WBS code in full-width digits', async () => {
+    expect((await importTasks('WBS,Name\n１,P\n2,Q')).warnings).toEqual([]);
+  });
+
   test('reports the exported code 1.10 after a spreadsheet saved it as 1.1', async () => {
     const { warnings } = await importTasks(`${CSV_HEADERS.join()}\n1,P\n1.1,A\n1.9,B\n1.1,C`);
 
