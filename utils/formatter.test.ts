@@ -65,3 +65,13 @@ test('writes a number with the separators of the language', () => {
 test('abbreviates a Russian weekday to two letters', () => {
   expect(getFormatter('ru', 'd MMM yyyy').formatWeekday(1, 'abbreviated')).toBe('пн');
 });
+
+test('capitalizes a month heading', () => {
+  expect(getFormatter('ru', 'd MMM yyyy').formatMonthYear(parseIsoDate('2027-03-01'))).toBe(
+    'Март 2027',
+  );
+});
+
+test('capitalizes a weekday initial', () => {
+  expect(getFormatter('es', 'd MMM yyyy').formatWeekday(1, 'narrow')).toBe('L');
+});

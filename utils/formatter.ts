@@ -47,6 +47,11 @@ const NUMERIC_PATTERNS: Partial<Record<DateFormat, DatePatterns>> = {
   },
 };
 
+/** For headings in languages that write month and weekday names in lower case. */
+function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 function createDayFormatter(pattern: string, language: LanguageCode): DayFormatter {
   const locale = LANGUAGES[language].dateLocale;
   return memoize((epochDay: EpochDay) => {
@@ -82,6 +87,7 @@ function createFormatter(language: LanguageCode, dateFormat: DateFormat): Format
   const formatShortDate = createDayFormatter(patterns.shortDate, language);
   const formatRangeStart = createDayFormatter(patterns.sameYearRangeStart, language);
   const formatRangeEnd = createDayFormatter(patterns.sameYearRangeEnd, language);
+  const formatMonthYear = createDayFormatter(patterns.monthYear, language);
   const numberFormat = new Intl.NumberFormat(language, {
     maximumFractionDigits: MAX_FRACTION_DIGITS,
   });
@@ -91,7 +97,8 @@ function createFormatter(language: LanguageCode, dateFormat: DateFormat): Format
   const formatWeekday: Formatter['formatWeekday'] = (weekday, requestedWidth) => {
     const { dateLocale, usesShortWeekdays } = LANGUAGES[language];
     const width = requestedWidth === 'abbreviated' && usesShortWeekdays ? 'short' : requestedWidth;
-    return dateLocale.localize.day(weekday as Day, { width, context: 'standalone' });
+    const name = dateLocale.localize.day(weekday as Day, { width, context: 'standalone' });
+    return width === 'narrow' ? capitalizeText(name) : name;
   };
 
   function formatRange({ start, end }: DateRange, formatDay: DayFormatter): string {
@@ -117,7 +124,7 @@ function createFormatter(language: LanguageCode, dateFormat: DateFormat): Format
         : formatRange(range, formatDate),
     formatShortDateRange: (range) =>
       formatRange(range, isWithinOneYear(range) ? formatShortDate : formatDate),
-    formatMonthYear: createDayFormatter(patterns.monthYear, language),
+    formatMonthYear: (day) => capitalizeText(formatMonthYear(day)),
     formatShortMonthYear: createDayFormatter(patterns.shortMonthYear, language),
     formatShortMonth: createDayFormatter(patterns.shortMonth, language),
     formatWeekNumber: memoize((number: number) => t('formats.weekNumber', { number })),

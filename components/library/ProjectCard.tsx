@@ -79,8 +79,7 @@ function getStatusBadge(entry: ProjectEntry, today: EpochDay, t: TFunction): Sta
   if (overdueCount > 0) {
     return { label: t('library.overdueCount', { count: overdueCount }), tone: 'error' };
   }
-  if (entry.summary.percentDone === 100)
-    return { label: t('fields.statuses.done'), tone: 'success' };
+  if (entry.summary.percentDone === 100) return { label: t('common.done'), tone: 'success' };
   return null;
 }
 

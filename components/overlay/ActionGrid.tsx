@@ -8,8 +8,8 @@ import { SPACING } from '@/constants/theme';
 import { useWindowClass } from '@/hooks/useWindowClass';
 import type { LabeledAction } from '@/types/overlay.types';
 
-const COLUMN_COUNT = 4;
-const LANDSCAPE_COLUMN_COUNT = 6;
+const MAX_COLUMN_COUNT = 4;
+const MAX_LANDSCAPE_COLUMN_COUNT = 6;
 
 export interface GridAction extends LabeledAction {
   readonly icon: IconName;
@@ -18,7 +18,9 @@ export interface GridAction extends LabeledAction {
 }
 
 export function ActionGrid({ actions }: { readonly actions: readonly GridAction[] }): ReactNode {
-  const columnCount = useWindowClass().isShort ? LANDSCAPE_COLUMN_COUNT : COLUMN_COUNT;
+  const maxColumnCount = useWindowClass().isShort ? MAX_LANDSCAPE_COLUMN_COUNT : MAX_COLUMN_COUNT;
+  const rowCount = Math.ceil(actions.length / maxColumnCount);
+  const columnCount = Math.ceil(actions.length / rowCount);
   // Rounded down, so that a full row never wraps.
   const width = `${Math.floor(1000 / columnCount) / 10}%` as const;
   return (
@@ -27,7 +29,7 @@ export function ActionGrid({ actions }: { readonly actions: readonly GridAction[
         <ToolButton
           key={action.label}
           {...action}
-          maxLineCount={2}
+          maxLineCount={3}
           style={[styles.cell, { width }]}
         />
       ))}

@@ -22,6 +22,8 @@ interface SegmentedControlProps<Value> {
   readonly value: Value | null;
   readonly onChange: (value: Value) => void;
   readonly isDisabled?: boolean;
+  /** Divides the width by label length instead of equally, for a narrow control. */
+  readonly isProportional?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
@@ -31,6 +33,7 @@ export function SegmentedControl<Value extends string | number | boolean>({
   value,
   onChange,
   isDisabled,
+  isProportional = false,
   style,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useThemedStyles(createStyles);
@@ -44,7 +47,7 @@ export function SegmentedControl<Value extends string | number | boolean>({
           aria-checked={option.value === value}
           isDisabled={isDisabled}
           onPress={() => onChange(option.value)}
-          style={styles.target}
+          style={[styles.target, !isProportional && styles.equalTarget]}
         >
           <View style={[styles.segment, option.value === value && styles.selected]}>
             <Text
@@ -70,7 +73,14 @@ const createStyles = defineStyles(({ colors }) => ({
     borderRadius: RADIUS.field,
     backgroundColor: colors.surfaceMuted,
   },
-  target: { flex: 1, minHeight: SIZES.touchTarget, paddingVertical: TRACK_PADDING },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: SIZES.touchTarget,
+    minHeight: SIZES.touchTarget,
+    paddingVertical: TRACK_PADDING,
+  },
+  equalTarget: { flexBasis: 0, minWidth: 0 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

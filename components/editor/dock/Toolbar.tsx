@@ -24,8 +24,8 @@ import { computeToolbarLayout, type ToolbarKind, type ToolbarLayout } from './to
 
 const TOOLBAR_PADDING = 6;
 const TOOL_PADDING = 2;
-const TABLET_TOOL_SPACING = 12;
-const ADD_BUTTON = { margin: 10, padding: 15, iconSize: 22, labelPadding: 6 };
+const MIN_TOOL_SPACINGS: Record<ToolbarKind, number> = { idle: 6, selection: 0, full: 12 };
+const ADD_BUTTON = { margin: 10, padding: 13, iconSize: 22, labelPadding: 6 };
 
 function getPhoneToolbarKind(state: OpenProjectState): ToolbarKind {
   return isSelecting(state) && state.viewState.selectedAnnotationId === null ? 'selection' : 'idle';
@@ -37,13 +37,12 @@ function useToolbarLayout(width: number): ToolbarLayout {
   const { isWide, isShort } = useWindowClass();
   const phoneKind = useProjectSelector(getPhoneToolbarKind);
   const kind = isWide && !isShort ? 'full' : phoneKind;
-  const toolSpacing = kind === 'full' ? TABLET_TOOL_SPACING : 0;
   const iconAddButton = ADD_BUTTON.margin + 2 * ADD_BUTTON.padding + ADD_BUTTON.iconSize;
   const addLabelWidth = estimateLabelWidth(t('fields.types.task'), 'button', fontScale);
 
   function getToolWidth(label: string): number {
     const labelWidth = estimateLabelWidth(label, 'toolLabel', fontScale);
-    return Math.max(SIZES.touchTarget, labelWidth + 2 * TOOL_PADDING) + toolSpacing;
+    return Math.max(SIZES.touchTarget, labelWidth + 2 * TOOL_PADDING) + MIN_TOOL_SPACINGS[kind];
   }
 
   return computeToolbarLayout(kind, {

@@ -35,6 +35,7 @@ export function ViewControls({ width, onZoom }: ViewControlsProps): ReactNode {
         options={options}
         value={zoomLevel}
         onChange={(level) => onZoom(ZOOM_PRESETS[level])}
+        isProportional
         style={styles.zoom}
       />
       <CommandIconButton commandId="scrollToToday" />
