@@ -39,7 +39,7 @@ export function TitleBar({
           style={styles.backButton}
         />
       )}
-      <View style={styles.text}>
+      <View style={[styles.text, isShort && styles.singleRowText]}>
         <View ref={titleRef} accessible role="heading">
           <Text
             variant="sheetTitle"
@@ -70,4 +70,12 @@ const styles = StyleSheet.create({
   shortBar: { paddingVertical: 0 },
   backButton: { marginLeft: -SPACING.md },
   text: { flex: 1, minHeight: SIZES.touchTarget, justifyContent: 'center' },
+  singleRowText: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'baseline',
+    justifyContent: 'flex-start',
+    columnGap: SPACING.md,
+  },
 });

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SHADOWS, SIZES } from '@/constants/theme';
@@ -20,7 +21,7 @@ interface FloatingActionButtonProps {
   readonly onPress: () => void;
 }
 
-/** For a tab screen. Toasts appear above it. */
+/** For a tab screen. Toasts appear above it, unless they fit beside it. */
 export function FloatingActionButton({
   icon,
   label,
@@ -30,7 +31,9 @@ export function FloatingActionButton({
   const isFocused = useIsFocused();
   const isSheetOpen = useIsSheetOpen();
   const bottomOffset = useSafeAreaInsets().bottom + SIZES.tabBarHeight + SIZES.pageGutter;
-  const handleLayout = useToastInset(isFocused && !isSheetOpen, bottomOffset);
+  const overlapsToasts =
+    useWindowDimensions().width < SIZES.maxContentWidth + 2 * FLOATING_BUTTON_CLEARANCE;
+  const handleLayout = useToastInset(isFocused && !isSheetOpen && overlapsToasts, bottomOffset);
   return (
     <Touchable
       label={label}
