@@ -55,14 +55,21 @@ const MISSING_IN_HERMES = [
 
 const USER_TEXT_PROPS =
   'label|title|subtitle|message|placeholder|accessibilityLabel|accessibilityHint|aria-label';
+const TEXT_ATTRIBUTE = `JSXAttribute[name.name=/^(${USER_TEXT_PROPS})$/]`;
+const TEXT_CONTAINER = `:matches(JSXElement, JSXFragment, ${TEXT_ATTRIBUTE}) > JSXExpressionContainer`;
+const WORD_LITERAL = "Literal[raw=/^'.*[a-z]/i]";
 const RESTRICTED_SYNTAX = [
   { selector: 'JSXText[value=/\\S/]', message: 'Literal text in JSX. Call t().' },
   {
-    selector: 'JSXElement > JSXExpressionContainer > Literal[value=/\\w/]',
+    selector: [
+      `${TEXT_CONTAINER} > Literal[value=/\\w/]`,
+      `${TEXT_CONTAINER} > :matches(ConditionalExpression, LogicalExpression) > ${WORD_LITERAL}`,
+      `${TEXT_CONTAINER} > TemplateLiteral > TemplateElement[value.raw=/[a-z]/i]`,
+    ].join(),
     message: 'Literal text in JSX. Call t().',
   },
   {
-    selector: `JSXAttribute[name.name=/^(${USER_TEXT_PROPS})$/] > Literal`,
+    selector: `${TEXT_ATTRIBUTE} > Literal`,
     message: 'Literal text in a JSX attribute. Call t().',
   },
   {
