@@ -38,8 +38,8 @@ function createSpec(title: string, tasksByGroup: Record<string, SampleTask[]>): 
 const KITCHEN = createSpec('New kitchen', {
   Design: [
     ['Measure up', 2, 'Designer'],
-    ['Draw layout', 5, 'Designer', 'Measure up'],
     ['Order tiles', 3, 'Designer', 'Measure up'],
+    ['Draw layout', 5, 'Designer', 'Measure up'],
     ['Plan approved', 0, null, 'Draw layout'],
   ],
   'Strip-out': [
@@ -48,7 +48,7 @@ const KITCHEN = createSpec('New kitchen', {
     ['Wiring', 2, 'Electrician', 'Remove units'],
   ],
   'Fit-out': [
-    ['Plaster walls', 3, 'Builder', 'Plumbing', 'Wiring'],
+    ['Plaster walls', 3, null, 'Plumbing', 'Wiring'],
     ['Fit cabinets', 4, 'Builder', 'Plaster walls'],
     ['Tiling', 3, 'Builder', 'Fit cabinets'],
     ['Handover', 0, null, 'Tiling'],
@@ -56,15 +56,16 @@ const KITCHEN = createSpec('New kitchen', {
 });
 
 /** Every other task is on schedule. */
-export const LATE_TASK = { name: 'Order tiles', percentDone: 40 };
+export const LATE_TASK = { name: 'Order tiles', percentDone: 40, color: BAR_PALETTE[3] };
 
+/** Lies in the row of a task without a label, so it covers no text at any zoom. */
 const KITCHEN_CALLOUT = buildAnnotation({
-  taskId: 'Fit cabinets',
-  text: 'Cabinets arrive the day before',
-  x: 2,
-  y: -2.6,
+  taskId: 'Plaster walls',
+  text: 'Book a plasterer',
+  x: 9,
+  y: 0.1,
   width: 124,
-  height: 48,
+  height: 34,
   shadow: true,
 });
 
