@@ -8,6 +8,7 @@ import { FieldError } from '@/components/ui/FieldError';
 import { findStartAdjustment, setEnd, setStart } from '@/core/forms/taskTiming';
 import { LIMITS } from '@/core/limits';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useWindowClass } from '@/hooks/useWindowClass';
 import type { TaskPreview, TaskTiming } from '@/types/form.types';
 import type { EpochDay } from '@/types/project.types';
 
@@ -26,10 +27,16 @@ interface DateFieldsProps {
 /** The start and the end, with the reason when a chosen date is moved or refused. */
 export function DateFields({ timing, preview, isDisabled, onChange }: DateFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const { hasLargeText } = useWindowClass();
   const [chosenStart, setChosenStart] = useState<EpochDay | null>(null);
   const { calendar, project } = preview.schedule;
   const { rejectedEnd } = timing;
-  const fieldProps = { calendar, dateFormat: project.dateFormat, isDisabled, style: styles.field };
+  const fieldProps = {
+    calendar,
+    dateFormat: project.dateFormat,
+    isDisabled,
+    style: !hasLargeText && styles.field,
+  };
   const adjustment =
     chosenStart === timing.start ? findStartAdjustment(preview, timing.start) : null;
   const notice = adjustment
@@ -44,7 +51,7 @@ export function DateFields({ timing, preview, isDisabled, onChange }: DateFields
 
   return (
     <>
-      <View style={styles.row}>
+      <View style={hasLargeText ? styles.column : styles.row}>
         <DateField
           {...fieldProps}
           label={t('fields.names.start')}
@@ -70,5 +77,6 @@ export function DateFields({ timing, preview, isDisabled, onChange }: DateFields
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 10 },
+  column: { gap: 10 },
   field: { flex: 1 },
 });

@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING, type Tone } from '@/constants/theme';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
+import { useWindowClass } from '@/hooks/useWindowClass';
 import type { LabeledAction } from '@/types/overlay.types';
+import { joinDetails } from '@/utils/joinDetails';
 
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
@@ -61,6 +63,7 @@ export function ListRow(props: ListRowProps): ReactNode {
 
 function ListRowContent(props: ListRowProps): ReactNode {
   const { title, subtitle, value, icon, iconTone = 'action', leading, trailing } = props;
+  const { hasLargeText } = useWindowClass();
   const hasChevron = props.hasChevron ?? (props.onPress !== undefined && !props.remove);
   return (
     <>
@@ -71,8 +74,8 @@ function ListRowContent(props: ListRowProps): ReactNode {
           <IconTile icon={icon} tone={iconTone} />
         </View>
       )}
-      <RowText title={title} subtitle={subtitle} />
-      {value ? (
+      <RowText title={title} subtitle={hasLargeText ? joinDetails([value, subtitle]) : subtitle} />
+      {value && !hasLargeText ? (
         <Text variant="secondary" color="foregroundSubtle" numberOfLines={2} style={styles.value}>
           {value}
         </Text>

@@ -64,7 +64,7 @@ export function SearchField({ label, value, onChangeText, style }: SearchFieldPr
 
 const styles = StyleSheet.create({
   frame: { minHeight: SIZES.touchTarget },
-  input: { flex: 1, alignSelf: 'stretch' },
-  // Overlaps the border, so that the field keeps its height when the button appears.
+  // Both overlap the border, so that they are full touch targets without adding to the height.
+  input: { flex: 1, alignSelf: 'stretch', marginVertical: -1 },
   clearButton: { marginVertical: -1 },
 });

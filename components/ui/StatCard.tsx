@@ -4,7 +4,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { SPACING, type ColorName } from '@/constants/theme';
 
 import { Card } from './Card';
-import { Text } from './Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from './Text';
 
 interface StatCardProps {
   readonly value: string;
@@ -16,10 +16,20 @@ interface StatCardProps {
 export function StatCard({ value, label, color, style }: StatCardProps): ReactNode {
   return (
     <Card accessible style={[styles.card, style]}>
-      <Text variant="statistic" color={color} numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant="statistic"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {value}
       </Text>
-      <Text variant="caption" color="foregroundSubtle">
+      <Text
+        variant="caption"
+        color="foregroundSubtle"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {label}
       </Text>
     </Card>

@@ -5,6 +5,7 @@ import {
   AccessibilityInfo,
   BackHandler,
   DeviceEventEmitter,
+  Dimensions,
   PixelRatio,
   Platform,
   StyleSheet,
@@ -20,6 +21,7 @@ import { DateSheet } from '@/components/overlay/DateSheet';
 import { OptionSheet } from '@/components/overlay/OptionSheet';
 import { Sheet } from '@/components/overlay/Sheet';
 import { Button } from '@/components/ui/Button';
+import { ListRow } from '@/components/ui/ListRow';
 import { Slider } from '@/components/ui/Slider';
 import { Text } from '@/components/ui/Text';
 import { parseIsoDate } from '@/core/calendar/epochDay';
@@ -288,6 +290,14 @@ describe('a form screen', () => {
 
     expect(onResult).toHaveBeenCalledTimes(1);
   });
+});
+
+test('a row moves its value into the subtitle at a large font scale', async () => {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 2 } });
+
+  await renderComponent(<ListRow title="Deadline" value="5 Mar" subtitle="Missed" />);
+
+  expect(screen.getByText('5 Mar · Missed')).toBeOnTheScreen();
 });
 
 describe('platform differences', () => {

@@ -10,6 +10,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SIZES, SPACING } from '@/constants/theme';
 import { LIMITS } from '@/core/limits';
 import { useOverlay } from '@/hooks/useOverlay';
 import { useProjectSelector } from '@/hooks/useProjectSelector';
@@ -132,6 +133,6 @@ function ResourceRow({ filter, onChange }: FilterFieldsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  priorityRow: { flexDirection: 'row', alignItems: 'flex-end', gap: 10 },
-  priorityBound: { flex: 1 },
+  priorityRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: SPACING.lg },
+  priorityBound: { flexGrow: 1, flexBasis: PRIORITIES.length * SIZES.touchTarget + SPACING.sm },
 });
