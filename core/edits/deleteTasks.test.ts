@@ -57,6 +57,15 @@ test('does not push the successor of a group that loses its final milestone and 
   );
 });
 
+test('does not push the successor of a group whose only child was a milestone', () => {
+  const project = buildProject({
+    tasks: [{ id: 'P', children: [{ id: 'M', durationDays: 0 }] }, { id: 'X' }],
+    links: [['P', 'X']],
+  });
+
+  expect(getStart(unwrapEdit(deleteTasks(project, { taskIds: ['M'] })), 'X')).toBe('2027-03-01');
+});
+
 test('returns the same project for an empty selection', () => {
   expect(unwrapEdit(deleteTasks(plan, { taskIds: [] }))).toBe(plan);
 });

@@ -1,6 +1,5 @@
 import { addWorkingDays } from '@/core/calendar/workCalendar';
 import { LIMITS } from '@/core/limits';
-import { clamp } from '@/core/math';
 import { hasChildren, NO_INDEX } from '@/core/outline/tree';
 import { getScheduledTask } from '@/core/schedule/scheduledTask';
 import type { EpochDay, Task } from '@/types/project.types';
@@ -89,6 +88,7 @@ export function getRolledUpTask(schedule: Schedule, taskIndex: number): Task {
 /** Returns the leaf that replaces a parent without children. It finishes when the group did. */
 export function convertParentToLeaf(schedule: Schedule, taskIndex: number): Task {
   const { starts, finishes } = schedule.times;
-  const durationDays = clamp(finishes[taskIndex] - starts[taskIndex], 1, LIMITS.maxDurationDays);
-  return { ...getRolledUpTask(schedule, taskIndex), durationDays };
+  const durationDays = Math.min(finishes[taskIndex] - starts[taskIndex], LIMITS.maxDurationDays);
+  const type = durationDays === 0 ? 'milestone' : 'task';
+  return { ...getRolledUpTask(schedule, taskIndex), type, durationDays };
 }
