@@ -9,12 +9,12 @@ export function useOpenEditor(): (projectId: string) => void {
   const { openProject, closeProject } = useProjectActions();
 
   return (projectId) => {
-    // The Resources tab may have left this project open, with an undo history.
-    closeProject();
-    if (!openProject(projectId)) return;
     const { type, index } = navigation.getState();
     const isAboveTabs = type === 'stack' && index > 0;
-    if (isAboveTabs) navigation.dispatch(StackActions.replace('Editor'));
-    else navigation.navigate('Editor');
+    // An editor left lower in the stack would show a closed project and ignore every edit.
+    if (isAboveTabs) navigation.dispatch(StackActions.popToTop());
+    // The Resources tab may have left this project open, with an undo history.
+    closeProject();
+    if (openProject(projectId)) navigation.navigate('Editor');
   };
 }

@@ -1,13 +1,29 @@
+import type { TFunction } from 'i18next';
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LibraryStore } from '@/contexts/stores/libraryStore';
+import type { OverlayActions } from '@/types/overlay.types';
 
 import { useAppStateChange } from './useAppStateChange';
 import { useOverlay } from './useOverlay';
 import { useSettingsStore } from './useSettingsStore';
 
 const RETRY_INTERVAL_MS = 10_000;
+
+function showFailureToast(
+  showToast: OverlayActions['showToast'],
+  t: TFunction,
+  retrySaves: () => boolean,
+): void {
+  function handleRetry(): void {
+    if (retrySaves()) showToast({ message: t('storage.saved') });
+    else showFailureToast(showToast, t, retrySaves);
+  }
+
+  const action = { label: t('common.retry'), onPress: handleRetry };
+  showToast({ message: t('storage.saveFailed'), action, isGlobal: true });
+}
 
 /** Reports each failed save of a project or the settings, and retries until it succeeds. */
 export function useSaveRetry(library: LibraryStore): void {
@@ -28,15 +44,7 @@ export function useSaveRetry(library: LibraryStore): void {
   }
 
   const handleRetryTimer = useEffectEvent(retrySaves);
-  const handleSaveFailure = useEffectEvent(function showFailureToast() {
-    function handleRetry(): void {
-      if (retrySaves()) showToast({ message: t('storage.saved') });
-      else showFailureToast();
-    }
-
-    const action = { label: t('common.retry'), onPress: handleRetry };
-    showToast({ message: t('storage.saveFailed'), action });
-  });
+  const handleSaveFailure = useEffectEvent(() => showFailureToast(showToast, t, retrySaves));
 
   useEffect(() => {
     if (saveFailureCount > 0) handleSaveFailure();

@@ -9,7 +9,10 @@ export interface LabeledAction {
 
 export interface ToastOptions {
   readonly message: string;
+  /** Navigating removes a toast with an `action`, which may not apply to the next screen. */
   readonly action?: LabeledAction;
+  /** The `action` applies to every screen, so the toast stays after navigating. */
+  readonly isGlobal?: boolean;
 }
 
 interface QuestionOptions {

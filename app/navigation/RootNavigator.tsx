@@ -15,6 +15,7 @@ import { ProjectSettingsScreen } from '@/app/screens/ProjectSettingsScreen';
 import { RecentlyDeletedScreen } from '@/app/screens/RecentlyDeletedScreen';
 import { TaskEditorScreen } from '@/app/screens/TaskEditorScreen';
 import { OverlayHost } from '@/components/overlay/OverlayHost';
+import { useOverlayStore } from '@/hooks/useOverlayStore';
 import { useTheme } from '@/hooks/useTheme';
 import type { RootStackParamList } from '@/types/navigation.types';
 
@@ -24,6 +25,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator(): ReactNode {
   const { colorScheme, colors } = useTheme();
+  const { removeScreenToast } = useOverlayStore();
   const isMotionReduced = useReducedMotion();
   const navigationTheme = {
     ...DefaultTheme,
@@ -32,7 +34,7 @@ export function RootNavigator(): ReactNode {
   };
 
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer theme={navigationTheme} onStateChange={removeScreenToast}>
       <OverlayHost>
         {/* On iOS, a native modal presentation would cover the overlay. */}
         <Stack.Navigator

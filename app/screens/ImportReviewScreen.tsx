@@ -15,7 +15,7 @@ import type { ScreenProps } from '@/types/navigation.types';
 export function ImportReviewScreen({ navigation }: ScreenProps<'ImportReview'>): ReactNode {
   const { t } = useTranslation();
   const { addProject } = useLibraryActions();
-  const { commitProject } = useProjectActions();
+  const { openProject, commitProject } = useProjectActions();
   const openEditor = useOpenEditor();
   const submitForm = useFormGuard(false);
   const pendingImportStore = usePendingImportStore();
@@ -34,6 +34,8 @@ export function ImportReviewScreen({ navigation }: ScreenProps<'ImportReview'>):
       openEditor(addProject(project));
       return;
     }
+    // The user may have closed the project while the file picker was still copying the file.
+    if (!openProject(project.id)) return;
     commitProject(project);
     navigation.popTo('Editor', { focusTaskId: project.tasks[firstTaskIndex].id });
   }

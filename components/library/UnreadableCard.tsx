@@ -67,7 +67,7 @@ export function UnreadableCard({ entry, width }: UnreadableCardProps): ReactNode
   );
 }
 
-function useUnreadableActions({ id, recoverableTitle }: UnreadableEntry): SheetAction[] {
+function useUnreadableActions({ id, cause, recoverableTitle }: UnreadableEntry): SheetAction[] {
   const { t } = useTranslation();
   const { recoverProject } = useLibraryActions();
   const openEditor = useOpenEditor();
@@ -79,7 +79,24 @@ function useUnreadableActions({ id, recoverableTitle }: UnreadableEntry): SheetA
     if (copyId !== null) openEditor(copyId);
   }
 
-  const fileActions: SheetAction[] = [
+  const recoveryActions: SheetAction[] = [];
+  if (cause === 'ioError') {
+    recoveryActions.push({
+      icon: 'refresh',
+      label: t('common.retry'),
+      onPress: () => openEditor(id),
+    });
+  }
+  if (recoverableTitle !== null) {
+    recoveryActions.push({
+      icon: 'history',
+      label: t('library.openPrevious'),
+      description: recoverableTitle,
+      onPress: openPreviousRevision,
+    });
+  }
+  return [
+    ...recoveryActions,
     { icon: 'ios-share', label: t('library.shareFile'), onPress: () => void shareProjectFile(id) },
     {
       icon: 'delete-outline',
@@ -87,16 +104,6 @@ function useUnreadableActions({ id, recoverableTitle }: UnreadableEntry): SheetA
       isDestructive: true,
       onPress: () => void confirmPurge(id),
     },
-  ];
-  if (recoverableTitle === null) return fileActions;
-  return [
-    {
-      icon: 'history',
-      label: t('library.openPrevious'),
-      description: recoverableTitle,
-      onPress: openPreviousRevision,
-    },
-    ...fileActions,
   ];
 }
 

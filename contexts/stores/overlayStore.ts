@@ -17,6 +17,8 @@ export interface OverlayStore extends ReadonlyStore<OverlayState> {
   readonly removeSheet: (sheetId: number) => void;
   readonly removeAllSheets: () => void;
   readonly removeToast: (toastId: number) => void;
+  /** Removes a toast whose action belongs to the current screen. */
+  readonly removeScreenToast: () => void;
   /** Returns the function that removes the inset. */
   readonly addToastInset: (height: number) => () => void;
 }
@@ -98,6 +100,10 @@ export function createOverlayStore(dismissKeyboard: () => void): OverlayStore {
     removeAllSheets: () => updateState({ sheets: [] }),
     removeToast: (toastId) => {
       if (getState().toast?.id === toastId) updateState({ toast: null });
+    },
+    removeScreenToast: () => {
+      const { toast } = getState();
+      if (toast?.action && !toast.isGlobal) updateState({ toast: null });
     },
     actions: {
       showSheet: (element) => void addSheet({ kind: 'element', element }),
