@@ -7,7 +7,7 @@ import { useConfirmDiscard } from './useConfirmDiscard';
  * Calls `save`, and if it returns true, calls `leave` without the discard confirmation.
  * Ignores every call after a successful one. `leave` defaults to going back.
  */
-export type SubmitForm = (save: () => boolean, leave?: () => void) => void;
+type SubmitForm = (save: () => boolean, leave?: () => void) => void;
 
 /** Asks for confirmation before the screen is removed while `isDirty`. */
 export function useFormGuard(isDirty: boolean): SubmitForm {

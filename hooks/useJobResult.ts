@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import type { Job } from '@/core/progress';
 import { runJobAsync } from '@/utils/runJobAsync';
 
-export interface JobResult<Value> {
+interface JobResult<Value> {
   /** While `isPending`, the value of the previous job, or null if there was none. */
   readonly value: Value | null;
   readonly isPending: boolean;

@@ -6,7 +6,7 @@ import { getLocalDay } from '@/utils/localDay';
 import { useOverlay } from './useOverlay';
 import { useServices } from './useServices';
 
-export interface ShareRequest {
+interface ShareRequest {
   readonly title: string;
   /** Without the dot. */
   readonly extension: string;

@@ -4,7 +4,7 @@ import { SIZES } from '@/constants/theme';
 
 const LARGE_TEXT_FONT_SCALE = 1.4;
 
-export interface WindowClass {
+interface WindowClass {
   readonly isWide: boolean;
   readonly isShort: boolean;
   /** True when the system text is too large for two texts to share a row. */

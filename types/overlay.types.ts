@@ -83,8 +83,6 @@ export interface OverlayState {
 
 export interface OverlayActions {
   readonly showSheet: (element: ReactElement) => void;
-  /** Closes the topmost sheet. */
-  readonly closeSheet: () => void;
   readonly requestConfirmation: (options: ConfirmationOptions) => Promise<boolean>;
   /** Resolves to null when the sheet is dismissed. */
   readonly requestChoice: <Value>(options: ChoiceOptions<Value>) => Promise<Value | null>;

@@ -1,4 +1,4 @@
-export interface Debouncer {
+interface Debouncer {
   readonly schedule: () => void;
   /** Makes the pending call now, if there is one. */
   readonly flush: () => void;

@@ -17,8 +17,6 @@ import { useScreenPadding } from './useScreenPadding';
 interface FormScreenProps {
   readonly title: string;
   readonly subtitle?: string;
-  /** Defaults to going back. */
-  readonly onClose?: () => void;
   readonly exitIcon?: 'close' | 'back';
   /** Pinned above the keyboard and the bottom safe area. */
   readonly footer?: ReactNode;
@@ -30,7 +28,6 @@ interface FormScreenProps {
 export function FormScreen({
   title,
   subtitle,
-  onClose,
   exitIcon = 'close',
   footer,
   isScrollable = true,
@@ -41,7 +38,7 @@ export function FormScreen({
   const styles = useThemedStyles(createStyles);
   const screenPadding = useScreenPadding();
   const { isShort } = useWindowClass();
-  const closeScreen = onClose ?? (() => navigation.goBack());
+  const closeScreen = (): void => navigation.goBack();
   return (
     <KeyboardAvoider
       onAccessibilityEscape={closeScreen}

@@ -1,5 +1,5 @@
 /** A vertical interval in the coordinates of a scroll view's content. */
-export interface VerticalSpan {
+interface VerticalSpan {
   readonly top: number;
   readonly height: number;
 }

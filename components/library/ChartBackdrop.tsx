@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { THUMBNAIL_HEIGHT, THUMBNAIL_WIDTH } from '@/core/chart/thumbnail';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
@@ -7,16 +7,11 @@ import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 export const THUMBNAIL_ASPECT_RATIO = THUMBNAIL_WIDTH / THUMBNAIL_HEIGHT;
 const GRID_LINE_OFFSETS = ['20%', '40%', '60%', '80%'] as const;
 
-interface ChartBackdropProps {
-  readonly children?: ReactNode;
-  readonly style?: StyleProp<ViewStyle>;
-}
-
 /** Themed grid lines behind a transparent miniature chart. */
-export function ChartBackdrop({ children, style }: ChartBackdropProps): ReactNode {
+export function ChartBackdrop({ children }: { readonly children: ReactNode }): ReactNode {
   const styles = useThemedStyles(createStyles);
   return (
-    <View aria-hidden style={[styles.backdrop, style]}>
+    <View aria-hidden style={styles.backdrop}>
       {GRID_LINE_OFFSETS.map((left) => (
         <View key={left} style={[styles.gridLine, { left }]} />
       ))}

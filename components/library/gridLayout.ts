@@ -5,7 +5,7 @@ const MIN_PHONE_CARD_WIDTH = 150;
 const MIN_TABLET_CARD_WIDTH = 220;
 const MIN_TABLET_GRID_WIDTH = 900;
 
-export interface GridLayout {
+interface GridLayout {
   readonly columnCount: number;
   readonly cardWidth: number;
 }

@@ -13,7 +13,6 @@ const MAX_LANDSCAPE_COLUMN_COUNT = 6;
 
 export interface GridAction extends LabeledAction {
   readonly icon: IconName;
-  readonly accessibilityLabel?: string;
   readonly isDisabled?: boolean;
 }
 

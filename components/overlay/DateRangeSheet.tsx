@@ -15,8 +15,6 @@ interface DateRangeSheetProps {
   readonly title: string;
   readonly value: DateRange | null;
   readonly onSelect: (range: DateRange) => void;
-  /** Replaces the Cancel button with Clear. */
-  readonly onClear?: () => void;
   readonly calendar?: WorkCalendar;
   readonly dateFormat?: DateFormat;
   readonly initialDay?: EpochDay;
@@ -28,11 +26,11 @@ interface DateRangeSheetProps {
 
 /** The first tap selects one day, the second extends it to a range, and the third starts again. */
 export function DateRangeSheet(props: DateRangeSheetProps): ReactNode {
-  const { title, value, onSelect, onClear, calendar, initialDay, isDirty = false } = props;
+  const { title, value, onSelect, calendar, initialDay, isDirty = false } = props;
   const { t } = useTranslation();
   const { formatDateRange } = useFormatter(props.dateFormat);
   const closeSheet = useCloseSheet();
-  const cancelOrClear = useDismissSheet(isDirty, onClear);
+  const dismissSheet = useDismissSheet(isDirty);
   const [range, setRange] = useState(value);
   const [anchorDay, setAnchorDay] = useState<EpochDay | null>(null);
 
@@ -54,10 +52,9 @@ export function DateRangeSheet(props: DateRangeSheetProps): ReactNode {
       isDirty={isDirty}
       footer={
         <FormActions
-          cancelLabel={onClear && t('common.clear')}
           submitLabel={t('common.done')}
           isSubmitDisabled={range === null}
-          onCancel={cancelOrClear}
+          onCancel={dismissSheet}
           onSubmit={submitRange}
         />
       }

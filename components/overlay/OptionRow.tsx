@@ -16,7 +16,6 @@ export interface Option<Value> {
   readonly getDescription?: () => string;
   readonly icon?: IconName;
   readonly color?: HexColor;
-  readonly isDisabled?: boolean;
 }
 
 interface OptionRowProps {
@@ -35,7 +34,6 @@ export function OptionRow({ option, isSelected, onPress }: OptionRowProps): Reac
       label={option.label}
       accessibilityHint={description}
       aria-checked={isSelected}
-      isDisabled={option.isDisabled}
       onPress={onPress}
       style={[rowStyles.row, isSelected && styles.selected]}
       pressedStyle={rowStyles.pressed}

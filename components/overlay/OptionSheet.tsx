@@ -21,7 +21,6 @@ const RENDER_WINDOW_SIZE = 5;
 
 interface OptionSheetProps<Value> {
   readonly title: string;
-  readonly subtitle?: string;
   readonly options: readonly Option<Value>[];
   readonly selectedValue?: Value;
   /** Called after the sheet starts to close. */
@@ -30,7 +29,7 @@ interface OptionSheetProps<Value> {
 }
 
 export function OptionSheet<Value>(props: OptionSheetProps<Value>): ReactNode {
-  const { title, subtitle, options, selectedValue, onSelect, emptyMessage } = props;
+  const { title, options, selectedValue, onSelect, emptyMessage } = props;
   const { t } = useTranslation();
   const closeSheet = useCloseSheet();
   const listRef = useRef<FlatList<Option<Value>>>(null);
@@ -55,7 +54,7 @@ export function OptionSheet<Value>(props: OptionSheetProps<Value>): ReactNode {
   }
 
   return (
-    <Sheet title={title} subtitle={subtitle} isScrollable={false} isFullHeight={hasSearch}>
+    <Sheet title={title} isScrollable={false} isFullHeight={hasSearch}>
       <ContentColumn style={styles.body}>
         {hasSearch && (
           <SearchField label={t('common.search')} value={query} onChangeText={setQuery} />

@@ -1,9 +1,11 @@
 import { useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import { Platform, type TextInput } from 'react-native';
 
 import { TextField } from '@/components/ui/TextField';
-import { SIGNED_KEYBOARD } from '@/components/ui/TextInput';
+
+// The numeric keypads of iOS have no minus key.
+const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 interface NumberFieldProps {
   readonly ref: RefObject<TextInput | null>;

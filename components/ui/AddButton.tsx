@@ -1,28 +1,14 @@
 import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 import { SIZES } from '@/constants/theme';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
+import type { LabeledAction } from '@/types/overlay.types';
 
 import { Button } from './Button';
 
-interface AddButtonProps {
-  readonly label: string;
-  readonly onPress: () => void;
-  readonly style?: StyleProp<ViewStyle>;
-}
-
-export function AddButton({ label, onPress, style }: AddButtonProps): ReactNode {
+export function AddButton({ label, onPress }: LabeledAction): ReactNode {
   const styles = useThemedStyles(createStyles);
-  return (
-    <Button
-      variant="text"
-      icon="add"
-      label={label}
-      onPress={onPress}
-      style={[styles.dashed, style]}
-    />
-  );
+  return <Button variant="text" icon="add" label={label} onPress={onPress} style={styles.dashed} />;
 }
 
 const createStyles = defineStyles(({ colors }) => ({

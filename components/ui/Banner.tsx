@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SIZES, SPACING, TONES, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -27,18 +27,15 @@ interface BannerProps {
   readonly onDismiss?: () => void;
   /** For a banner inside a form, as opposed to one that spans the window. */
   readonly isRounded?: boolean;
-  readonly style?: StyleProp<ViewStyle>;
 }
 
 export function Banner(props: BannerProps): ReactNode {
-  const { message, tone, icon, action, onDismiss, isRounded, style } = props;
+  const { message, tone, icon, action, onDismiss, isRounded } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { foreground, tint } = TONES[tone];
   return (
-    <View
-      style={[styles.banner, isRounded && styles.rounded, { backgroundColor: colors[tint] }, style]}
-    >
+    <View style={[styles.banner, isRounded && styles.rounded, { backgroundColor: colors[tint] }]}>
       <Icon name={icon ?? DEFAULT_ICONS[tone]} size={18} color={foreground} />
       <Text variant="outline" color={foreground} style={styles.message}>
         {message}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 
@@ -8,12 +8,11 @@ import { CHIP_TARGET_PADDING } from './Chip';
 interface ChipGroupProps {
   readonly label: string;
   readonly children: ReactNode;
-  readonly style?: StyleProp<ViewStyle>;
 }
 
-export function ChipGroup({ label, children, style }: ChipGroupProps): ReactNode {
+export function ChipGroup({ label, children }: ChipGroupProps): ReactNode {
   return (
-    <View role="group" aria-label={label} style={[styles.group, style]}>
+    <View role="group" aria-label={label} style={styles.group}>
       {children}
     </View>
   );

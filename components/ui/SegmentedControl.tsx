@@ -12,7 +12,6 @@ const TRACK_PADDING = 3;
 export interface SegmentOption<Value> {
   readonly value: Value;
   readonly label: string;
-  readonly accessibilityLabel?: string;
 }
 
 interface SegmentedControlProps<Value> {
@@ -21,18 +20,16 @@ interface SegmentedControlProps<Value> {
   /** Null selects no segment, as for a selection with mixed values. */
   readonly value: Value | null;
   readonly onChange: (value: Value) => void;
-  readonly isDisabled?: boolean;
   /** Divides the width by label length instead of equally, for a narrow control. */
   readonly isProportional?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
-export function SegmentedControl<Value extends string | number | boolean>({
+export function SegmentedControl<Value extends string | number>({
   label,
   options,
   value,
   onChange,
-  isDisabled,
   isProportional = false,
   style,
 }: SegmentedControlProps<Value>): ReactNode {
@@ -43,9 +40,8 @@ export function SegmentedControl<Value extends string | number | boolean>({
         <Touchable
           key={String(option.value)}
           role="radio"
-          label={option.accessibilityLabel ?? option.label}
+          label={option.label}
           aria-checked={option.value === value}
-          isDisabled={isDisabled}
           onPress={() => onChange(option.value)}
           style={[styles.target, !isProportional && styles.equalTarget]}
         >

@@ -19,7 +19,6 @@ export interface SelectFieldProps {
   readonly error?: string;
   readonly hasChevron?: boolean;
   readonly isLabelHidden?: boolean;
-  readonly isPlaceholder?: boolean;
   readonly isDisabled?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
@@ -48,8 +47,8 @@ export function SelectField(props: SelectFieldProps): ReactNode {
       >
         {icon && <Icon name={icon} size={18} color="foregroundSubtle" />}
         <Text
-          variant={props.isPlaceholder ? 'body' : 'bodyStrong'}
-          color={isDisabled || props.isPlaceholder ? 'foregroundSubtle' : 'foreground'}
+          variant="bodyStrong"
+          color={isDisabled ? 'foregroundSubtle' : 'foreground'}
           numberOfLines={2}
           style={styles.text}
         >

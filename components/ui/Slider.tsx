@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { OPACITY, RADIUS, SHADOWS, SIZES } from '@/constants/theme';
+import { RADIUS, SHADOWS, SIZES } from '@/constants/theme';
 import { clamp } from '@/core/math';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import { getAdjustableProps } from '@/utils/accessibilityActions';
@@ -18,25 +18,23 @@ export interface SliderProps {
   readonly value: number;
   readonly min: number;
   readonly max: number;
-  readonly step?: number;
   readonly valueText?: string;
   readonly onChange: (value: number) => void;
-  readonly isDisabled?: boolean;
   /** Replaces the default progress track. */
   readonly track?: ReactNode;
 }
 
 /** Drawn here because the native slider has no gradient track, and a fixed height on Android. */
 export function Slider(props: SliderProps): ReactNode {
-  const { label, value, min, max, step = 1, valueText, onChange, isDisabled = false } = props;
+  const { label, value, min, max, valueText, onChange } = props;
   const styles = useThemedStyles(createStyles);
   const [width, setWidth] = useState(0);
   const thumbTravel = Math.max(width - THUMB_SIZE, 1);
   const thumbOffset = ((value - min) / (max - min)) * thumbTravel;
 
   function changeValue(exactValue: number): void {
-    const nextValue = clamp(min + Math.round((exactValue - min) / step) * step, min, max);
-    if (!isDisabled && nextValue !== value) onChange(nextValue);
+    const nextValue = clamp(Math.round(exactValue), min, max);
+    if (nextValue !== value) onChange(nextValue);
   }
 
   function handleTouch({ x }: { readonly x: number }): void {
@@ -44,7 +42,7 @@ export function Slider(props: SliderProps): ReactNode {
   }
 
   function adjustValue(direction: 1 | -1): void {
-    changeValue(value + direction * Math.max(step, (max - min) / MAX_ADJUSTMENT_COUNT));
+    changeValue(value + direction * Math.max(1, (max - min) / MAX_ADJUSTMENT_COUNT));
   }
 
   const gesture = Gesture.Race(
@@ -59,12 +57,11 @@ export function Slider(props: SliderProps): ReactNode {
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         {...getAdjustableProps({ label, valueText, onAdjust: adjustValue })}
-        aria-disabled={isDisabled}
         aria-valuemin={min}
         aria-valuemax={max}
         aria-valuenow={value}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-        style={[styles.container, isDisabled && styles.disabled]}
+        style={styles.container}
       >
         {props.track ?? (
           <View style={styles.track}>
@@ -79,7 +76,6 @@ export function Slider(props: SliderProps): ReactNode {
 
 const createStyles = defineStyles(({ colors }) => ({
   container: { flexGrow: 1, height: SIZES.touchTarget, justifyContent: 'center' },
-  disabled: { opacity: OPACITY.disabled },
   track: {
     height: 6,
     overflow: 'hidden',

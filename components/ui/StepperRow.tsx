@@ -12,7 +12,7 @@ import { IconButton } from './IconButton';
 import { createRowStyles } from './rowStyles';
 import { RowText } from './RowText';
 import { MAX_COMPACT_FONT_SCALE } from './Text';
-import { SIGNED_KEYBOARD, TextInput } from './TextInput';
+import { TextInput } from './TextInput';
 
 const INTEGER_PATTERN = /^-?\d+$/;
 const DIGIT_WIDTH = 15;
@@ -20,6 +20,7 @@ const DIGIT_WIDTH = 15;
 interface StepperRowProps {
   readonly label: string;
   readonly value: number;
+  /** Must not be negative, because the keypad has no minus key. */
   readonly min: number;
   readonly max: number;
   /** Receives an integer between `min` and `max`. */
@@ -35,7 +36,7 @@ export function StepperRow(props: StepperRowProps): ReactNode {
   const rowStyles = useThemedStyles(createRowStyles);
   const styles = useThemedStyles(createStyles);
   const { fieldRef, handleFocus, handleBlur } = useFieldFocus();
-  // Holds incomplete input, such as an empty field or a lone minus sign, while the user types.
+  // Holds incomplete input, such as an empty field, while the user types.
   const [draftText, setDraftText] = useState<string | null>(null);
   const text = draftText ?? String(value);
 
@@ -66,10 +67,10 @@ export function StepperRow(props: StepperRowProps): ReactNode {
           aria-label={label}
           value={text}
           readOnly={isDisabled}
-          keyboardType={min < 0 ? SIGNED_KEYBOARD : 'number-pad'}
+          keyboardType="number-pad"
           returnKeyType="done"
           selectTextOnFocus
-          maxLength={Math.max(String(min).length, String(max).length)}
+          maxLength={String(max).length}
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           onChangeText={handleChangeText}
           onFocus={handleFocus}

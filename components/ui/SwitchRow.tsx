@@ -18,17 +18,10 @@ interface SwitchRowProps {
   readonly subtitle?: string;
   readonly value: boolean;
   readonly onChange: (value: boolean) => void;
-  readonly isDisabled?: boolean;
 }
 
 /** The whole row is the switch's touch target. */
-export function SwitchRow({
-  title,
-  subtitle,
-  value,
-  onChange,
-  isDisabled,
-}: SwitchRowProps): ReactNode {
+export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps): ReactNode {
   const rowStyles = useThemedStyles(createRowStyles);
   const styles = useThemedStyles(createStyles);
   const thumbStyle = useAnimatedStyle(() => ({
@@ -42,7 +35,6 @@ export function SwitchRow({
       label={title}
       accessibilityHint={subtitle}
       aria-checked={value}
-      isDisabled={isDisabled}
       onPress={() => onChange(!value)}
       style={rowStyles.row}
       pressedStyle={rowStyles.pressed}

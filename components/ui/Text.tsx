@@ -15,7 +15,7 @@ export const MAX_FONT_SCALE = 2;
 /** The largest scale for text in a fixed grid, such as a toolbar or the month grid. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   readonly variant?: TextVariant;
   readonly color?: ColorName;
   readonly isTabular?: boolean;

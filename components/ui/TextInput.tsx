@@ -1,6 +1,5 @@
 import type { ReactNode, Ref } from 'react';
 import {
-  Platform,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
@@ -10,9 +9,6 @@ import { useTheme } from '@/hooks/useTheme';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 
 import { MAX_FONT_SCALE } from './Text';
-
-// The numeric keypads of iOS have no minus key.
-export const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 /** The predecessor of `submitBehavior: 'submit'`, for renderers that do not implement that prop. */
 const KEEP_FOCUS_PROPS = { blurOnSubmit: false };

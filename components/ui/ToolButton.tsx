@@ -11,7 +11,6 @@ interface ToolButtonProps {
   readonly icon: IconName;
   readonly label: string;
   readonly onPress: () => void;
-  readonly accessibilityLabel?: string;
   readonly maxLineCount?: number;
   readonly isDisabled?: boolean;
   readonly style?: StyleProp<ViewStyle>;
@@ -22,14 +21,13 @@ export function ToolButton({
   icon,
   label,
   onPress,
-  accessibilityLabel,
   maxLineCount = 1,
   isDisabled,
   style,
 }: ToolButtonProps): ReactNode {
   return (
     <Touchable
-      label={accessibilityLabel ?? label}
+      label={label}
       isDisabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.button, style]}

@@ -13,7 +13,7 @@ import { OPACITY } from '@/constants/theme';
 import { usePressGuard } from '@/hooks/usePressGuard';
 import { recordPressedView } from '@/utils/accessibilityFocus';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled' | 'aria-label'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled' | 'aria-label'> {
   /** The name that a screen reader announces. */
   readonly label: string;
   readonly isDisabled?: boolean;

@@ -47,14 +47,14 @@ export function createOverlayStore(dismissKeyboard: () => void): OverlayStore {
     return id;
   }
 
-  function updateSheet(sheetId: number | null, patch: Partial<SheetEntry>): void {
+  function updateSheet(sheetId: number, patch: Partial<SheetEntry>): void {
     const { sheets } = getState();
     updateState({
       sheets: sheets.map((sheet) => (sheet.id === sheetId ? { ...sheet, ...patch } : sheet)),
     });
   }
 
-  function closeSheet(sheetId: number | null): void {
+  function closeSheet(sheetId: number): void {
     updateSheet(sheetId, { isClosing: true });
   }
 
@@ -107,7 +107,6 @@ export function createOverlayStore(dismissKeyboard: () => void): OverlayStore {
     },
     actions: {
       showSheet: (element) => void addSheet({ kind: 'element', element }),
-      closeSheet: () => closeSheet(getTopSheetId(getState())),
       showToast: (options) => updateState({ toast: { ...options, id: nextId++ } }),
       requestChoice,
       requestConfirmation,

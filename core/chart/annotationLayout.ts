@@ -16,7 +16,7 @@ import { doRectsOverlap, getBoundingRect, getCenter, inflateRect, toRelativeRect
 import { getLineHeight, wrapText } from './text';
 import { convertDayToX } from './timeScale';
 
-export interface AnnotationText {
+interface AnnotationText {
   readonly font: ChartFont;
   readonly lines: readonly string[];
   readonly textWidth: number;

@@ -1,6 +1,5 @@
 /** An empty field is valid and has the value null. */
-export type NumberInput =
-  { readonly ok: true; readonly value: number | null } | { readonly ok: false };
+type NumberInput = { readonly ok: true; readonly value: number | null } | { readonly ok: false };
 
 const INTEGER_PATTERN = /^[+-]?\d+$/;
 /** Accepts an exponent because `String` writes very large and very small numbers with one. */

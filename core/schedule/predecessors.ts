@@ -5,7 +5,7 @@ import type { DependencyGraph, Predecessor, Schedule, WorkdayIndex } from '@/typ
 import { buildLinkLists } from './dependencyGraph';
 import { isTaskCritical } from './scheduledTask';
 
-export interface StartConstraint {
+interface StartConstraint {
   readonly predecessor: Predecessor;
   readonly earliestStart: WorkdayIndex;
 }

@@ -5,7 +5,7 @@ import type { Job } from '@/core/progress';
 import type { ImportedProject, ReadResult } from '@/types/library.types';
 import type { ProjectDocument } from '@/types/project.types';
 
-export type BackupResult =
+type BackupResult =
   | { readonly status: 'created'; readonly bytes: Uint8Array; readonly unreadableCount: number }
   | { readonly status: 'empty' }
   /** Over the import limit, so it could not be restored. */

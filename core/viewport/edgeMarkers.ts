@@ -6,7 +6,7 @@ import type { EpochDay } from '@/types/project.types';
 
 export type Side = 'left' | 'right';
 
-export interface EdgeMarker {
+interface EdgeMarker {
   readonly side: Side;
   /** The date of the bar that is nearest to the viewport. */
   readonly day: EpochDay;

@@ -2,7 +2,7 @@ import { ROW_HEIGHT } from '@/core/chart/metrics';
 import type { Rect } from '@/types/chart.types';
 
 /** A band is the group of rows that is rendered as a unit. A tile is one column of a band. */
-export const BAND_ROW_COUNT = 4;
+const BAND_ROW_COUNT = 4;
 export const BAND_HEIGHT = BAND_ROW_COUNT * ROW_HEIGHT;
 export const TILE_WIDTH = 256;
 

@@ -9,7 +9,7 @@ type SampleTask = [
   ...predecessors: string[],
 ];
 
-export interface SamplePlan {
+interface SamplePlan {
   /** The plan starts this many weeks before the Monday of the current week. */
   readonly weeksSinceStart: number;
   readonly minutesSinceEdit: number;

@@ -186,7 +186,7 @@ describe('questions, toasts and progress', () => {
     await pressButton('Open');
 
     await runAndSettle(() => {
-      overlay.closeSheet();
+      fireEvent.press(screen.getByRole('button', { name: 'Close' }));
       overlay.showToast({ message: 'Deleted' });
     });
 

@@ -130,7 +130,7 @@ const INITIAL_PROJECT = buildProject({
 });
 
 /** Task numbers wrap around the task count of the project that the edit receives. */
-export interface EditStep {
+interface EditStep {
   readonly editName: string;
   readonly taskNumbers: readonly number[];
   readonly otherTaskNumber: number;

@@ -83,7 +83,7 @@ export async function tapPoint({ x, y }: Point, tapCount = 1) {
   await advanceTime();
 }
 
-export async function longPressPoint({ x, y }: Point) {
+async function longPressPoint({ x, y }: Point) {
   await emitGesture('chart-long-press', [
     { x, y },
     { x, y },

@@ -10,7 +10,7 @@ export const PLAN_SHAPES = ['grouped', 'chain', 'dense', 'deep', 'holidays'] as 
 export type PlanShape = (typeof PLAN_SHAPES)[number];
 
 /** Returns an integer from 0 to `limit` − 1. */
-export type RandomSource = (limit: number) => number;
+type RandomSource = (limit: number) => number;
 
 interface ShapeDefinition {
   /** The nested parents in each top-level group; 0 gives a flat list. */
@@ -45,7 +45,7 @@ const MILESTONE_INTERVAL = 25;
 const HOLIDAY_INTERVAL_DAYS = 11;
 
 /** A Lehmer generator, so that a seed gives the same sequence on every engine. */
-export function createRandomSource(seed: number): RandomSource {
+function createRandomSource(seed: number): RandomSource {
   const modulus = 2 ** 31 - 1;
   let state = (Math.abs(seed) % (modulus - 1)) + 1;
   return (limit) => {
@@ -55,7 +55,7 @@ export function createRandomSource(seed: number): RandomSource {
 }
 
 /** The ids have the length of the app's UUIDs, which affects hashing time and file size. */
-export function generateId(random: RandomSource): string {
+function generateId(random: RandomSource): string {
   const digits = [0, 1, 2, 3].map(() => (2 ** 31 + random(2 ** 31)).toString(16)).join('');
   return digits.replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
 }

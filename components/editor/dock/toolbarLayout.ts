@@ -23,7 +23,7 @@ const COMMAND_IDS = {
 export type ToolbarKind = keyof typeof COMMAND_IDS;
 
 /** All values are in points and include the margins of a button. */
-export interface ToolbarWidths {
+interface ToolbarWidths {
   readonly available: number;
   readonly labeledAddButton: number;
   readonly iconAddButton: number;

@@ -1,7 +1,6 @@
 import Papa from 'papaparse';
 
 import { formatIsoDate } from '@/core/calendar/epochDay';
-import { memoize } from '@/core/memoize';
 import { getSubtreeIndices } from '@/core/outline/selection';
 import { getWbs } from '@/core/outline/tree';
 import type { Job } from '@/core/progress';
@@ -39,7 +38,6 @@ function createRowBuilder(
 ): (taskIndex: number) => Cell[] {
   const schedule = computeSchedule(project);
   const includedIndices = new Set(taskIndices);
-  const formatDate = memoize(formatIsoDate);
   return (taskIndex) => {
     const { task, wbs, start, durationDays, percentDone } = getScheduledTask(schedule, taskIndex);
     const resourceNames = getTaskResources(project, task.id).map(({ name }) => name);
@@ -50,7 +48,7 @@ function createRowBuilder(
       wbs,
       escapeFormula(task.name),
       task.type,
-      formatDate(start),
+      formatIsoDate(start),
       durationDays,
       percentDone,
       task.priority,

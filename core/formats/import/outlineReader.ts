@@ -8,7 +8,7 @@ import { cleanName, measureIndent } from './values/text';
 const BULLET_PATTERN = /^\s*(?:(?:[-*+–—·]|\d{1,3}[.)])\s+|(?:o|[a-z][.)])\t|[•◦▪‣●○■・]\s*)/;
 const CHECKBOX_PATTERN = /^\[([ xX])\]\s+/;
 
-export interface TextLine {
+interface TextLine {
   readonly lineNumber: number;
   readonly text: string;
 }

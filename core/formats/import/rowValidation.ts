@@ -1,7 +1,7 @@
 import type { RowError, RowTiming } from './importPlan';
 
 /** The source text of the values that decide whether a row is skipped. Absent values are empty. */
-export interface RequiredTexts {
+interface RequiredTexts {
   readonly name: string;
   readonly start: string;
   readonly end: string;

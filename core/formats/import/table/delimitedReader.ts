@@ -18,7 +18,7 @@ const SAMPLE_LENGTH = 32 * 1024;
 /** The text parsed in one step, which also bounds the length of a row. */
 const CHUNK_LENGTH = 512 * 1024;
 
-export interface DelimiterChoice {
+interface DelimiterChoice {
   readonly delimiter: string;
   /** The number of fields that the best header candidate names. */
   readonly headerFieldCount: number;

@@ -21,7 +21,7 @@ import type { MappedTable } from './mappedTable';
 const ASSIGNMENT_UNITS_PATTERN = /\[[\d.,]{1,8} ?%\]/g;
 const OTHER_SEPARATOR_PATTERN = /[\n、，；]/g;
 
-export interface RowContext {
+interface RowContext {
   readonly table: MappedTable;
   readonly dateOrder?: DateOrder;
   readonly groupSeparator: GroupSeparator;

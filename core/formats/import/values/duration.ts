@@ -19,7 +19,7 @@ const TERM_PATTERN = /([.,]?\d[\d.,]*)(\D*)/g;
 const AMBIGUOUS_UNIT_PATTERN = /^(?:[1-9]|1[0-2])(?:[.,]\d+)? ?m$/i;
 const NORDIC_HEADER_PATTERN = /varighe[dt]|varaktighet|kesto/i;
 
-export interface DurationNotation {
+interface DurationNotation {
   /** The unit of a bare number. */
   readonly defaultUnit?: DurationUnit;
   readonly units?: ReadonlyMap<string, DurationUnit>;

@@ -4,7 +4,7 @@ import { parseDuration } from './duration';
 import { cleanValue } from './text';
 import { LINK_TYPES } from './vocabulary';
 
-export interface Predecessor {
+interface Predecessor {
   /** The list item as written. */
   readonly text: string;
   /** Null if the item refers to no row. */

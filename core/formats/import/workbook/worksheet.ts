@@ -26,7 +26,7 @@ const SIGNIFICANT_DIGIT_COUNT = 15;
 const ALPHABET_LENGTH = 26;
 const CHAR_CODE_A = 65;
 
-export interface WorkbookContext {
+interface WorkbookContext {
   readonly sharedStrings: readonly string[];
   readonly styles: readonly CellStyle[];
   readonly dateSystem: keyof typeof SERIAL_EPOCHS;

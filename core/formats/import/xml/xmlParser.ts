@@ -22,7 +22,7 @@ export interface XmlElement {
   text: string;
 }
 
-export interface XmlParseOptions {
+interface XmlParseOptions {
   /** The elements to keep below the root. Any other is skipped with its descendants. */
   readonly elementNames: ReadonlySet<string>;
   /** Called as each element closes. Returning true leaves it out of the tree to save memory. */

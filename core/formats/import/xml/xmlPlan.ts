@@ -25,7 +25,7 @@ export interface XmlTask {
 }
 
 /** What the XML formats have in common: records that refer to each other by the file's ids. */
-export interface XmlPlan extends Pick<ImportPlan, 'title' | 'calendar'> {
+interface XmlPlan extends Pick<ImportPlan, 'title' | 'calendar'> {
   readonly tasks: readonly XmlTask[];
   readonly resourceNameById: ReadonlyMap<string, string>;
   readonly assignments: readonly { readonly taskId: string; readonly resourceId: string }[];
