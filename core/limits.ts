@@ -17,4 +17,11 @@ export const LIMITS = {
   maxFontSize: 24,
 } as const;
 
+export const MAX_IMPORT_MEGABYTES = LIMITS.maxImportBytes / 1024 ** 2;
+
+export const PRIORITIES: readonly number[] = Array.from(
+  { length: LIMITS.maxPriority - LIMITS.minPriority + 1 },
+  (_value, index) => LIMITS.minPriority + index,
+);
+
 export const HEX_COLOR_PATTERN = /^#[0-9a-fA-F]{6}$/;

@@ -10,13 +10,13 @@ export function discardRetargetedMouseEvents(): void {
     touchedCanvas = isTouch ? target.closest('[data-testid="gantt-canvas"]') : null;
   }
 
-  function discardIfRetargeted(event: MouseEvent): void {
+  function discardRetargetedEvent(event: MouseEvent): void {
     if (!touchedCanvas || !event.isTrusted || event.composedPath().includes(touchedCanvas)) return;
     event.preventDefault();
     event.stopPropagation();
   }
 
   addEventListener('pointerdown', recordTouch, { capture: true });
-  addEventListener('mousedown', discardIfRetargeted, { capture: true });
-  addEventListener('click', discardIfRetargeted, { capture: true });
+  addEventListener('mousedown', discardRetargetedEvent, { capture: true });
+  addEventListener('click', discardRetargetedEvent, { capture: true });
 }

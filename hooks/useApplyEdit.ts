@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { removeLink } from '@/core/edits/linkEdits';
-import { LIMITS } from '@/core/limits';
 import type { Edit, EditResult, EditWarning } from '@/types/edit.types';
+import { describeEditError } from '@/utils/describeEditError';
 
 import { useOverlay } from './useOverlay';
 import { useProjectActions } from './useProjectActions';
@@ -16,7 +16,7 @@ export function useApplyEdit(): (edit: Edit) => EditResult {
   function commitEdit(edit: Edit): EditResult {
     const { project } = getState();
     const result = edit(project);
-    if (!result.ok) showToast({ message: t(`edit.errors.${result.error}`, { ...LIMITS }) });
+    if (!result.ok) showToast({ message: describeEditError(result.error, t) });
     else if (result.project !== project) commitProject(result.project);
     return result;
   }

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { parseProjectArchive } from '@/core/formats/backupFile';
 import { decodeText } from '@/core/formats/import/encodings';
 import { JSON_FILE_TYPE } from '@/core/formats/versionedJson';
+import { MAX_IMPORT_MEGABYTES } from '@/core/limits';
 import { createBackupJob, createRestoreJob, type RestoreResult } from '@/core/storage/backupJobs';
 import { joinDetails } from '@/utils/joinDetails';
 
 import { useLibraryActions } from './useLibraryActions';
 import { useLibraryStore } from './useLibraryStore';
 import { useOverlay } from './useOverlay';
-import { MAX_IMPORT_MEGABYTES, useReadPickedFile } from './useReadPickedFile';
+import { useReadPickedFile } from './useReadPickedFile';
 import { useRunJob } from './useRunJob';
 import { useShareFile } from './useShareFile';
 
@@ -41,12 +42,12 @@ export function useBackup(): BackupActions {
   const readPickedFile = useReadPickedFile();
   const library = useLibraryStore();
   const { importDocument } = useLibraryActions();
-  const runJob = useRunJob();
+  const runJobWithProgress = useRunJob();
   const shareFile = useShareFile();
 
   async function shareBackup(): Promise<void> {
     const job = createBackupJob(library.listIds(), library.readDocument);
-    const backup = await runJob(job, t('storage.backingUp'));
+    const backup = await runJobWithProgress(job, t('storage.backingUp'));
     if (backup?.status === 'empty') {
       showToast({ message: t('storage.nothingToBackUp') });
     } else if (backup?.status === 'tooLarge') {
@@ -68,7 +69,7 @@ export function useBackup(): BackupActions {
       return;
     }
     const job = createRestoreJob(archive.value, importDocument);
-    const result = await runJob(job, t('storage.restoring'));
+    const result = await runJobWithProgress(job, t('storage.restoring'));
     if (result === null) return;
     // The toast of a failed save must not be replaced by a report of success.
     if (library.retrySaves()) showToast({ message: describeRestore(result, t) });

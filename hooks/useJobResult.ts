@@ -16,7 +16,7 @@ export function useJobResult<Value>(createJob: () => Job<Value>): JobResult<Valu
   useEffect(() => {
     const controller = new AbortController();
     const { signal } = controller;
-    void runJobAsync(createJob(), { signal, onProgress: () => undefined }).then((value) => {
+    void runJobAsync(createJob(), { signal }).then((value) => {
       if (!signal.aborted) setLatest({ createJob, value });
     });
     return () => controller.abort();

@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
-import { type PendingImport, PendingImportContext } from '@/contexts/PendingImportContext';
+import { PendingImportContext } from '@/contexts/PendingImportContext';
+import type { PendingImport } from '@/types/import.types';
 import type { Store } from '@/utils/createStore';
 
 import { useRequiredContext } from './useRequiredContext';

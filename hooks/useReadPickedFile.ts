@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { LIMITS } from '@/core/limits';
+import { LIMITS, MAX_IMPORT_MEGABYTES } from '@/core/limits';
 
 import { useOverlay } from './useOverlay';
 import { useServices } from './useServices';
-
-export const MAX_IMPORT_MEGABYTES = LIMITS.maxImportBytes / 1024 ** 2;
 
 interface FileContent {
   readonly name: string;

@@ -20,7 +20,7 @@ export function useStorageStartup(library: LibraryStore): void {
 
   const startStorage = useEffectEvent((signal: AbortSignal) => {
     function loadLibrary(failureCount: number): void {
-      runJobAsync(library.loadEntries(), { signal, onProgress: () => {} }).catch(() => {
+      runJobAsync(library.loadEntries(), { signal }).catch(() => {
         if (failureCount === 0) showToast({ message: t('storage.libraryUnreadable') });
         setTimeout(() => loadLibrary(failureCount + 1), RELOAD_DELAY_MS);
       });

@@ -156,3 +156,14 @@ export type ImportResult =
   | { readonly kind: 'projectArchive'; readonly text: string }
   | { readonly kind: 'invalidEncoding' }
   | { readonly kind: 'refused'; readonly refusal: ImportRefusal };
+
+export interface ImportRequest {
+  readonly targetKind: ImportTarget['kind'];
+  readonly source: ImportSource;
+  readonly choices: ImportChoices;
+}
+
+export interface PendingImport extends ImportRequest {
+  /** Null when `source` is not valid in the chosen encoding. */
+  readonly taskImport: TaskImport | null;
+}

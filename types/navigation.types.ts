@@ -4,7 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { TemplateId } from './project.types';
+import type { TaskType, TemplateId } from './project.types';
 import type { VisibleRange } from './view.types';
 
 export type TabParamList = {
@@ -20,8 +20,8 @@ export type RootStackParamList = {
     | { taskId: string }
     | {
         draftName: string;
-        type: 'task' | 'milestone';
-        afterTaskId: string | null;
+        type: TaskType;
+        belowTaskId: string | null;
         linkToPrevious: boolean;
       };
   ProjectSettings: undefined;

@@ -11,7 +11,7 @@ import type { TaskFilter } from '@/types/view.types';
 import { describeFilter } from './describeFilter';
 import { joinDetails } from './joinDetails';
 
-function describeVariance(dayCount: number, t: TFunction): string {
+function describeBaselineVariance(dayCount: number, t: TFunction): string {
   if (dayCount > 0) return t('exporting.page.behindBaseline', { count: dayCount });
   if (dayCount < 0) return t('exporting.page.aheadOfBaseline', { count: -dayCount });
   return t('exporting.page.onBaseline');
@@ -50,7 +50,7 @@ export function createExportCaptions(
     variance:
       varianceDays === null
         ? null
-        : { text: describeVariance(varianceDays, t), isLate: varianceDays > 0 },
+        : { text: describeBaselineVariance(varianceDays, t), isLate: varianceDays > 0 },
     filter: isFilterActive(filter) ? t('exporting.page.filter', { conditions }) : null,
     getColumnTitle: (field) => t(`fields.titles.${field}`),
     getLegendLabel: (symbol) => getLegendLabel(symbol, t),

@@ -1,4 +1,6 @@
 import type { Day } from 'date-fns';
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
 import type { TFunction } from 'i18next';
 
@@ -21,8 +23,6 @@ interface DatePatterns {
   readonly sameYearRangeEnd: string;
 }
 
-const MINUTE_MS = 60_000;
-const MINUTES_PER_HOUR = 60;
 const MAX_RELATIVE_DAY_COUNT = 6;
 const MAX_FRACTION_DIGITS = 10;
 
@@ -66,8 +66,8 @@ function formatEditedTime(
   editedAt: Timestamp,
   now: Timestamp,
 ): string {
-  const minuteCount = Math.floor((now - editedAt) / MINUTE_MS);
-  const hourCount = Math.floor(minuteCount / MINUTES_PER_HOUR);
+  const minuteCount = differenceInMinutes(now, editedAt);
+  const hourCount = differenceInHours(now, editedAt);
   const dayCount = getLocalDay(now) - getLocalDay(editedAt);
   if (minuteCount < 1) return t('formats.editedJustNow');
   if (hourCount < 1) return t('formats.editedMinutesAgo', { count: minuteCount });

@@ -9,7 +9,7 @@ export function formatHexColor(color: AnyColor): HexColor {
 }
 
 /** Accepts three or six hex digits, with or without `#`. Returns null for any other `text`. */
-export function parseHexColor(text: string): HexColor | null {
+export function parseHexColorInput(text: string): HexColor | null {
   const match = HEX_CODE_PATTERN.exec(text.trim());
   return match && formatHexColor(`#${match[1]}`);
 }

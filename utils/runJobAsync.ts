@@ -2,9 +2,9 @@ import type { Job } from '@/core/progress';
 
 const TIME_SLICE_MS = 50;
 
-interface JobOptions {
+export interface JobOptions {
   readonly signal: AbortSignal;
-  readonly onProgress: (fraction: number) => void;
+  readonly onProgress?: (fraction: number) => void;
 }
 
 /**
@@ -20,7 +20,7 @@ export async function runJobAsync<Result>(
     const step = job.next();
     if (step.done) return step.value;
     if (performance.now() - sliceStartTime >= TIME_SLICE_MS) {
-      onProgress(step.value);
+      onProgress?.(step.value);
       await new Promise((resolve) => setTimeout(resolve, 0));
       sliceStartTime = performance.now();
     }

@@ -32,10 +32,10 @@ export function ImportExportScreen({ route: { params } }: ScreenProps<'ImportExp
   const isEmpty = project.tasks.length === 0;
   const showsExport = tab === 'export' && !isEmpty;
 
-  const printIfRequested = useEffectEvent(() => {
+  const printChartIfRequested = useEffectEvent(() => {
     if (params.shouldPrint && state.problem !== 'noRows') actions.printChart();
   });
-  useEffect(() => printIfRequested(), []);
+  useEffect(() => printChartIfRequested(), []);
 
   return (
     <SidePaneLayout

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { ImportSourceSheet } from '@/components/import/ImportSourceSheet';
 import { TabScreen } from '@/components/layout/TabScreen';
 import { EmptyLibrary } from '@/components/library/EmptyLibrary';
-import { queryLibraryEntries } from '@/components/library/libraryEntries';
+import { queryLibraryEntries } from '@/components/library/libraryQuery';
 import { LibrarySearchBar } from '@/components/library/LibrarySearchBar';
 import { ProjectGrid } from '@/components/library/ProjectGrid';
 import { EmptyState } from '@/components/ui/EmptyState';

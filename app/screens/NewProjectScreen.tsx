@@ -8,7 +8,6 @@ import { TemplateSection } from '@/components/project/TemplateSection';
 import { TitleField } from '@/components/project/TitleField';
 import { DateField } from '@/components/ui/DateField';
 import { buildNewProject } from '@/core/forms/newProjectForm';
-import { LIMITS } from '@/core/limits';
 import { useFormGuard } from '@/hooks/useFormGuard';
 import { useLibraryActions } from '@/hooks/useLibraryActions';
 import { useOpenEditor } from '@/hooks/useOpenEditor';
@@ -18,6 +17,7 @@ import { useToday } from '@/hooks/useToday';
 import type { EditError } from '@/types/edit.types';
 import type { ScreenProps } from '@/types/navigation.types';
 import type { EpochDay } from '@/types/project.types';
+import { describeEditError } from '@/utils/describeEditError';
 import { revealInput } from '@/utils/revealInput';
 
 export function NewProjectScreen({ route, navigation }: ScreenProps<'NewProject'>): ReactNode {
@@ -80,9 +80,7 @@ export function NewProjectScreen({ route, navigation }: ScreenProps<'NewProject'
       <DateField
         label={t('project.startDate')}
         value={startDate}
-        error={
-          error && error !== 'emptyName' ? t(`edit.errors.${error}`, { ...LIMITS }) : undefined
-        }
+        error={error && error !== 'emptyName' ? describeEditError(error, t) : undefined}
         onChange={changeStartDate}
       />
       <TemplateSection value={templateId} onChange={setTemplateId} />

@@ -45,7 +45,7 @@ export function ProjectSettingsScreen({ navigation }: ScreenProps<'ProjectSettin
     submitForm(() => applyEdit((current) => updateProjectSettings(current, args)).ok);
   }
 
-  async function saveAfterMoveChoice(): Promise<void> {
+  async function requestMoveChoiceAndSave(): Promise<void> {
     const shouldMoveTasks = await requestChoice({
       title: t('project.moveTasks.title'),
       message: t('project.moveTasks.message', { date: formatDate(form.startDate) }),
@@ -60,7 +60,7 @@ export function ProjectSettingsScreen({ navigation }: ScreenProps<'ProjectSettin
   function submitSettings(): void {
     setHasSubmitted(true);
     if (isTitleEmpty) revealInput(titleRef.current);
-    else if (requiresMoveChoice(project, form)) void saveAfterMoveChoice();
+    else if (requiresMoveChoice(project, form)) void requestMoveChoiceAndSave();
     else saveSettings(false);
   }
 

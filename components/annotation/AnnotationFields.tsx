@@ -51,7 +51,7 @@ export function AnnotationFields({ annotation, onChange }: AnnotationFieldsProps
         />
         <FontSizeRow value={annotation.fontSize} onChange={(fontSize) => onChange({ fontSize })} />
         <SwitchRow
-          title={t('style.shadow')}
+          label={t('style.shadow')}
           value={annotation.shadow}
           onChange={(shadow) => onChange({ shadow })}
         />

@@ -1,8 +1,8 @@
+import type { AnnotationPlacement } from '@/core/forms/annotationForm';
 import { clamp } from '@/core/math';
 import { getTaskIndices } from '@/core/outline/selection';
 import { getTaskRange } from '@/core/schedule/scheduledTask';
 import type { OpenProjectState } from '@/types/openProject.types';
-import type { Annotation } from '@/types/project.types';
 import type { VisibleRange } from '@/types/view.types';
 
 /** Points between the left edge of a new annotation and the right edge of the viewport. */
@@ -13,14 +13,14 @@ const ROWS_ABOVE_ANCHOR = -1.5;
 const ROWS_BELOW_ANCHOR = 1.4;
 
 /**
- * Places a new annotation inside `visibleRange`: beside the first selected task, or free in the
+ * Positions a new annotation inside `visibleRange`: beside the first selected task, or free in the
  * middle if no task is selected. `rowIndexByTaskIndex` comes from `buildVisibleRows`.
  */
 export function computeAnnotationPlacement(
   { schedule, viewState }: Pick<OpenProjectState, 'schedule' | 'viewState'>,
   { dates, firstRowIndex, lastRowIndex }: VisibleRange,
   rowIndexByTaskIndex: ArrayLike<number>,
-): Pick<Annotation, 'taskId' | 'x' | 'y'> {
+): AnnotationPlacement {
   const { project, outline } = schedule;
   const { dayWidth, selectedTaskIds } = viewState;
   const latestDay = Math.max(dates.start, dates.end - RESERVED_WIDTH / dayWidth);

@@ -2,15 +2,11 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOverlay } from '@/hooks/useOverlay';
-
-export interface ExportProgress {
-  readonly signal: AbortSignal;
-  readonly onProgress: (fraction: number) => void;
-}
+import type { JobOptions } from '@/utils/runJobAsync';
 
 /** Resolves to null when the user cancels, or when another export is still running. */
 type ExportRunner = <Result>(
-  createOutput: (progress: ExportProgress) => Promise<Result | null>,
+  createOutput: (jobOptions: JobOptions) => Promise<Result | null>,
 ) => Promise<Result | null>;
 
 /** Returns a function that runs one export at a time behind a progress sheet with Cancel. */

@@ -28,12 +28,12 @@ export function useExportActions(source: ExportSource, pageSetup: PageSetup): Ex
   const shareFile = useShareFile();
   const shareProjectFile = useShareProjectFile();
   const runExport = useCancelableExport();
-  const runJob = useRunJob();
+  const runJobWithProgress = useRunJob();
   const { project } = source.scene.schedule;
   const { title } = project;
 
   function createPdf(): Promise<Uint8Array | null> {
-    return runExport((progress) => createPdfFile(printing, source, pageSetup, progress));
+    return runExport((jobOptions) => createPdfFile(printing, source, pageSetup, jobOptions));
   }
 
   async function sharePdf(): Promise<void> {
@@ -50,19 +50,19 @@ export function useExportActions(source: ExportSource, pageSetup: PageSetup): Ex
   }
 
   async function shareImage(format: ImageFormat): Promise<void> {
-    const content = await runExport((progress) =>
-      createImageFile(imageEncoder, source, format, progress),
+    const content = await runExport((jobOptions) =>
+      createImageFile(imageEncoder, source, format, jobOptions),
     );
     if (content !== null) await shareFile({ ...FILE_TYPES[format], title, content });
   }
 
   async function shareTaskList(format: 'csv' | 'mspdi', job: Job<string>): Promise<void> {
-    const content = await runJob(job, t('exporting.preparing'));
+    const content = await runJobWithProgress(job, t('exporting.preparing'));
     if (content !== null) await shareFile({ ...FILE_TYPES[format], title, content });
   }
 
-  async function copyTasks(): Promise<void> {
-    const text = await runJob(formatClipboardText(project), t('exporting.preparing'));
+  async function copyTaskList(): Promise<void> {
+    const text = await runJobWithProgress(formatClipboardText(project), t('exporting.preparing'));
     if (text === null) return;
     await clipboard.writeText(text);
     showToast({ message: t('editor.clipboard.copied', { count: project.tasks.length }) });
@@ -77,7 +77,7 @@ export function useExportActions(source: ExportSource, pageSetup: PageSetup): Ex
       case 'tiff':
         return shareImage(format);
       case 'clipboard':
-        return copyTasks();
+        return copyTaskList();
       case 'projectFile':
         return shareProjectFile(project.id);
       case 'mspdi':

@@ -2,14 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Section } from '@/components/layout/Section';
-import type { Option } from '@/components/overlay/OptionRow';
-import { OptionSheet } from '@/components/overlay/OptionSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import type { ImportRequest } from '@/contexts/PendingImportContext';
+import { SelectRow } from '@/components/ui/SelectRow';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useOverlay } from '@/hooks/useOverlay';
-import type { TaskImport } from '@/types/import.types';
+import type { ImportRequest, TaskImport } from '@/types/import.types';
 
 import { ColumnMappingSheet } from './ColumnMappingSheet';
 import { listEncodingOptions } from './encodingOptions';
@@ -51,41 +49,22 @@ export function ImportChoicesSection({
           />
         )}
         {dateOrder && (
-          <ChoiceRow
-            title={t('importing.dates')}
+          <SelectRow
+            label={t('importing.dates')}
             options={dateOrderOptions}
-            selectedValue={dateOrder.order}
-            onSelect={(order) => changeChoices({ dateOrder: order })}
+            value={dateOrder.order}
+            onChange={(order) => changeChoices({ dateOrder: order })}
           />
         )}
         {encoding !== undefined && (
-          <ChoiceRow
-            title={t('importing.encoding')}
+          <SelectRow
+            label={t('importing.encoding')}
             options={listEncodingOptions(request.source, t)}
-            selectedValue={encoding}
-            onSelect={(label) => changeChoices({ encoding: label })}
+            value={encoding}
+            onChange={(label) => changeChoices({ encoding: label })}
           />
         )}
       </RowGroup>
     </Section>
-  );
-}
-
-interface ChoiceRowProps<Value> {
-  readonly title: string;
-  readonly options: readonly Option<Value>[];
-  readonly selectedValue: Value;
-  readonly onSelect: (value: Value) => void;
-}
-
-function ChoiceRow<Value>(props: ChoiceRowProps<Value>): ReactNode {
-  const { showSheet } = useOverlay();
-  const selectedOption = props.options.find((option) => option.value === props.selectedValue);
-  return (
-    <ListRow
-      title={props.title}
-      value={selectedOption?.label}
-      onPress={() => showSheet(<OptionSheet {...props} />)}
-    />
   );
 }

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { estimateLabelWidth } from '@/components/editor/estimateLabelWidth';
-import { StatCard } from '@/components/ui/StatCard';
+import { estimateLabelWidth } from '@/components/ui/estimateLabelWidth';
+import { StatisticCard } from '@/components/ui/StatisticCard';
 import { SPACING } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { TaskImport } from '@/types/import.types';
@@ -28,7 +28,7 @@ export function ImportCounts({ taskImport }: { readonly taskImport: TaskImport }
   return (
     <View style={styles.row}>
       {counts.map(([key, count]) => (
-        <StatCard
+        <StatisticCard
           key={key}
           value={formatNumber(count)}
           label={t(`importing.counts.${key}`, { count })}

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
-import type { PendingImport } from '@/contexts/PendingImportContext';
 import { computeSchedule } from '@/core/schedule/computeSchedule';
 import { getScheduledTask } from '@/core/schedule/scheduledTask';
 import { useFormatter } from '@/hooks/useFormatter';
+import type { PendingImport } from '@/types/import.types';
 
 import { listEncodingOptions } from './encodingOptions';
 import { ImportChoicesSection } from './ImportChoicesSection';

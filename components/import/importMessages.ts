@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { LIMITS } from '@/core/limits';
-import { MAX_IMPORT_MEGABYTES } from '@/hooks/useReadPickedFile';
+import { LIMITS, MAX_IMPORT_MEGABYTES } from '@/core/limits';
 import type { Formatter } from '@/types/format.types';
 import type {
   ImportColumn,

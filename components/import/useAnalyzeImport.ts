@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import type { ImportRequest } from '@/contexts/PendingImportContext';
 import { createImportJob } from '@/core/formats/import/importJob';
 import { useBackup } from '@/hooks/useBackup';
 import { useOverlay } from '@/hooks/useOverlay';
@@ -11,7 +10,7 @@ import { useServices } from '@/hooks/useServices';
 import { useSettings } from '@/hooks/useSettings';
 import { useToday } from '@/hooks/useToday';
 import { getColumnTitlesInAllLanguages } from '@/locales/columnTitles';
-import type { ImportTarget } from '@/types/import.types';
+import type { ImportRequest, ImportTarget } from '@/types/import.types';
 
 import { describeRefusal } from './importMessages';
 
@@ -28,7 +27,7 @@ export function useAnalyzeImport(): (request: ImportRequest) => Promise<boolean>
   const { restoreText } = useBackup();
   const pendingImportStore = usePendingImportStore();
   const today = useToday();
-  const runJob = useRunJob();
+  const runJobWithProgress = useRunJob();
 
   function getTarget(kind: ImportTarget['kind']): ImportTarget {
     if (kind === 'openProject') return { kind, project: getState().project };
@@ -47,7 +46,7 @@ export function useAnalyzeImport(): (request: ImportRequest) => Promise<boolean>
       columnTitles: getColumnTitlesInAllLanguages(),
       createId,
     });
-    const result = await runJob(job, t('importing.reading'));
+    const result = await runJobWithProgress(job, t('importing.reading'));
     if (result === null) return false;
     if (result.kind === 'refused') {
       showToast({ message: describeRefusal(result.refusal, t) });

@@ -18,8 +18,7 @@ const TAB_ICONS: Record<string, IconName> = {
 };
 
 export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactNode {
-  const { isWide, isShort } = useWindowClass();
-  const isInline = isWide || isShort;
+  const { isShort, isSingleRow } = useWindowClass();
 
   function selectTab(index: number): void {
     const { key, name } = state.routes[index];
@@ -41,11 +40,11 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
               label={label}
               aria-selected={isSelected}
               onPress={() => selectTab(index)}
-              style={[styles.tab, isInline && styles.inlineTab, isShort && styles.shortTab]}
+              style={[styles.tab, isSingleRow && styles.inlineTab, isShort && styles.shortTab]}
             >
               <Icon name={TAB_ICONS[route.name]} size={24} color={color} />
               <Text
-                variant={isInline ? 'outline' : 'toolLabel'}
+                variant={isSingleRow ? 'outline' : 'toolLabel'}
                 color={color}
                 numberOfLines={1}
                 maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}

@@ -1,5 +1,5 @@
 /** A vertical interval in the coordinates of a scroll view's content. */
-interface VerticalSpan {
+interface ScrollSpan {
   readonly top: number;
   readonly height: number;
 }
@@ -9,8 +9,8 @@ interface VerticalSpan {
  * A field taller than the viewport is aligned at its top.
  */
 export function computeRevealOffset(
-  viewport: VerticalSpan,
-  field: VerticalSpan,
+  viewport: ScrollSpan,
+  field: ScrollSpan,
   margin: number,
 ): number {
   const minOffset = field.top + field.height + margin - viewport.height;

@@ -7,7 +7,7 @@ import { Badge } from '@/components/ui/Badge';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { SPACING, type Tone } from '@/constants/theme';
-import { countOverdueTasks } from '@/core/storage/projectSummary';
+import { countTasksDueBefore } from '@/core/storage/projectSummary';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useOpenEditor } from '@/hooks/useOpenEditor';
 import { useOverlay } from '@/hooks/useOverlay';
@@ -74,7 +74,7 @@ export function ProjectCard({ entry, width, now }: ProjectCardProps): ReactNode 
 }
 
 function getStatusBadge(entry: ProjectEntry, today: EpochDay, t: TFunction): StatusBadge | null {
-  const overdueCount = countOverdueTasks(entry.summary, today);
+  const overdueCount = countTasksDueBefore(entry.summary, today);
   if (entry.hasSaveFailed) return { label: t('library.notSaved'), tone: 'warning' };
   if (overdueCount > 0) {
     return { label: t('library.overdueCount', { count: overdueCount }), tone: 'error' };

@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingActionButton';
+import { LIST_WINDOW_SIZE } from '@/constants/lists';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { LibraryEntry } from '@/types/library.types';
@@ -13,8 +14,6 @@ import { SkeletonGrid } from './SkeletonGrid';
 import { UnreadableCard } from './UnreadableCard';
 
 const INITIAL_ROW_COUNT = 4;
-/** In viewport heights. */
-const RENDER_WINDOW_SIZE = 5;
 
 interface ProjectGridProps {
   readonly entries: readonly LibraryEntry[];
@@ -34,7 +33,7 @@ export function ProjectGrid({ entries, isLoading, emptyState }: ProjectGridProps
       data={entries}
       numColumns={columnCount}
       initialNumToRender={INITIAL_ROW_COUNT}
-      windowSize={RENDER_WINDOW_SIZE}
+      windowSize={LIST_WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}

@@ -35,7 +35,7 @@ export function OutlineDivider({
   const formatter = useFormatter();
   const styles = useThemedStyles(createStyles);
   const [isPressed, setIsPressed] = useState(false);
-  const grabOffset = useSharedValue(0);
+  const touchOffset = useSharedValue(0);
 
   function snapOutline(width: number): void {
     onResize(snapOutlineWidth(width, canvasWidth));
@@ -46,11 +46,11 @@ export function OutlineDivider({
     .withTestId('outline-divider-pan')
     .minDistance(GRIP_WIDTH)
     .onBegin(({ absoluteX }) => {
-      grabOffset.set(absoluteX - outlineWidth);
+      touchOffset.set(absoluteX - outlineWidth);
       scheduleOnRN(setIsPressed, true);
     })
-    .onUpdate(({ absoluteX }) => scheduleOnRN(onResize, absoluteX - grabOffset.get()))
-    .onEnd(({ absoluteX }) => scheduleOnRN(snapOutline, absoluteX - grabOffset.get()))
+    .onUpdate(({ absoluteX }) => scheduleOnRN(onResize, absoluteX - touchOffset.get()))
+    .onEnd(({ absoluteX }) => scheduleOnRN(snapOutline, absoluteX - touchOffset.get()))
     .onFinalize(() => scheduleOnRN(setIsPressed, false));
   const tap = Gesture.Tap().onStart(() => scheduleOnRN(onResize, null));
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { CaptionedIconButton } from '@/components/ui/CaptionedIconButton';
 import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
-import { ToolButton } from '@/components/ui/ToolButton';
 import { SPACING } from '@/constants/theme';
 import { useWindowClass } from '@/hooks/useWindowClass';
 import type { LabeledAction } from '@/types/overlay.types';
@@ -25,7 +25,7 @@ export function ActionGrid({ actions }: { readonly actions: readonly GridAction[
   return (
     <Card style={styles.grid}>
       {actions.map((action) => (
-        <ToolButton
+        <CaptionedIconButton
           key={action.label}
           {...action}
           maxLineCount={3}

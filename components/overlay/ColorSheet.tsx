@@ -10,7 +10,7 @@ import { RADIUS, SIZES, SPACING } from '@/constants/theme';
 import { useCloseSheet } from '@/hooks/useCloseSheet';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import type { HexColor } from '@/types/project.types';
-import { formatHexColor, parseHexColor } from '@/utils/hexColor';
+import { formatHexColor, parseHexColorInput } from '@/utils/hexColor';
 
 import { ColorChannelSlider } from './ColorChannelSlider';
 import { Sheet } from './Sheet';
@@ -28,10 +28,10 @@ export function ColorSheet({ title, value, onSelect }: ColorSheetProps): ReactNo
   // Both forms are state: a grey hex code has no hue, and rounded HSL cannot express every code.
   const [hexText, setHexText] = useState(value);
   const [hslColor, setHslColor] = useState<HslColor>(() => colord(value).toHsl());
-  const color = parseHexColor(hexText);
+  const color = parseHexColorInput(hexText);
 
   function changeHexText(text: string): void {
-    const typedColor = parseHexColor(text);
+    const typedColor = parseHexColorInput(text);
     setHexText(text);
     if (typedColor) setHslColor(colord(typedColor).toHsl());
   }

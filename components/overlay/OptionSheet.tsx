@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
+import { LIST_WINDOW_SIZE } from '@/constants/lists';
 import { ANIMATION_DURATION_MS, SPACING } from '@/constants/theme';
 import { createTextMatcher } from '@/core/outline/searchText';
 import { useCloseSheet } from '@/hooks/useCloseSheet';
@@ -16,8 +17,6 @@ import { Sheet } from './Sheet';
 
 const MAX_OPTION_COUNT_WITHOUT_SEARCH = 15;
 const INITIAL_ROW_COUNT = 24;
-/** In viewport heights. */
-const RENDER_WINDOW_SIZE = 5;
 
 interface OptionSheetProps<Value> {
   readonly title: string;
@@ -69,7 +68,7 @@ export function OptionSheet<Value>(props: OptionSheetProps<Value>): ReactNode {
             }
             alwaysBounceVertical={false}
             initialNumToRender={INITIAL_ROW_COUNT}
-            windowSize={RENDER_WINDOW_SIZE}
+            windowSize={LIST_WINDOW_SIZE}
             ItemSeparatorComponent={Divider}
             ListEmptyComponent={
               <Text variant="secondary" color="foregroundSubtle" isCentered style={styles.empty}>

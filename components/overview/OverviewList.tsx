@@ -7,6 +7,7 @@ import { Section } from '@/components/layout/Section';
 import { ActionRow } from '@/components/ui/ActionRow';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { LIST_WINDOW_SIZE } from '@/constants/lists';
 import { SIZES, SPACING } from '@/constants/theme';
 import { computeOverview } from '@/core/schedule/overview';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -20,8 +21,6 @@ import { OverviewSummary } from './OverviewSummary';
 
 /** Enough for all four shortened sections with their headers and footers. */
 const INITIAL_CELL_COUNT = 32;
-/** In viewport heights. */
-const RENDER_WINDOW_SIZE = 5;
 
 interface OverviewListProps {
   readonly schedule: Schedule;
@@ -74,7 +73,7 @@ export function OverviewList({ schedule, onSelectTask }: OverviewListProps): Rea
       keyExtractor={String}
       stickySectionHeadersEnabled={false}
       initialNumToRender={INITIAL_CELL_COUNT}
-      windowSize={RENDER_WINDOW_SIZE}
+      windowSize={LIST_WINDOW_SIZE}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
       ListHeaderComponent={<OverviewSummary schedule={schedule} overview={overview} />}
       renderSectionHeader={({ section }) => renderHeader(section)}

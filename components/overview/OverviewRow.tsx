@@ -2,7 +2,6 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeVariance } from '@/components/editor/variance';
 import { Badge } from '@/components/ui/Badge';
 import { ColorMark } from '@/components/ui/ColorMark';
 import { ListRow } from '@/components/ui/ListRow';
@@ -15,6 +14,7 @@ import type { EpochDay } from '@/types/project.types';
 import type { Schedule, ScheduledTask, WorkCalendar } from '@/types/schedule.types';
 import { joinDetails } from '@/utils/joinDetails';
 
+import { describeVariance } from './describeVariance';
 import type { SectionKey } from './overviewSections';
 
 interface OverviewRowProps {
@@ -26,15 +26,15 @@ interface OverviewRowProps {
 
 /** A delay counts working days, as the baseline variance does. A countdown counts calendar days. */
 function describeUrgency(
-  t: TFunction,
   sectionKey: SectionKey,
   { task, start, end, percentDone }: ScheduledTask,
   calendar: WorkCalendar,
   today: EpochDay,
+  t: TFunction,
 ): { label: string; tone: Tone } {
-  if (sectionKey === 'overdue') return describeVariance(t, countDelayDays(calendar, end, today));
+  if (sectionKey === 'overdue') return describeVariance(countDelayDays(calendar, end, today), t);
   if (sectionKey === 'missedDeadlines') {
-    return describeVariance(t, countDelayDays(calendar, task.deadline ?? end, end));
+    return describeVariance(countDelayDays(calendar, task.deadline ?? end, end), t);
   }
   if (percentDone > 0) return { label: t('fields.statuses.inProgress'), tone: 'action' };
   if (start < today) return { label: t('fields.statuses.notStarted'), tone: 'warning' };
@@ -53,7 +53,7 @@ export function OverviewRow({
   const today = useToday();
   const scheduledTask = getScheduledTask(schedule, taskIndex);
   const { task, percentDone } = scheduledTask;
-  const urgency = describeUrgency(t, sectionKey, scheduledTask, schedule.calendar, today);
+  const urgency = describeUrgency(sectionKey, scheduledTask, schedule.calendar, today, t);
   const subtitle = joinDetails([
     formatter.formatShortDateRange(scheduledTask),
     percentDone > 0 && formatter.formatPercent(percentDone),

@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { describeVariance } from '@/components/editor/variance';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { StatCard } from '@/components/ui/StatCard';
+import { StatisticCard } from '@/components/ui/StatisticCard';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { countWorkingDays } from '@/core/calendar/workCalendar';
@@ -15,6 +14,8 @@ import type { ProjectOverview } from '@/core/schedule/overview';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useToday } from '@/hooks/useToday';
 import type { Schedule } from '@/types/schedule.types';
+
+import { describeVariance } from './describeVariance';
 
 interface OverviewSummaryProps {
   readonly schedule: Schedule;
@@ -33,16 +34,16 @@ export function OverviewSummary({ schedule, overview }: OverviewSummaryProps): R
     <View style={styles.summary}>
       <EndDateCard schedule={schedule} overview={overview} />
       <View style={styles.statistics}>
-        <StatCard
+        <StatisticCard
           value={`${formatNumber(overview.doneLeafCount)}/${formatNumber(overview.leafCount)}`}
           label={t('overview.tasksDone')}
         />
-        <StatCard
+        <StatisticCard
           value={formatNumber(overdueCount)}
           label={t('fields.statuses.overdue')}
           color={overdueCount > 0 ? 'statusError' : undefined}
         />
-        <StatCard value={formatNumber(remainingDayCount)} label={t('overview.daysLeft')} />
+        <StatisticCard value={formatNumber(remainingDayCount)} label={t('overview.daysLeft')} />
       </View>
     </View>
   );
@@ -60,7 +61,7 @@ function EndDateCard({ schedule: { project }, overview }: OverviewSummaryProps):
       <View style={styles.endRow}>
         <Text variant="pageTitle">{formatDate(overview.end)}</Text>
         {overview.varianceDays !== null && (
-          <Badge {...describeVariance(t, overview.varianceDays)} />
+          <Badge {...describeVariance(overview.varianceDays, t)} />
         )}
       </View>
       {baselineEnd !== null && (

@@ -2,13 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Section } from '@/components/layout/Section';
-import { OptionSheet } from '@/components/overlay/OptionSheet';
 import { DateFormatRow } from '@/components/settings/DateFormatRow';
-import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { SelectRow } from '@/components/ui/SelectRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useOverlay } from '@/hooks/useOverlay';
-import { LABEL_FIELDS, type LabelField, type ProjectSettings } from '@/types/project.types';
+import { LABEL_FIELDS, type ProjectSettings } from '@/types/project.types';
 
 interface ChartSectionProps {
   readonly settings: ProjectSettings;
@@ -17,6 +15,10 @@ interface ChartSectionProps {
 
 export function ChartSection({ settings, onChange }: ChartSectionProps): ReactNode {
   const { t } = useTranslation();
+  const labelFieldOptions = LABEL_FIELDS.map((value) => ({
+    value,
+    label: t(`fields.names.${value}`),
+  }));
   return (
     <Section label={t('project.chart.title')}>
       <RowGroup>
@@ -25,44 +27,23 @@ export function ChartSection({ settings, onChange }: ChartSectionProps): ReactNo
           onChange={(dateFormat) => onChange({ dateFormat })}
         />
         <SwitchRow
-          title={t('project.chart.weekNumbers')}
+          label={t('project.chart.weekNumbers')}
           value={settings.showWeekNumbers}
           onChange={(showWeekNumbers) => onChange({ showWeekNumbers })}
         />
-        <LabelFieldRow
-          title={t('project.chart.leftLabel')}
+        <SelectRow
+          label={t('project.chart.leftLabel')}
+          options={labelFieldOptions}
           value={settings.leftLabelField}
           onChange={(leftLabelField) => onChange({ leftLabelField })}
         />
-        <LabelFieldRow
-          title={t('project.chart.rightLabel')}
+        <SelectRow
+          label={t('project.chart.rightLabel')}
+          options={labelFieldOptions}
           value={settings.rightLabelField}
           onChange={(rightLabelField) => onChange({ rightLabelField })}
         />
       </RowGroup>
     </Section>
   );
-}
-
-interface LabelFieldRowProps {
-  readonly title: string;
-  readonly value: LabelField;
-  readonly onChange: (field: LabelField) => void;
-}
-
-function LabelFieldRow({ title, value, onChange }: LabelFieldRowProps): ReactNode {
-  const { t } = useTranslation();
-  const { showSheet } = useOverlay();
-
-  function showFieldPicker(): void {
-    const options = LABEL_FIELDS.map((field) => ({
-      value: field,
-      label: t(`fields.names.${field}`),
-    }));
-    showSheet(
-      <OptionSheet title={title} options={options} selectedValue={value} onSelect={onChange} />,
-    );
-  }
-
-  return <ListRow title={title} value={t(`fields.names.${value}`)} onPress={showFieldPicker} />;
 }

@@ -16,7 +16,7 @@ export function ResourceActionSheet({ resource }: { readonly resource: Resource 
   const { showSheet, requestConfirmation } = useOverlay();
   const applyEdit = useApplyEdit();
 
-  async function confirmDelete(): Promise<void> {
+  async function confirmDeletion(): Promise<void> {
     const count = countAssignments(project, resource.id);
     const isConfirmed = await requestConfirmation({
       title: t('resources.deleteTitle', { name: resource.name }),
@@ -41,7 +41,7 @@ export function ResourceActionSheet({ resource }: { readonly resource: Resource 
           icon: 'delete-outline',
           label: t('common.delete'),
           isDestructive: true,
-          onPress: () => void confirmDelete(),
+          onPress: () => void confirmDeletion(),
         },
       ]}
     />

@@ -16,6 +16,7 @@ import { useCloseSheet } from '@/hooks/useCloseSheet';
 import { useProjectSnapshot } from '@/hooks/useProjectSnapshot';
 import { useServices } from '@/hooks/useServices';
 import type { Resource } from '@/types/project.types';
+import { describeEditError } from '@/utils/describeEditError';
 
 /** Edits the name and the color of `resource`, or creates a resource if it is undefined. */
 export function ResourceSheet({ resource }: { readonly resource?: Resource }): ReactNode {
@@ -54,7 +55,7 @@ export function ResourceSheet({ resource }: { readonly resource?: Resource }): R
         autoCapitalize="words"
         autoCorrect={false}
         value={name}
-        error={hasSubmitted && nameError ? t(`edit.errors.${nameError}`) : undefined}
+        error={hasSubmitted && nameError ? describeEditError(nameError, t) : undefined}
         onChangeText={setName}
         onSubmitEditing={saveResource}
       />

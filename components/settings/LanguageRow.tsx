@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OptionSheet } from '@/components/overlay/OptionSheet';
-import { ListRow } from '@/components/ui/ListRow';
-import { useOverlay } from '@/hooks/useOverlay';
+import { SelectRow } from '@/components/ui/SelectRow';
 import { useSettings } from '@/hooks/useSettings';
 import { LANGUAGES } from '@/locales/languages';
 import { LANGUAGE_CODES, type AppSettings } from '@/types/settings.types';
@@ -21,30 +19,19 @@ function listLanguageSettings(): LanguageSetting[] {
 
 export function LanguageRow(): ReactNode {
   const { t } = useTranslation();
-  const { showSheet } = useOverlay();
   const { settings, updateSettings } = useSettings();
 
   function getLabel(language: LanguageSetting): string {
     return language === 'system' ? t('settings.themes.system') : LANGUAGES[language].nativeName;
   }
 
-  function showLanguageSheet(): void {
-    showSheet(
-      <OptionSheet
-        title={t('settings.language')}
-        options={listLanguageSettings().map((value) => ({ value, label: getLabel(value) }))}
-        selectedValue={settings.language}
-        onSelect={(language) => updateSettings({ language })}
-      />,
-    );
-  }
-
   return (
-    <ListRow
+    <SelectRow
       icon="translate"
-      title={t('settings.language')}
-      value={getLabel(settings.language)}
-      onPress={showLanguageSheet}
+      label={t('settings.language')}
+      options={listLanguageSettings().map((value) => ({ value, label: getLabel(value) }))}
+      value={settings.language}
+      onChange={(language) => updateSettings({ language })}
     />
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { estimateLabelWidth } from '@/components/editor/estimateLabelWidth';
+import { estimateLabelWidth } from '@/components/ui/estimateLabelWidth';
 import { createRowStyles } from '@/components/ui/rowStyles';
 import { SegmentedControl, type SegmentOption } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';

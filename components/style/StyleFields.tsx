@@ -51,8 +51,8 @@ export function StyleFields({
           onChange={(fontSize) => onChange({ fontSize })}
         />
         <SwitchRow
-          title={t('style.shadow')}
-          subtitle={isMixed('shadow') ? t('style.mixed') : undefined}
+          label={t('style.shadow')}
+          description={isMixed('shadow') ? t('style.mixed') : undefined}
           value={value.shadow}
           onChange={(shadow) => onChange({ shadow })}
         />

@@ -11,6 +11,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useWindowClass } from '@/hooks/useWindowClass';
 import type { TaskPreview, TaskTiming } from '@/types/form.types';
 import type { EpochDay } from '@/types/project.types';
+import { describeEditError } from '@/utils/describeEditError';
 
 const END_ERROR_KEYS = {
   endBeforeStart: 'task.errors.endBeforeStart',
@@ -69,7 +70,7 @@ export function DateFields({ timing, preview, isDisabled, onChange }: DateFields
           />
         )}
       </View>
-      <FieldError message={preview.error && t(`edit.errors.${preview.error}`, { ...LIMITS })} />
+      <FieldError message={preview.error && describeEditError(preview.error, t)} />
       {notice ? <Banner tone="action" isRounded message={notice} /> : null}
     </>
   );

@@ -12,12 +12,12 @@ import {
   removePredecessor,
   setLag,
 } from '@/core/forms/taskTiming';
-import { LIMITS } from '@/core/limits';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useOverlay } from '@/hooks/useOverlay';
 import type { EditError } from '@/types/edit.types';
 import type { TaskPreview, TaskTarget, TaskTiming } from '@/types/form.types';
 import type { Project } from '@/types/project.types';
+import { describeEditError } from '@/utils/describeEditError';
 
 import { PredecessorRow } from './PredecessorRow';
 import { listTaskOptions } from './taskOptions';
@@ -37,7 +37,7 @@ export function PredecessorSection(props: PredecessorSectionProps): ReactNode {
   const formatter = useFormatter(project.dateFormat);
   const [error, setError] = useState<EditError>();
 
-  function changeIfValid(nextTiming: TaskTiming): void {
+  function changeTimingIfValid(nextTiming: TaskTiming): void {
     const nextError = previewTiming(project, target, nextTiming).error;
     setError(nextError);
     if (!nextError) onChange(nextTiming);
@@ -57,16 +57,13 @@ export function PredecessorSection(props: PredecessorSectionProps): ReactNode {
         title={t('task.predecessors.title')}
         options={options}
         emptyMessage={t('task.predecessors.empty')}
-        onSelect={(taskId) => changeIfValid(addPredecessor(timing, taskId))}
+        onSelect={(taskId) => changeTimingIfValid(addPredecessor(timing, taskId))}
       />,
     );
   }
 
   return (
-    <Section
-      label={t('task.predecessors.title')}
-      error={error && t(`edit.errors.${error}`, { ...LIMITS })}
-    >
+    <Section label={t('task.predecessors.title')} error={error && describeEditError(error, t)}>
       <RowGroup>
         {timing.predecessors.map((predecessor) => (
           <PredecessorRow
@@ -74,7 +71,7 @@ export function PredecessorSection(props: PredecessorSectionProps): ReactNode {
             schedule={preview.schedule}
             predecessor={predecessor}
             onChangeLag={(lagDays) =>
-              changeIfValid(setLag(timing, preview, predecessor.taskId, lagDays))
+              changeTimingIfValid(setLag(timing, preview, predecessor.taskId, lagDays))
             }
             onRemove={() => removeLink(predecessor.taskId)}
           />

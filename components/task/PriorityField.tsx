@@ -3,12 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Section } from '@/components/layout/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { LIMITS } from '@/core/limits';
-
-const PRIORITIES = Array.from(
-  { length: LIMITS.maxPriority - LIMITS.minPriority + 1 },
-  (_, index) => LIMITS.minPriority + index,
-);
+import { LIMITS, PRIORITIES } from '@/core/limits';
 
 interface PriorityFieldProps {
   readonly value: number;

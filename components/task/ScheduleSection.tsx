@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeVariance } from '@/components/editor/variance';
 import { Section } from '@/components/layout/Section';
 import { DateSheet } from '@/components/overlay/DateSheet';
+import { describeVariance } from '@/components/overview/describeVariance';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -69,7 +69,7 @@ export function ScheduleSection({
           <ListRow
             title={t('fields.names.variance')}
             subtitle={formatDateRange(baseline)}
-            trailing={<Badge {...describeVariance(t, varianceDays)} />}
+            trailing={<Badge {...describeVariance(varianceDays, t)} />}
           />
         )}
       </RowGroup>

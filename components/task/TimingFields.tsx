@@ -62,7 +62,7 @@ export function TimingFields({ kind, form, preview, onChange }: TimingFieldsProp
       {kind === 'milestone' && (
         <RowGroup>
           <SwitchRow
-            title={t('fields.statuses.done')}
+            label={t('fields.statuses.done')}
             value={form.percentDone === 100}
             onChange={(isDone) => onChange({ percentDone: isDone ? 100 : 0 })}
           />

@@ -41,7 +41,7 @@ function createInitialState(
     if (!draft) throw new Error(`The open project has no taskId "${params.taskId}"`);
     return { target: params, initialForm: createTaskForm(draft, decimalSeparator) };
   }
-  const { draftName: name, type, afterTaskId: belowTaskId, linkToPrevious } = params;
+  const { draftName: name, type, belowTaskId, linkToPrevious } = params;
   const draft = createTaskDraft(project, { name, type, belowTaskId, linkToPrevious });
   return {
     target: { taskId: null, belowTaskId },

@@ -8,7 +8,6 @@ import { MAX_COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { RADIUS, SHADOWS, SPACING, type ColorName } from '@/constants/theme';
 import type { ChartScenes } from '@/contexts/ChartSceneContext';
 import { diffWorkingDays } from '@/core/calendar/workCalendar';
-import { LIMITS } from '@/core/limits';
 import { clamp } from '@/core/math';
 import { getTaskRange } from '@/core/schedule/scheduledTask';
 import { useChartScenes } from '@/hooks/canvas/useChartScenes';
@@ -16,6 +15,7 @@ import type { DragMotion } from '@/hooks/canvas/useDragTracker';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import type { PreviewOfType } from '@/types/canvas.types';
 import type { ChartScene } from '@/types/chart.types';
+import { describeEditError } from '@/utils/describeEditError';
 
 interface DragTooltipProps {
   readonly preview: PreviewOfType<'dates' | 'link'>;
@@ -61,7 +61,7 @@ function describeLink(
   if (targetRowIndex === null) return { title: t('chart.linkHint') };
   const { name } = schedule.project.tasks[rows.items[targetRowIndex].taskIndex];
   if (error === null) return { title: t('chart.linkTo', { name }) };
-  return { title: name, detail: t(`edit.errors.${error}`, { ...LIMITS }), isWarning: true };
+  return { title: name, detail: describeEditError(error, t), isWarning: true };
 }
 
 /** States the result of the current drag above the finger. */

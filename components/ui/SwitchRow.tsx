@@ -14,14 +14,14 @@ const THUMB_TRAVEL = 18;
 const TRACK_PADDING = 2;
 
 interface SwitchRowProps {
-  readonly title: string;
-  readonly subtitle?: string;
+  readonly label: string;
+  readonly description?: string;
   readonly value: boolean;
   readonly onChange: (value: boolean) => void;
 }
 
 /** The whole row is the switch's touch target. */
-export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps): ReactNode {
+export function SwitchRow({ label, description, value, onChange }: SwitchRowProps): ReactNode {
   const rowStyles = useThemedStyles(createRowStyles);
   const styles = useThemedStyles(createStyles);
   const thumbStyle = useAnimatedStyle(() => ({
@@ -32,14 +32,14 @@ export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps):
   return (
     <Touchable
       role="switch"
-      label={title}
-      accessibilityHint={subtitle}
+      label={label}
+      accessibilityHint={description}
       aria-checked={value}
       onPress={() => onChange(!value)}
       style={rowStyles.row}
       pressedStyle={rowStyles.pressed}
     >
-      <RowText title={title} subtitle={subtitle} />
+      <RowText title={label} subtitle={description} />
       <View style={[styles.track, value && styles.checkedTrack]}>
         <Animated.View style={[styles.thumb, thumbStyle]} />
       </View>

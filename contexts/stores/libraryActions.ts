@@ -41,7 +41,7 @@ export function createLibraryActions({
   showToast,
   t,
 }: LibraryActionDependencies): LibraryActions {
-  function unwrapOrReport(result: ReadResult<ProjectDocument>): ProjectDocument | null {
+  function unwrapDocument(result: ReadResult<ProjectDocument>): ProjectDocument | null {
     if (result.ok) return result.value;
     showToast({ message: t('storage.openFailed') });
     return null;
@@ -57,7 +57,7 @@ export function createLibraryActions({
   }
 
   function setDeletedAt(projectId: string, deletedAt: Timestamp | null): void {
-    const document = unwrapOrReport(library.readDocument(projectId));
+    const document = unwrapDocument(library.readDocument(projectId));
     if (document) library.saveDocument({ ...document, deletedAt });
   }
 
@@ -82,7 +82,7 @@ export function createLibraryActions({
       return project.id;
     },
     duplicateProject: (projectId) => {
-      const document = unwrapOrReport(library.readDocument(projectId));
+      const document = unwrapDocument(library.readDocument(projectId));
       return document && saveCopy(document, 'storage.copyTitle');
     },
     deleteProject: (projectId) => setDeletedAt(projectId, clock.getTimestamp()),
@@ -91,7 +91,7 @@ export function createLibraryActions({
       if (!library.purgeProject(projectId)) showToast({ message: t('storage.deleteFailed') });
     },
     recoverProject: (projectId) => {
-      const document = unwrapOrReport(readPreviousProjectDocument(fileStorage, projectId));
+      const document = unwrapDocument(readPreviousProjectDocument(fileStorage, projectId));
       return document && saveCopy(document, 'storage.restoredTitle');
     },
     importDocument,

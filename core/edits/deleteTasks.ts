@@ -34,7 +34,7 @@ export function deleteTasks(project: Project, { taskIds }: { taskIds: TaskIds })
     (_link, index) => isKept[graph.fromIndices[index]] && isKept[graph.toIndices[index]],
   );
 
-  function keepUnattached<Item extends { taskId: string | null }>(
+  function removeAttachedItems<Item extends { taskId: string | null }>(
     items: readonly Item[],
   ): readonly Item[] {
     const keptItems = items.filter(({ taskId }) => taskId === null || !deletedIds.has(taskId));
@@ -44,7 +44,7 @@ export function deleteTasks(project: Project, { taskIds }: { taskIds: TaskIds })
   return applyChangesAndCascade(project, {
     tasks,
     links: reuseIfEqual(project.links, links),
-    assignments: keepUnattached(project.assignments),
-    annotations: keepUnattached(project.annotations),
+    assignments: removeAttachedItems(project.assignments),
+    annotations: removeAttachedItems(project.annotations),
   });
 }

@@ -71,7 +71,7 @@ export function chainTasks(
   return applyChangesAndCascade(project, { links: project.links.concat(newLinks) });
 }
 
-function touchesAny(link: Link, taskIds: ReadonlySet<string>): boolean {
+function involvesAnyTask(link: Link, taskIds: ReadonlySet<string>): boolean {
   return taskIds.has(link.fromTaskId) || taskIds.has(link.toTaskId);
 }
 
@@ -82,7 +82,7 @@ export function unlinkTasks(project: Project, { taskIds }: { taskIds: TaskIds })
     (link) => !ids.has(link.fromTaskId) || !ids.has(link.toTaskId),
   );
   if (links.length < project.links.length) return applyChanges(project, { links });
-  return applyChanges(project, { links: links.filter((link) => !touchesAny(link, ids)) });
+  return applyChanges(project, { links: links.filter((link) => !involvesAnyTask(link, ids)) });
 }
 
 export function removeLink(project: Project, { linkId }: { linkId: string }): EditResult {

@@ -1,4 +1,5 @@
 import { createWorkCalendar, diffWorkingDays } from '@/core/calendar/workCalendar';
+import { sortDistinctNumbers } from '@/core/math';
 import { computeSchedule } from '@/core/schedule/computeSchedule';
 import { filterLeafIndices } from '@/core/schedule/scheduledTask';
 import type { EditResult } from '@/types/edit.types';
@@ -17,8 +18,7 @@ interface UpdateSettingsArguments {
 
 /** Returns the distinct `values` in ascending order, or `current` if they equal it. */
 function mergeNumberSet(current: readonly number[], values = current): readonly number[] {
-  const sortedValues = [...new Set(values)].sort((first, second) => first - second);
-  return values === current ? current : reuseIfEqual(current, sortedValues);
+  return values === current ? current : reuseIfEqual(current, sortDistinctNumbers(values));
 }
 
 function mergeSettings(project: Project, patch: Partial<ProjectSettings>): ProjectSettings {

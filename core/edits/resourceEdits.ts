@@ -30,15 +30,15 @@ export function getNextResourceColor(resources: readonly Resource[]): HexColor {
   return BAR_PALETTE[resources.length % BAR_PALETTE.length];
 }
 
-/** Matches each of `people` by name or creates them. `resourceIds` is parallel to `people`. */
+/** Matches each of `newResources` by name or creates them. `resourceIds` is parallel to `newResources`. */
 export function resolveResources(
   project: Project,
-  people: readonly NewResource[],
+  newResources: readonly NewResource[],
   createId: IdGenerator,
 ): { resources: readonly Resource[]; resourceIds: string[] } {
   const resources = project.resources.slice();
   const idByNameKey = new Map(resources.map(({ id, name }) => [getResourceNameKey(name), id]));
-  const resourceIds = people.map(({ name, color }) => {
+  const resourceIds = newResources.map(({ name, color }) => {
     const existingId = idByNameKey.get(getResourceNameKey(name));
     if (existingId !== undefined) return existingId;
     const id = createId();
@@ -113,8 +113,10 @@ export function changeAssignments(
   changes: AssignmentChanges,
 ): Pick<Project, 'resources' | 'assignments'> {
   const { addedResourceIds = [], removedResourceIds = [], newResourceNames = [] } = changes;
-  const people = newResourceNames.filter((name) => name.trim() !== '').map((name) => ({ name }));
-  const { resources, resourceIds } = resolveResources(project, people, changes.createId);
+  const newResources = newResourceNames
+    .filter((name) => name.trim() !== '')
+    .map((name) => ({ name }));
+  const { resources, resourceIds } = resolveResources(project, newResources, changes.createId);
   const knownIds = new Set(resources.map((resource) => resource.id));
   const addedIds = addedResourceIds.concat(resourceIds).filter((id) => knownIds.has(id));
   const removedIds = new Set(removedResourceIds);

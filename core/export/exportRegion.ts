@@ -11,8 +11,8 @@ const MAX_FITTED_DAY_WIDTH = 48;
 const MAX_FIT_ITERATIONS = 5;
 /** The iteration approaches its target from above, so the target lies this far inside the limit. */
 const FIT_TOLERANCE = 8;
-/** The share of the width that the days keep when labels and annotations are very wide. */
-const MIN_TIMELINE_SHARE = 0.25;
+/** The fraction of the width that the days keep when labels and annotations are very wide. */
+const MIN_TIMELINE_FRACTION = 0.25;
 
 /** Returns the exported rows. The whole chart includes empty rows for annotations below the last. */
 export function getExportedRows(scene: ChartScene, range: VisibleRange | null): VerticalSpan {
@@ -52,7 +52,7 @@ export function* fitDayWidth(
     const spanWidth = (yield* measureExportedSpan({ ...scene, dayWidth }, null)).width;
     const slope = (spanWidth - previous.spanWidth) / (dayWidth - previous.dayWidth);
     if (spanWidth <= width || slope <= 0 || dayWidth === minDayWidth) break;
-    minDayWidth ??= (MIN_TIMELINE_SHARE * width) / slope;
+    minDayWidth ??= (MIN_TIMELINE_FRACTION * width) / slope;
     previous = { dayWidth, spanWidth };
     dayWidth = Math.max(dayWidth - (spanWidth - width + FIT_TOLERANCE) / slope, minDayWidth);
   }

@@ -30,8 +30,8 @@ const PAPER_DIMENSIONS: Record<PaperSize, Size> = {
 /** A drawing of the full paper height overflows onto a blank page in both print engines. */
 const USABLE_HEIGHT_RATIO = 0.95;
 const MIN_ROW_HEIGHT = 30;
-const MAX_NAME_SHARE = 0.26;
-const MAX_TABLE_SHARE = 0.64;
+const MAX_NAME_FRACTION = 0.26;
+const MAX_TABLE_FRACTION = 0.64;
 /** Absorbs the floating-point error of a span that ends exactly on a tile edge. */
 const TILE_TOLERANCE = 0.01;
 
@@ -113,10 +113,10 @@ export function* layOutPdf(source: ExportSource, pageSetup: PageSetup): Job<Expo
 
   const rows = getExportedRows(scene, visibleRange);
   const rowRange = getRowsInWindow(scene, rows);
-  const allColumns = yield* measureColumns(source, rowRange, frameWidth * MAX_NAME_SHARE);
+  const allColumns = yield* measureColumns(source, rowRange, frameWidth * MAX_NAME_FRACTION);
   const [columns, ...otherTables] = splitColumns(
     allColumns,
-    frameWidth * MAX_TABLE_SHARE,
+    frameWidth * MAX_TABLE_FRACTION,
     frameWidth,
   );
   const width = frameWidth - getTableWidth(columns);

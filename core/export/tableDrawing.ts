@@ -16,7 +16,7 @@ type CellPlacement = Pick<ChartText, 'x' | 'width' | 'alignment'>;
 
 const WRAPPED_LINE_HEIGHT = 13;
 
-function placeCells(columns: readonly TableColumn[]): CellPlacement[] {
+function layOutCells(columns: readonly TableColumn[]): CellPlacement[] {
   let columnEnd = TABLE_PADDING;
   return columns.map(({ field, width }) => {
     const x = columnEnd + CELL_PADDING;
@@ -43,7 +43,7 @@ function fitCellText(cell: ChartText): ChartText[] {
 
 export function drawColumnTitles({ colors }: ChartScene, columns: readonly TableColumn[]): Drawing {
   const style = { ...BOLD_FONT, y: 0, height: HEADER_HEIGHT, color: colors.foregroundSubtle };
-  const texts = placeCells(columns).flatMap((placement, index) =>
+  const texts = layOutCells(columns).flatMap((placement, index) =>
     fitCellText({ ...style, ...placement, text: columns[index].title }),
   );
   return { paths: [], texts };
@@ -56,7 +56,7 @@ export function drawTableRows(
   rows: readonly RowLayout[],
 ): Drawing {
   const { colors, today } = scene;
-  const placements = placeCells(columns);
+  const placements = layOutCells(columns);
   const height = getRowHeight(scene);
   const icons: LayeredPath[] = [];
 

@@ -5,6 +5,8 @@ import type { LinkType } from '@/types/import.types';
 
 export const MSPDI_PRIORITY = { default: 500, step: 200 } as const;
 export const MSPDI_MINUTES_PER_DAY = 480;
+/** The `Type` of a calendar `Exception` that applies to consecutive days. */
+export const MSPDI_DAILY_RECURRENCE_TYPE = 1;
 /** `LinkLag` counts tenths of a minute. */
 export const MSPDI_LAG_UNITS_PER_MINUTE = 10;
 

@@ -1,8 +1,7 @@
 import { createProject } from '@/core/defaults';
 import { applyChanges, rejectEdit } from '@/core/edits/editResult';
 import { findSettingsError } from '@/core/edits/validation';
-import { applyTemplate } from '@/core/templates/applyTemplate';
-import type { TemplateTextKey } from '@/core/templates/templateDefinitions';
+import { applyTemplate, type TextLookup } from '@/core/templates/applyTemplate';
 import type { EditResult } from '@/types/edit.types';
 import type { DateFormat, EpochDay, IdGenerator, TemplateId } from '@/types/project.types';
 
@@ -15,7 +14,7 @@ export interface NewProjectForm {
 
 interface NewProjectOptions {
   readonly dateFormat: DateFormat;
-  readonly getText: (key: TemplateTextKey) => string;
+  readonly getText: TextLookup;
   readonly createId: IdGenerator;
 }
 

@@ -1,3 +1,4 @@
+import { sortDistinctNumbers } from '@/core/math';
 import type { EpochDay, Holiday, Project, ProjectSettings, Weekday } from '@/types/project.types';
 
 export function createSettingsForm(project: Project): ProjectSettings {
@@ -14,13 +15,9 @@ export function createSettingsForm(project: Project): ProjectSettings {
   };
 }
 
-function insertDistinctSorted(values: readonly number[], value: number): number[] {
-  return [...new Set([...values, value])].sort((first, second) => first - second);
-}
-
 /** Returns null if `weekday` is the only working weekday, which cannot be turned off. */
 export function toggleWeekday(weekdays: readonly Weekday[], weekday: Weekday): Weekday[] | null {
-  if (!weekdays.includes(weekday)) return insertDistinctSorted(weekdays, weekday);
+  if (!weekdays.includes(weekday)) return sortDistinctNumbers([...weekdays, weekday]);
   const remainingWeekdays = weekdays.filter((other) => other !== weekday);
   return remainingWeekdays.length > 0 ? remainingWeekdays : null;
 }
@@ -34,7 +31,7 @@ export function upsertHoliday(holidays: readonly Holiday[], holiday: Holiday): H
 }
 
 export function addExtraWorkingDate(dates: readonly EpochDay[], date: EpochDay): EpochDay[] {
-  return insertDistinctSorted(dates, date);
+  return sortDistinctNumbers([...dates, date]);
 }
 
 /** Whether saving `form` must ask if the tasks move with the start date. */

@@ -93,10 +93,10 @@ function findLoopingLinkIndices(graph: DependencyGraph): Set<number> {
  * Splits `links` into an acyclic set and the links that would close a loop, in near-linear time.
  * A link to the same task, an ancestor or a descendant is a loop. Each link must refer to `tasks`.
  */
-export function dropLoopingLinks<LinkType extends Link>(
+export function dropLoopingLinks<LinkRecord extends Link>(
   tasks: readonly Task[],
-  links: readonly LinkType[],
-): { links: readonly LinkType[]; droppedLinks: readonly LinkType[] } {
+  links: readonly LinkRecord[],
+): { links: readonly LinkRecord[]; droppedLinks: readonly LinkRecord[] } {
   const graph = getDependencyGraph({ tasks, links });
   if (!graph.hasLoop) return { links, droppedLinks: [] };
   const loopingIndices = findLoopingLinkIndices(graph);

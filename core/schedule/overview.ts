@@ -4,7 +4,7 @@ import type { DateRange, EpochDay } from '@/types/project.types';
 import type { Schedule, WorkCalendar } from '@/types/schedule.types';
 
 import { getProjectVarianceDays } from './baseline';
-import { filterLeafIndices, getTaskRange } from './scheduledTask';
+import { filterLeafIndices, getTaskRange, sortIndicesByStart } from './scheduledTask';
 import { isDeadlineMissed, isTaskOverdue } from './status';
 
 /** Each list holds task indices, sorted by start. Only `missedDeadlineIndices` has parents. */
@@ -44,12 +44,7 @@ function findMissedDeadlineIndices(schedule: Schedule): number[] {
 
 export function computeOverview(schedule: Schedule, today: EpochDay): ProjectOverview {
   const { tasks } = schedule.project;
-  const { starts } = schedule.times;
   const nextTwoWeeks = getNextTwoWeeks(today);
-
-  function sortByStart(taskIndices: number[]): number[] {
-    return taskIndices.sort((first, second) => starts[first] - starts[second] || first - second);
-  }
 
   const leafIndices = filterLeafIndices(schedule, () => true);
   const unfinished = leafIndices.filter((index) => tasks[index].percentDone < 100);
@@ -67,9 +62,9 @@ export function computeOverview(schedule: Schedule, today: EpochDay): ProjectOve
     percentDone: schedule.percentDone,
     leafCount: leafIndices.length,
     doneLeafCount: leafIndices.length - unfinished.length,
-    overdueIndices: sortByStart(overdue),
-    missedDeadlineIndices: sortByStart(findMissedDeadlineIndices(schedule)),
-    nextMilestoneIndices: sortByStart(nextMilestones),
-    upcomingIndices: sortByStart(upcoming),
+    overdueIndices: sortIndicesByStart(schedule, overdue),
+    missedDeadlineIndices: sortIndicesByStart(schedule, findMissedDeadlineIndices(schedule)),
+    nextMilestoneIndices: sortIndicesByStart(schedule, nextMilestones),
+    upcomingIndices: sortIndicesByStart(schedule, upcoming),
   };
 }

@@ -57,3 +57,11 @@ export function filterLeafIndices(
   }
   return leafIndices;
 }
+
+/** Sorts `taskIndices` in place. Tasks with the same start keep the outline order. */
+export function sortIndicesByStart(
+  { times: { starts } }: Schedule,
+  taskIndices: number[],
+): number[] {
+  return taskIndices.sort((first, second) => starts[first] - starts[second] || first - second);
+}

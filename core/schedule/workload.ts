@@ -3,6 +3,8 @@ import { hasChildren } from '@/core/outline/tree';
 import type { Resource } from '@/types/project.types';
 import type { Schedule, WorkdayIndex } from '@/types/schedule.types';
 
+import { sortIndicesByStart } from './scheduledTask';
+
 /** Parents and milestones are listed in `taskIndices` but add no load. */
 export interface Workload {
   readonly resource: Resource;
@@ -77,11 +79,10 @@ function buildStrip(
 
 /** Returns one entry per resource. A strip has one cell per working day, up to `maxCellCount`. */
 export function computeWorkloads(schedule: Schedule, maxCellCount: number): Workload[] {
-  const { starts } = schedule.times;
   const taskIndicesByResourceId = groupTaskIndicesByResourceId(schedule);
   return schedule.project.resources.map((resource) => {
     const taskIndices = taskIndicesByResourceId.get(resource.id) ?? [];
-    taskIndices.sort((first, second) => starts[first] - starts[second] || first - second);
+    sortIndicesByStart(schedule, taskIndices);
     const segments = buildLoadSegments(schedule, taskIndices);
     let assignedDayCount = 0;
     let overbookedDayCount = 0;

@@ -2,7 +2,7 @@ import { parseIsoDate } from '@/core/calendar/epochDay';
 import { computeSchedule } from '@/core/schedule/computeSchedule';
 import { buildProject } from '@/test/support/projectBuilders';
 
-import { countOverdueTasks, summarizeSchedule } from './projectSummary';
+import { countTasksDueBefore, summarizeSchedule } from './projectSummary';
 
 const PROJECT = buildProject({
   tasks: [
@@ -25,5 +25,5 @@ test.each([
 ])('on %s counts %i unfinished leaves as overdue', (today, expectedCount) => {
   const summary = summarizeSchedule(computeSchedule(PROJECT));
 
-  expect(countOverdueTasks(summary, parseIsoDate(today))).toBe(expectedCount);
+  expect(countTasksDueBefore(summary, parseIsoDate(today))).toBe(expectedCount);
 });

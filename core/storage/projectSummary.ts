@@ -22,6 +22,6 @@ export function summarizeSchedule(schedule: Schedule): ProjectSummary {
   };
 }
 
-export function countOverdueTasks({ dueCounts }: ProjectSummary, today: EpochDay): number {
+export function countTasksDueBefore({ dueCounts }: ProjectSummary, today: EpochDay): number {
   return dueCounts.reduce((sum, { date, taskCount }) => (date < today ? sum + taskCount : sum), 0);
 }

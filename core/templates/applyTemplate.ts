@@ -10,7 +10,7 @@ import {
   type TemplateTextKey,
 } from './templateDefinitions';
 
-type TextLookup = (key: TemplateTextKey) => string;
+export type TextLookup = (key: TemplateTextKey) => string;
 
 function buildTasks(
   groups: readonly TemplateGroup[],

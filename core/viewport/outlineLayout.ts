@@ -57,9 +57,9 @@ export function computeOutlineLayout(
   const otherColumns = columns.filter(({ field }) => field !== 'name');
   const precedingColumns = otherColumns.slice(0, Math.max(nameIndex, 0));
   const minNameWidth = Math.max(COMPACT_OUTLINE_WIDTH, Math.floor(width * MIN_NAME_RATIO));
-  const spareWidth = width - minNameWidth;
+  const availableWidth = width - minNameWidth;
   const canPinPreceding =
-    sumWidths(otherColumns) <= spareWidth || sumWidths(precedingColumns) <= spareWidth / 2;
+    sumWidths(otherColumns) <= availableWidth || sumWidths(precedingColumns) <= availableWidth / 2;
 
   const leadingColumns = canPinPreceding ? precedingColumns : [];
   const scrollingColumns = otherColumns.slice(leadingColumns.length);

@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { DAYS_PER_WEEK, formatIsoDate, parseIsoDate } from '@/core/calendar/epochDay';
 import { getWeekStart } from '@/core/calendar/weeks';
 import { clamp } from '@/core/math';
@@ -12,10 +14,9 @@ import { getLocalDay } from '@/utils/localDay';
 
 import { LATE_TASK, SAMPLE_PLANS } from './samplePlans';
 
-const MINUTE_MS = 60_000;
 const REFERENCE_MONDAY = parseIsoDate('2027-01-04');
 
-/** Sets each `percentDone` to the elapsed share of the task at noon of `today`, in steps of 10. */
+/** Sets each `percentDone` to the elapsed fraction of the task at noon of `today`, in steps of 10. */
 function applyElapsedProgress(project: Project, today: EpochDay): Project {
   const tasks = listScheduledTasks(computeSchedule(project)).map(({ task, start, end }) => {
     if (task.name === LATE_TASK.name) return { ...task, ...LATE_TASK };
@@ -36,7 +37,7 @@ export function addSampleProjects({ clock, fileStorage }: Services): void {
     if (!isProjectAbsent(fileStorage, project.id)) continue;
     writeProjectDocument(
       fileStorage,
-      createProjectDocument(project, now - minutesSinceEdit * MINUTE_MS),
+      createProjectDocument(project, now - minutesSinceEdit * millisecondsInMinute),
     );
   }
 }

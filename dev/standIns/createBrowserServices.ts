@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK } from '@/core/calendar/epochDay';
 import type {
   HapticsService,
   LocalizationService,
@@ -13,8 +14,6 @@ import { browserPrinting } from './browserPrinting';
 import { browserExportCache, browserSharing } from './browserSharing';
 import { BrowserShortcutListener } from './BrowserShortcutListener';
 import { createBrowserFileStorage } from './createBrowserFileStorage';
-
-const DAYS_PER_WEEK = 7;
 
 const browserHaptics: HapticsService = {
   playSelection: () => {},

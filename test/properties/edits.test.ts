@@ -145,12 +145,12 @@ test('a slip of one day more than the slack moves the project end by exactly one
 
 test('a new link is allowed exactly when it creates no loop', () => {
   checkFinalSnapshot((project) => {
-    const misjudgedLinks = buildAllLinks(project).filter((link) => {
+    const misclassifiedLinks = buildAllLinks(project).filter((link) => {
       const error = findLinkError(project, link);
       const isLoopReported = error !== null && error !== 'duplicateLink';
       return isLoopReported !== hasLeafCycle(project, [...project.links, link]);
     });
-    expect(misjudgedLinks).toEqual([]);
+    expect(misclassifiedLinks).toEqual([]);
   });
 });
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { ToolButton } from '@/components/ui/ToolButton';
+import { CaptionedIconButton } from '@/components/ui/CaptionedIconButton';
 import { OPACITY } from '@/constants/theme';
 import { useProjectSelector } from '@/hooks/useProjectSelector';
 
@@ -18,7 +18,7 @@ interface CommandToolButtonProps {
 export function CommandToolButton({ commandId, style }: CommandToolButtonProps): ReactNode {
   const controlProps = useCommand(commandId);
   const isBlocked = useProjectSelector((state) => isBlockedBySort(COMMANDS[commandId], state));
-  return <ToolButton {...controlProps} style={[style, isBlocked && styles.blocked]} />;
+  return <CaptionedIconButton {...controlProps} style={[style, isBlocked && styles.blocked]} />;
 }
 
 const styles = StyleSheet.create({ blocked: { opacity: OPACITY.disabled } });

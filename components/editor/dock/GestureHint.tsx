@@ -23,8 +23,7 @@ export function GestureHint({ isHidden }: { readonly isHidden: boolean }): React
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const { settings, updateSettings } = useSettings();
-  const { isWide, isShort } = useWindowClass();
-  const isSingleRow = isWide || isShort;
+  const { isSingleRow } = useWindowClass();
   const [isDismissed, setIsDismissed] = useState(settings.hasSeenEditorHint);
   const isChartIdle = useProjectSelector((state) => hasTasks(state) && !isSelecting(state));
   const isVisible = isChartIdle && !isHidden && !isDismissed;

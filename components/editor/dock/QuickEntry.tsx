@@ -2,10 +2,10 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View, type TextInput } from 'react-native';
 
-import { estimateLabelWidth } from '@/components/editor/estimateLabelWidth';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
+import { estimateLabelWidth } from '@/components/ui/estimateLabelWidth';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextField } from '@/components/ui/TextField';
 import { SIZES, SPACING } from '@/constants/theme';
@@ -27,8 +27,7 @@ export function QuickEntry({
   const { draft, isDirty, updateDraft, submitDraft, closeEntry, openDetails } = controller;
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
-  const { isWide, isShort } = useWindowClass();
-  const isSingleRow = isWide || isShort;
+  const { isSingleRow } = useWindowClass();
   const isMilestone = draft.type === 'milestone';
 
   const inputRef = useRef<TextInput>(null);

@@ -7,11 +7,11 @@ import { CommandToolButton } from '@/components/editor/commands/CommandToolButto
 import { COMMANDS } from '@/components/editor/commands/registry';
 import { isSelecting } from '@/components/editor/commands/selectors';
 import { useCommand } from '@/components/editor/commands/useCommand';
-import { estimateLabelWidth } from '@/components/editor/estimateLabelWidth';
 import { MoreSheet } from '@/components/editor/sheets/MoreSheet';
+import { CaptionedIconButton } from '@/components/ui/CaptionedIconButton';
+import { estimateLabelWidth } from '@/components/ui/estimateLabelWidth';
 import { Icon } from '@/components/ui/Icon';
 import { MAX_COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
-import { ToolButton } from '@/components/ui/ToolButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useOverlay } from '@/hooks/useOverlay';
@@ -68,7 +68,7 @@ export function Toolbar({ width }: { readonly width: number }): ReactNode {
         <CommandToolButton key={commandId} commandId={commandId} style={styles.tool} />
       ))}
       {hasMoreButton && (
-        <ToolButton
+        <CaptionedIconButton
           icon="more-horiz"
           label={t('editor.commands.more')}
           onPress={() =>

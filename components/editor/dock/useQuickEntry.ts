@@ -88,7 +88,7 @@ export function useQuickEntry(
       draftName: name.trim(),
       type,
       linkToPrevious,
-      afterTaskId: findAnchorId(),
+      belowTaskId: findAnchorId(),
     });
   }
 

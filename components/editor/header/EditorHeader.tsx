@@ -32,10 +32,9 @@ export function EditorHeader({ isTyping, onZoom }: EditorHeaderProps): ReactNode
   const navigation = useRootNavigation();
   const { showSheet } = useOverlay();
   const executeCommand = useExecuteCommand();
-  const { isWide, isShort } = useWindowClass();
+  const { isShort, isSingleRow } = useWindowClass();
   const { left, right } = useSafeAreaInsets();
   const rowWidth = useWindowDimensions().width - left - right - 2 * SPACING.xs;
-  const isSingleRow = isWide || isShort;
   return (
     <View style={[styles.header, isShort && styles.shortHeader]}>
       <View style={styles.row}>

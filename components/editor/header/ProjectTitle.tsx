@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useCommand } from '@/components/editor/commands/useCommand';
-import { estimateLabelWidth } from '@/components/editor/estimateLabelWidth';
-import { describeVariance } from '@/components/editor/variance';
+import { describeVariance } from '@/components/overview/describeVariance';
+import { estimateLabelWidth } from '@/components/ui/estimateLabelWidth';
 import { Icon } from '@/components/ui/Icon';
 import { MAX_COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -25,18 +25,18 @@ export function ProjectTitle(): ReactNode {
   const today = useToday();
   const title = useProjectSelector((state) => state.project.title);
   const varianceDays = useProjectSelector((state) => getCachedVarianceDays(state.schedule, today));
-  const variance = varianceDays === null ? null : describeVariance(t, varianceDays);
+  const variance = varianceDays === null ? null : describeVariance(varianceDays, t);
   const { fontScale } = useWindowDimensions();
   const [rowWidth, setRowWidth] = useState(Infinity);
   const subtitles = useProjectSubtitles();
 
-  function fitsInRow(text: string): boolean {
+  function doesTextFit(text: string): boolean {
     return (
       estimateLabelWidth(joinDetails([text, variance?.label]), 'caption', fontScale) <= rowWidth
     );
   }
 
-  const subtitle = subtitles.find(fitsInRow) ?? subtitles[subtitles.length - 1];
+  const subtitle = subtitles.find(doesTextFit) ?? subtitles[subtitles.length - 1];
   return (
     <Touchable
       label={label}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CommandIconButton } from '@/components/editor/commands/CommandIconButton';
-import { estimateLabelWidth } from '@/components/editor/estimateLabelWidth';
+import { estimateLabelWidth } from '@/components/ui/estimateLabelWidth';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SIZES, SPACING } from '@/constants/theme';
 import { getZoomLevel, ZOOM_PRESETS } from '@/core/chart/timeScale';

@@ -3,26 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Section } from '@/components/layout/Section';
-import { OptionSheet } from '@/components/overlay/OptionSheet';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SelectRow } from '@/components/ui/SelectRow';
 import { SIZES, SPACING } from '@/constants/theme';
-import { LIMITS } from '@/core/limits';
-import { useOverlay } from '@/hooks/useOverlay';
+import { PRIORITIES } from '@/core/limits';
 import { useProjectSelector } from '@/hooks/useProjectSelector';
 import { TASK_STATUSES, type TaskStatus } from '@/types/schedule.types';
 import type { TaskFilter } from '@/types/view.types';
 
 import { DateWindowRow } from './DateWindowRow';
-
-const PRIORITIES = Array.from(
-  { length: LIMITS.maxPriority - LIMITS.minPriority + 1 },
-  (_value, index) => LIMITS.minPriority + index,
-);
 
 interface FilterFieldsProps {
   readonly filter: TaskFilter;
@@ -109,27 +102,20 @@ function PriorityBound({ label, value, onChange }: PriorityBoundProps): ReactNod
 
 function ResourceRow({ filter, onChange }: FilterFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const { showSheet } = useOverlay();
   const resources = useProjectSelector((state) => state.project.resources);
-  const title = t('editor.filter.person');
   const options = [
     { value: null, label: t('editor.filter.anyone') },
     ...resources.map(({ id, name, color }) => ({ value: id, label: name, color })),
   ];
 
-  function showOptions(): void {
-    showSheet(
-      <OptionSheet<string | null>
-        title={title}
-        options={options}
-        selectedValue={filter.resourceId}
-        onSelect={(resourceId) => onChange({ resourceId })}
-      />,
-    );
-  }
-
-  const selectedOption = options.find((option) => option.value === filter.resourceId);
-  return <ListRow title={title} value={selectedOption?.label} onPress={showOptions} />;
+  return (
+    <SelectRow
+      label={t('editor.filter.person')}
+      options={options}
+      value={filter.resourceId}
+      onChange={(resourceId) => onChange({ resourceId })}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -12,6 +12,7 @@ import { computeSchedule } from '@/core/schedule/computeSchedule';
 import { useApplyEdit } from '@/hooks/useApplyEdit';
 import { useCloseSheet } from '@/hooks/useCloseSheet';
 import { useProjectSnapshot } from '@/hooks/useProjectSnapshot';
+import { describeEditError } from '@/utils/describeEditError';
 
 import { EndDateChange } from './EndDateChange';
 
@@ -68,7 +69,7 @@ export function ShiftSheet(): ReactNode {
           value={dayCount}
           min={1}
           max={LIMITS.maxDurationDays}
-          error={result.ok ? undefined : t(`edit.errors.${result.error}`, { ...LIMITS })}
+          error={result.ok ? undefined : describeEditError(result.error, t)}
           onChange={setDayCount}
         />
       </RowGroup>

@@ -1,4 +1,5 @@
 import { ALL_WEEKDAYS } from '@/core/defaults';
+import { MSPDI_DAILY_RECURRENCE_TYPE } from '@/core/formats/mspdiCodes';
 import type { CalendarSettings, EpochDay, Holiday } from '@/types/project.types';
 
 import { formatDateTime, renderElement, renderFields } from './xmlMarkup';
@@ -7,7 +8,6 @@ export const CALENDAR_UID = 1;
 export const WORKDAY_START = '08:00:00';
 export const WORKDAY_END = '17:00:00';
 
-const DAILY_RECURRENCE_TYPE = 1;
 const WORKING_TIMES = renderElement(
   'WorkingTimes',
   renderElement('WorkingTime', renderFields({ FromTime: WORKDAY_START, ToTime: '12:00:00' })),
@@ -32,7 +32,7 @@ function renderException({ startDate, endDate, label }: Period, isWorking: boole
     renderFields({
       Occurrences: endDate - startDate + 1,
       Name: label || null,
-      Type: DAILY_RECURRENCE_TYPE,
+      Type: MSPDI_DAILY_RECURRENCE_TYPE,
     }),
     renderDayWorking(isWorking),
   );

@@ -11,8 +11,8 @@ import { readDelimitedText } from './table/delimitedReader';
 import { createHeaderMatcher } from './table/headerMatcher';
 import { readTable, type TableOptions } from './table/tableReader';
 
-/** The share of the progress that reading takes; the conversion takes the rest. */
-const READING_SHARE = 0.7;
+/** The fraction of the progress that reading takes; the conversion takes the rest. */
+const READING_FRACTION = 0.7;
 
 type PlanContent = Exclude<SourceContent, { format: 'json' | 'invalidEncoding' }>;
 
@@ -49,22 +49,22 @@ function toRefusedResult(error: unknown): ImportResult {
   throw error;
 }
 
-function* completeWith(result: ImportResult): Job<ImportResult> {
+function* createCompletedJob(result: ImportResult): Job<ImportResult> {
   yield 1;
   return result;
 }
 
-function* readAndConvert(
+function* readAndConvertPlan(
   reader: Job<ImportPlan>,
   source: ImportSource,
   options: ImportOptions,
 ): Job<ImportResult> {
   try {
-    const plan = yield* scaleProgress(reader, 0, READING_SHARE);
+    const plan = yield* scaleProgress(reader, 0, READING_FRACTION);
     if (plan.rows.length === 0) throw new ImportError({ reason: 'nothingToImport' });
     const fileTitle = source.kind === 'file' ? source.name.replace(/\.\w+$/, '') : '';
     const conversion = convertPlan({ ...plan, title: plan.title || fileTitle }, options);
-    const result = yield* scaleProgress(conversion, READING_SHARE, 1);
+    const result = yield* scaleProgress(conversion, READING_FRACTION, 1);
     return { ...result, columns: plan.columns ?? [], dateOrder: plan.dateOrder ?? null };
   } catch (error) {
     return toRefusedResult(error);
@@ -79,15 +79,16 @@ export async function createImportJob(
   try {
     const matcher = createHeaderMatcher(options.columnTitles);
     const content = classifySource(source, options.encoding, matcher);
-    if (content.format === 'invalidEncoding') return completeWith({ kind: 'invalidEncoding' });
-    if (content.format === 'json') return completeWith(recognizeProjectArchive(content.text));
+    if (content.format === 'invalidEncoding')
+      return createCompletedJob({ kind: 'invalidEncoding' });
+    if (content.format === 'json') return createCompletedJob(recognizeProjectArchive(content.text));
     const reader = await loadReader(content, {
       ...options,
       matcher,
       isHeaderRequired: source.kind === 'file',
     });
-    return readAndConvert(reader, source, options);
+    return readAndConvertPlan(reader, source, options);
   } catch (error) {
-    return completeWith(toRefusedResult(error));
+    return createCompletedJob(toRefusedResult(error));
   }
 }

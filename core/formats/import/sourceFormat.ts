@@ -31,9 +31,9 @@ function hasTabsBetweenValues(sample: string): boolean {
 }
 
 function classifyPlainText(text: string, fileName: string, matcher: HeaderMatcher): SourceContent {
-  const { delimiter, headerFieldCount, splitRowShare } = chooseDelimiter(text, matcher);
+  const { delimiter, headerFieldCount, splitRowFraction } = chooseDelimiter(text, matcher);
   // One line of an outline can resemble a header, as in `Agree venue, date, owner`.
-  const isDelimited = delimiter === '\t' || splitRowShare > 1 / 2;
+  const isDelimited = delimiter === '\t' || splitRowFraction > 1 / 2;
   const hasTableHeader = isDelimited && headerFieldCount >= MIN_HEADER_FIELD_COUNT;
   if (TABLE_EXTENSION_PATTERN.test(fileName) || hasTableHeader) {
     return { format: 'delimited', text, delimiter };

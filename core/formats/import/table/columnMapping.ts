@@ -4,7 +4,7 @@ import { hasValuesOfField, isMostlyUnique, isSparseColumn, sampleColumn } from '
 import { overrideColumn, type ColumnOverrides } from './columnOverrides';
 import {
   isFieldMapped,
-  mapByHeader,
+  mapColumnsByHeader,
   type FieldByColumn,
   type SampledColumn,
 } from './headerMapping';
@@ -74,11 +74,11 @@ function findImpliedEndColumn(
   );
 }
 
-function mapAutomatically(
+function inferColumnFields(
   columns: readonly SampledColumn[],
   matcher: HeaderMatcher,
 ): FieldByColumn {
-  const fields = mapByHeader(columns, matcher);
+  const fields = mapColumnsByHeader(columns, matcher);
   const nameColumn = isFieldMapped(fields, 'name')
     ? undefined
     : findNameColumn(columns, fields, matcher);
@@ -111,7 +111,7 @@ export function mapColumns(
   overrides: ColumnOverrides = new Map(),
 ): ImportColumn[] {
   const columns = sampleColumns(layout);
-  let fields: ColumnOverrides = mapAutomatically(columns, matcher);
+  let fields: ColumnOverrides = inferColumnFields(columns, matcher);
   for (const [columnIndex, field] of overrides) fields = overrideColumn(fields, columnIndex, field);
   return columns.map(({ index, header, values }) => ({
     index,

@@ -22,8 +22,8 @@ interface DelimiterChoice {
   readonly delimiter: string;
   /** The number of fields that the best header candidate names. */
   readonly headerFieldCount: number;
-  /** The share of the sampled rows that have several cells, from 0 to 1. */
-  readonly splitRowShare: number;
+  /** The fraction of the sampled rows that have several cells, from 0 to 1. */
+  readonly splitRowFraction: number;
 }
 
 function scoreDelimiter(
@@ -42,7 +42,7 @@ function scoreDelimiter(
   return {
     delimiter,
     headerFieldCount: Math.max(0, ...fieldCounts),
-    splitRowShare: splitRows.length / Math.max(1, splitRows.length + unsplitRows.length),
+    splitRowFraction: splitRows.length / Math.max(1, splitRows.length + unsplitRows.length),
   };
 }
 
@@ -53,7 +53,7 @@ export function chooseDelimiter(text: string, matcher: HeaderMatcher): Delimiter
   scores.sort(
     (first, second) =>
       second.headerFieldCount - first.headerFieldCount ||
-      second.splitRowShare - first.splitRowShare,
+      second.splitRowFraction - first.splitRowFraction,
   );
   const [choice] = scores;
   // A quote opens a cell only directly after the delimiter, which must then include the space.

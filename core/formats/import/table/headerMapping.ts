@@ -80,7 +80,7 @@ export function isFieldMapped(fields: FieldByColumn, field: ImportField): boolea
 }
 
 /** An exact match beats a contained one; then valid content wins, then planned beats actual. */
-export function mapByHeader(
+export function mapColumnsByHeader(
   columns: readonly SampledColumn[],
   matcher: HeaderMatcher,
 ): FieldByColumn {

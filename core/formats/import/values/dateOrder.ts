@@ -19,7 +19,7 @@ const ORDER_BY_DATE_FORMAT: Partial<Record<DateFormat, DateOrder>> = {
   'MM/dd/yyyy': 'monthFirst',
 };
 
-function readInEachOrder(text: string): DateReadings {
+function parseDateInEachOrder(text: string): DateReadings {
   const [dayFirst, monthFirst, yearFirst] = DATE_ORDERS.map((order) => parseDate(text, order));
   return { text, words: splitWords(text), dates: { dayFirst, monthFirst, yearFirst } };
 }
@@ -44,7 +44,7 @@ function measureSpan(readings: readonly DateReadings[], order: DateOrder): numbe
   return dates.length === 0 ? 0 : dates[dates.length - 1] - dates[0];
 }
 
-function keepHighestScoring(
+function selectBestOrders(
   orders: readonly DateOrder[],
   computeScore: (order: DateOrder) => number,
 ): DateOrder[] {
@@ -53,14 +53,14 @@ function keepHighestScoring(
 }
 
 function findPlausibleOrders(readings: readonly DateReadings[]): DateOrder[] {
-  const countValid = (order: DateOrder): number => listValidDates(readings, order).length;
+  const countValidDates = (order: DateOrder): number => listValidDates(readings, order).length;
   const countWeekdays = (order: DateOrder): number => countWeekdayMatches(readings, order);
-  const validOrders = keepHighestScoring(['dayFirst', 'monthFirst'], countValid);
-  const orders = keepHighestScoring(validOrders, countWeekdays);
+  const validOrders = selectBestOrders(['dayFirst', 'monthFirst'], countValidDates);
+  const orders = selectBestOrders(validOrders, countWeekdays);
 
   // Nearly every `dd/MM/yy` date, and even 31/02/27, is a valid `yy/MM/dd` date. That rare order
   // therefore needs further evidence: the weekdays settle it, and a shorter plan suggests it.
-  if (countValid('yearFirst') < countValid(orders[0])) return orders;
+  if (countValidDates('yearFirst') < countValidDates(orders[0])) return orders;
   if (countWeekdays('yearFirst') > countWeekdays(orders[0])) return ['yearFirst'];
   const isShorter = measureSpan(readings, 'yearFirst') < measureSpan(readings, orders[0]);
   return isShorter ? ['yearFirst', ...orders] : orders;
@@ -73,7 +73,7 @@ export function* decideDateOrder(
   chosenOrder?: DateOrder,
 ): Job<DateOrderDecision | null> {
   const candidateTexts = dateTexts.filter((text) => !/^\d{4}/.test(text));
-  const allReadings = yield* mapInBatches(candidateTexts, readInEachOrder);
+  const allReadings = yield* mapInBatches(candidateTexts, parseDateInEachOrder);
   const readings = allReadings.filter((reading) => hasDifferentDates(reading, DATE_ORDERS));
   if (readings.length === 0) return null;
 

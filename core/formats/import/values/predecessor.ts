@@ -4,7 +4,7 @@ import { parseDuration } from './duration';
 import { cleanValue } from './text';
 import { LINK_TYPES } from './vocabulary';
 
-interface Predecessor {
+interface PredecessorReference {
   /** The list item as written. */
   readonly text: string;
   /** Null if the item refers to no row. */
@@ -26,14 +26,14 @@ const LAG_PATTERNS = [/^(.+)[=>]P(-?)(\d+D)$/, /^(.+)([+-])\s*(\d[^,;+-]*(?:,\d+
 function parseTypedReference(
   text: string,
   resolveRow: RowResolver,
-): Pick<Predecessor, 'rowIndex' | 'type'> {
+): Pick<PredecessorReference, 'rowIndex' | 'type'> {
   const rowIndex = resolveRow(text);
   const type = rowIndex === null ? LINK_TYPES.get(text.slice(-2).toLowerCase()) : undefined;
   if (type === undefined) return { rowIndex, type: 'finishToStart' };
   return { rowIndex: resolveRow(text.slice(0, -2).replace(/[ :-]$/, '')), type };
 }
 
-function parseItem(text: string, resolveRow: RowResolver): Predecessor {
+function parseItem(text: string, resolveRow: RowResolver): PredecessorReference {
   const { rowIndex, type } = parseTypedReference(text, resolveRow);
   const canHaveLag = rowIndex === null && text.length <= MAX_ITEM_LENGTH;
   const match = canHaveLag && LAG_PATTERNS.map((pattern) => pattern.exec(text)).find(Boolean);
@@ -47,7 +47,7 @@ function parseItem(text: string, resolveRow: RowResolver): Predecessor {
 }
 
 /** Parses a list such as `4,2`, `1.2+3d;1.4` or `5EA+3t`. */
-export function parsePredecessors(text: string, resolveRow: RowResolver): Predecessor[] {
+export function parsePredecessors(text: string, resolveRow: RowResolver): PredecessorReference[] {
   if (text === '') return [];
   const predecessor = parseItem(text, resolveRow);
   if (predecessor.rowIndex !== null) return [predecessor];

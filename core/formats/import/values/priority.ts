@@ -4,7 +4,7 @@ import { LIMITS } from '@/core/limits';
 
 import { parseInteger } from './number';
 import { toKeyword } from './text';
-import { PRIORITIES } from './vocabulary';
+import { PRIORITY_BY_KEYWORD } from './vocabulary';
 
 /** Microsoft Project's 0 to 1000 scale is recognized by its default value. */
 export function isMspdiPriorityColumn(texts: readonly string[]): boolean {
@@ -13,7 +13,7 @@ export function isMspdiPriorityColumn(texts: readonly string[]): boolean {
 
 export function parsePriority(text: string, isMspdiScale: boolean): number | null {
   const value = parseInteger(text);
-  if (value === null) return PRIORITIES.get(toKeyword(text)) ?? null;
+  if (value === null) return PRIORITY_BY_KEYWORD.get(toKeyword(text)) ?? null;
   if (isMspdiScale) return fromMspdiPriority(value);
   // OmniPlan writes 0 for a task without a priority.
   if (value === 0) return DEFAULT_PRIORITY;

@@ -50,7 +50,7 @@ export const NORDIC_DURATION_UNITS: ReadonlyMap<string, DurationUnit> = new Map(
   ['v', 'week'],
 ]);
 
-export const PRIORITIES = indexKeywords<number>([
+export const PRIORITY_BY_KEYWORD = indexKeywords<number>([
   [
     5,
     `highest, very high, critical, urgent, blocker, höchste, sehr hoch, kritisch, dringend,

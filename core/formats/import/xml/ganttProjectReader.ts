@@ -34,7 +34,7 @@ const ELEMENT_NAMES = listElementNames(`calendars day-types calendar default-wee
 /** The name that GanttProject saves until the user enters one. */
 const PLACEHOLDER_TITLE = 'Untitled Gantt Project';
 /** Indexed by the `priority` attribute, whose order is low, normal, high, lowest, highest. */
-const PRIORITIES = [2, 3, 4, 1, 5];
+const PRIORITY_BY_CODE = [2, 3, 4, 1, 5];
 const LINK_TYPE_BY_CODE = new Map<string, LinkType>([
   ['1', 'startToStart'],
   ['2', 'finishToStart'],
@@ -95,7 +95,7 @@ function readTask(
   const fields = {
     percentDone: parsePercent(getAttribute(element, 'complete')) ?? 0,
     priority:
-      PRIORITIES[Number.parseInt(getAttribute(element, 'priority'), 10)] ?? DEFAULT_PRIORITY,
+      PRIORITY_BY_CODE[Number.parseInt(getAttribute(element, 'priority'), 10)] ?? DEFAULT_PRIORITY,
     color: parseHexColor(getAttribute(element, 'color')) ?? BAR_PALETTE[0],
     notes: normalizeNewlines(getChildText(element, 'notes').trim()),
   };

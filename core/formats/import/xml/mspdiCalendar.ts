@@ -1,4 +1,5 @@
 import { ALL_WEEKDAYS, MONDAY_TO_FRIDAY } from '@/core/defaults';
+import { MSPDI_DAILY_RECURRENCE_TYPE } from '@/core/formats/mspdiCodes';
 import type { UnsupportedFeature } from '@/types/import.types';
 import type { EpochDay, Holiday, Weekday } from '@/types/project.types';
 
@@ -10,7 +11,6 @@ import { findElements, getChildText, type XmlElement } from './xmlParser';
 
 /** A longer working exception changes the hours of a season rather than adding working dates. */
 const MAX_WORKING_EXCEPTION_DAYS = 366;
-const DAILY_RECURRENCE_TYPE = 1;
 
 interface CalendarException extends Omit<Holiday, 'id'> {
   readonly isWorking: boolean;
@@ -38,7 +38,8 @@ function readExceptions(element: XmlElement): CalendarException[] {
 /** The period of a recurring exception spans all its occurrences, so it is not one holiday. */
 function isRecurring(element: XmlElement): boolean {
   const isEveryDay =
-    readNumber(element, 'Type') <= DAILY_RECURRENCE_TYPE && readNumber(element, 'Period') <= 1;
+    readNumber(element, 'Type') <= MSPDI_DAILY_RECURRENCE_TYPE &&
+    readNumber(element, 'Period') <= 1;
   return (
     !isEveryDay && readExceptions(element).some(({ startDate, endDate }) => endDate > startDate)
   );

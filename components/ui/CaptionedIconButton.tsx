@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { MAX_COMPACT_FONT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface ToolButtonProps {
+interface CaptionedIconButtonProps {
   readonly icon: IconName;
   readonly label: string;
   readonly onPress: () => void;
@@ -17,14 +17,14 @@ interface ToolButtonProps {
 }
 
 /** An icon above a caption, for toolbars and action grids. */
-export function ToolButton({
+export function CaptionedIconButton({
   icon,
   label,
   onPress,
   maxLineCount = 1,
   isDisabled,
   style,
-}: ToolButtonProps): ReactNode {
+}: CaptionedIconButtonProps): ReactNode {
   return (
     <Touchable
       label={label}

@@ -6,14 +6,14 @@ import { SPACING, type ColorName } from '@/constants/theme';
 import { Card } from './Card';
 import { MAX_COMPACT_FONT_SCALE, Text } from './Text';
 
-interface StatCardProps {
+interface StatisticCardProps {
   readonly value: string;
   readonly label: string;
   readonly color?: ColorName;
   readonly style?: StyleProp<ViewStyle>;
 }
 
-export function StatCard({ value, label, color, style }: StatCardProps): ReactNode {
+export function StatisticCard({ value, label, color, style }: StatisticCardProps): ReactNode {
   return (
     <Card accessible style={[styles.card, style]}>
       <Text

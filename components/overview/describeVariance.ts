@@ -4,8 +4,8 @@ import type { Tone } from '@/constants/theme';
 
 /** Describes a delay in working days. A negative `varianceDays` is ahead of the plan. */
 export function describeVariance(
-  t: TFunction,
   varianceDays: number,
+  t: TFunction,
 ): { label: string; tone: Tone } {
   if (varianceDays === 0) return { label: t('editor.variance.none'), tone: 'success' };
   return varianceDays > 0
