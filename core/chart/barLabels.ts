@@ -1,3 +1,4 @@
+import { DEFAULT_FONT_SIZE } from '@/core/defaults';
 import { clamp } from '@/core/math';
 import type {
   BarLabel,
@@ -8,10 +9,12 @@ import type {
   Rect,
   RowLayout,
 } from '@/types/chart.types';
+import type { LabelField } from '@/types/project.types';
 
 import { routeArrow } from './arrowRoute';
 import { listOutgoingLinks } from './linkLookup';
 import { getDeadlineRect } from './markers';
+import { ROW_HEIGHT } from './metrics';
 import { formatPoint, roundCoordinate } from './paths';
 import { doRectsOverlap } from './rect';
 import { formatBarLabel } from './taskFields';
@@ -22,11 +25,19 @@ const MAX_LABEL_WIDTH_EM = 22;
 /** A label skips an arrow bend up to this far from its bar. Otherwise it sits above the arrow. */
 const MAX_BEND_DISTANCE = 110;
 
+/** Returns the field that replaces an empty right label. A custom font needs a text to show it. */
+function getFallbackField({ kind, style }: RowLayout['appearance']): LabelField {
+  if (kind === 'summary') return 'percentDone';
+  if (kind === 'milestone') return 'start';
+  const hasCustomFont = style.fontFamily !== 'sans' || style.fontSize !== DEFAULT_FONT_SIZE;
+  return hasCustomFont ? 'name' : 'none';
+}
+
 function getRightLabelText(scene: ChartScene, { scheduledTask, appearance }: RowLayout): string {
   const { leftLabelField, rightLabelField } = scene.schedule.project;
   const text = formatBarLabel(rightLabelField, scheduledTask, scene);
-  if (text !== '' || rightLabelField === 'none' || appearance.kind === 'task') return text;
-  const fallbackField = appearance.kind === 'summary' ? 'percentDone' : 'start';
+  if (text !== '' || rightLabelField === 'none') return text;
+  const fallbackField = getFallbackField(appearance);
   return fallbackField === leftLabelField
     ? ''
     : formatBarLabel(fallbackField, scheduledTask, scene);
@@ -58,11 +69,13 @@ export function layOutBarLabel(
 
 /** Moves a right label clear of the arrows that leave its bar and of its deadline marker. */
 function avoidObstacles(scene: ChartScene, row: RowLayout, label: ChartText): ChartText {
+  // Only the leading above the glyphs may leave the row, so the header never clips a large font.
+  const maxRise = (ROW_HEIGHT + label.height - label.fontSize) / 2;
   let { x, y } = label;
   for (const linkIndex of listOutgoingLinks(scene, row.rowIndex)) {
     const bend = routeArrow(scene, linkIndex)[1];
     if (bend.x <= label.x + MAX_BEND_DISTANCE) x = Math.max(x, bend.x + LABEL_GAP);
-    else y = bend.y - label.height;
+    else y = bend.y - Math.min(label.height, maxRise);
   }
   const movedLabel = { ...label, x, y };
   const deadline = getDeadlineRect(scene, row);

@@ -160,6 +160,27 @@ describe('labels', () => {
     expect(texts.map(({ text }) => text)).toEqual(['50%', '1 Mar']);
   });
 
+  test.each([{ fontFamily: 'mono' }, { fontSize: 20 }] as const)(
+    'fall back to the name of a task with %j, so that the font is visible',
+    (font) => {
+      const { texts } = layOutChart({ tasks: [{ id: 'A', ...font }] });
+
+      expect(texts).toMatchObject([{ text: 'A', ...font }]);
+    },
+  );
+
+  test('keep glyphs of size 24 inside their row above an arrow', () => {
+    const [{ y, height, fontSize }] = layOutChart({
+      tasks: [
+        { id: 'A', fontSize: 24 },
+        { id: 'B', start: '2027-03-29' },
+      ],
+      links: [['A', 'B']],
+    }).texts;
+
+    expect(y + (height - fontSize) / 2).toBeGreaterThanOrEqual(0);
+  });
+
   test('start past the bend of an arrow', () => {
     const { texts } = layOutChart({
       tasks: [
