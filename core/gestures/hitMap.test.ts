@@ -61,6 +61,10 @@ describe('an annotation', () => {
     expect(findKind(30, ROW_Y.Long, EMPTY_SELECTION, annotated)).toBe('annotation');
   });
 
+  test('does not cover the link handle of a selected bar', () => {
+    expect(findKind(106, ROW_Y.Long, selectTask('Long'), annotated)).toBe('linkHandle');
+  });
+
   test('resizes at its corner once selected', () => {
     expect(findKind(160, 100, selectAnnotation('note'), annotated)).toBe('annotationHandle');
   });

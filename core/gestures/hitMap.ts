@@ -97,8 +97,16 @@ export function buildHitMap(
     .reverse()
     .flatMap((layout) => listAnnotationTargets(layout, selection));
   const barTargets = rowIndices.flatMap((rowIndex) => listBarTargets(scene, rowIndex, selection));
+  // The handles of the selected bar are drawn over the annotations.
+  const handleTaskId = getHandleTaskId(selection);
+  const isVisibleHandle = ({ id, kind }: HitTarget): boolean =>
+    id === handleTaskId && kind !== 'bar' && kind !== 'summaryBar';
   return {
     outline: rowIndices.flatMap((rowIndex) => listRowTargets(scene, rowIndex, outlineLayout)),
-    timeline: annotationTargets.concat(barTargets),
+    timeline: [
+      ...barTargets.filter(isVisibleHandle),
+      ...annotationTargets,
+      ...barTargets.filter((target) => !isVisibleHandle(target)),
+    ],
   };
 }
