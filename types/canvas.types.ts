@@ -10,6 +10,7 @@ export interface GanttCanvasHandle {
   readonly scrollToToday: () => void;
   /** Also accepts a task that was added in the current event handler. */
   readonly scrollToTask: (taskId: string) => void;
+  readonly scrollToAnnotation: (annotationId: string) => void;
   readonly fitProject: () => void;
   readonly zoomTo: (dayWidth: number) => void;
   readonly getVisibleRange: () => VisibleRange;

@@ -41,8 +41,8 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>): Reac
   useEditorExit(quickEntry.isDirty);
 
   const focusTask = useEffectEvent((taskId: string) => {
-    updateViewState(createSelection([taskId]));
     revealTasks([taskId]);
+    updateViewState(createSelection([taskId]));
     navigation.setParams({ focusTaskId: undefined });
   });
 

@@ -1,12 +1,12 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AnnotationSheet } from '@/components/annotation/AnnotationSheet';
 import { GanttCanvas } from '@/components/timeline/GanttCanvas';
+import { selectAnnotation } from '@/core/gestures/selection';
 import { buildVisibleRows } from '@/core/outline/visibleRows';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useOpenProject } from '@/hooks/useOpenProject';
-import { useOverlay } from '@/hooks/useOverlay';
+import { useProjectActions } from '@/hooks/useProjectActions';
 import { useProjectSelector } from '@/hooks/useProjectSelector';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useToday } from '@/hooks/useToday';
@@ -35,7 +35,7 @@ interface EditorChartProps {
 
 export function EditorChart({ canvasRef, isTyping }: EditorChartProps): ReactNode {
   const navigation = useRootNavigation();
-  const { showSheet } = useOverlay();
+  const { updateViewState } = useProjectActions();
   const executeCommand = useExecuteCommand();
   const { isShort } = useWindowClass();
   const rows = useVisibleRows();
@@ -52,9 +52,10 @@ export function EditorChart({ canvasRef, isTyping }: EditorChartProps): ReactNod
           rows={rows}
           bottomInset={hasFloatingCard ? SELECTION_CARD_HEIGHT : 0}
           onOpenTask={(taskId) => navigation.navigate('TaskEditor', { taskId })}
-          onOpenAnnotation={(annotationId) =>
-            showSheet(<AnnotationSheet annotationId={annotationId} />)
-          }
+          onOpenAnnotation={(annotationId) => {
+            updateViewState(selectAnnotation(annotationId));
+            executeCommand('edit');
+          }}
           onOpenColumns={() => executeCommand('openColumns')}
         />
         {rows.items.length === 0 && !isTyping && !hasOnlyAnnotations && <ChartEmptyState />}

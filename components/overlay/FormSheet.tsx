@@ -6,12 +6,16 @@ import { FormActions } from '@/components/layout/FormActions';
 import { IconButton } from '@/components/ui/IconButton';
 import { RADIUS, SIZES } from '@/constants/theme';
 import { useDismissSheet } from '@/hooks/useDismissSheet';
+import { useWindowClass } from '@/hooks/useWindowClass';
 
+import { PreviewLayout } from './PreviewLayout';
 import { Sheet } from './Sheet';
 
 interface FormSheetProps {
   readonly title: string;
   readonly subtitle?: string;
+  /** Stays in view while the fields scroll. */
+  readonly preview?: ReactNode;
   /** Makes Cancel and every other dismissal ask for confirmation. */
   readonly isDirty: boolean;
   readonly submitLabel?: string;
@@ -23,12 +27,15 @@ interface FormSheetProps {
 
 /** A sheet with Cancel and Save. `onSubmit` and `onDelete` must close it. */
 export function FormSheet({
+  preview,
   submitLabel,
   onSubmit,
   onDelete,
+  children,
   ...sheetProps
 }: FormSheetProps): ReactNode {
   const { t } = useTranslation();
+  const { isShort } = useWindowClass();
   const dismissSheet = useDismissSheet(sheetProps.isDirty);
   const footer = (
     <View style={styles.footer}>
@@ -47,7 +54,18 @@ export function FormSheet({
       </View>
     </View>
   );
-  return <Sheet {...sheetProps} footer={footer} />;
+  if (!preview) {
+    return (
+      <Sheet {...sheetProps} footer={footer}>
+        {children}
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet {...sheetProps} footer={footer} isScrollable={false} isFullHeight={isShort}>
+      <PreviewLayout preview={preview}>{children}</PreviewLayout>
+    </Sheet>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -39,13 +39,15 @@ export function TaskStyleSheet({ taskIds }: { readonly taskIds: Iterable<string>
       }
       isDirty={hasStyleChanges(tasks, patch)}
       onSubmit={saveStyle}
+      preview={
+        <BarPreview
+          kind={getBarKind(schedule, sampleIndex)}
+          style={style}
+          percentDone={sampleTask.percentDone}
+          label={sampleTask.name}
+        />
+      }
     >
-      <BarPreview
-        kind={getBarKind(schedule, sampleIndex)}
-        style={style}
-        percentDone={sampleTask.percentDone}
-        label={sampleTask.name}
-      />
       <StyleFields
         value={style}
         mixedProperties={findMixedProperties(tasks, patch)}

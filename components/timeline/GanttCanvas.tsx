@@ -18,6 +18,7 @@ import { useDragTracker } from '@/hooks/canvas/useDragTracker';
 import { usePressHandlers } from '@/hooks/canvas/usePressHandlers';
 import { useScrollCommands } from '@/hooks/canvas/useScrollCommands';
 import { useTouchState } from '@/hooks/canvas/useTouchState';
+import { useUncoverSelection } from '@/hooks/canvas/useUncoverSelection';
 import { useViewport } from '@/hooks/canvas/useViewport';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import type { CanvasTouch, GanttCanvasHandle, ViewportMetrics } from '@/types/canvas.types';
@@ -63,6 +64,7 @@ export function GanttCanvas({
   const viewport = useViewport(committedScene, metrics);
   const scrollCommands = useScrollCommands(viewport, committedScene, metrics);
   useImperativeHandle(ref, () => scrollCommands);
+  useUncoverSelection(viewport, committedScene, selection, bottomInset);
 
   const touchState = useTouchState();
   const dragTracker = useDragTracker(viewport, dragHandlers, preview !== null);

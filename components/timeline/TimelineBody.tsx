@@ -66,6 +66,11 @@ export function TimelineBody({
               handleTaskId={handleTaskId}
             />
           ))}
+        </TimeLayer>
+        {bandTops.map((y, slotIndex) => (
+          <EdgeMarkerBand key={slotIndex} x={visibleRect.x} y={y} width={visibleRect.width} />
+        ))}
+        <TimeLayer viewport={viewport}>
           <Annotations
             window={window}
             selectedId={selection.selectedAnnotationId}
@@ -80,9 +85,6 @@ export function TimelineBody({
             <LinkDragOverlay window={window} preview={preview} motion={dragMotion} />
           )}
         </TimeLayer>
-        {bandTops.map((y, slotIndex) => (
-          <EdgeMarkerBand key={slotIndex} x={visibleRect.x} y={y} width={visibleRect.width} />
-        ))}
       </RowLayer>
     </View>
   );

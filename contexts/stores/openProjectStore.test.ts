@@ -1,5 +1,6 @@
 import { renderThumbnail } from '@/core/chart/thumbnail';
 import { shiftTasks } from '@/core/edits/dateEdits';
+import { EMPTY_FILTER } from '@/core/outline/filter';
 import { FULL_DISK_FAULT } from '@/test/fakes/createFakeFileStorage';
 import type { FakeStorageServices } from '@/test/fakes/createFakeStorageServices';
 import { buildProject, unwrapEdit } from '@/test/support/projectBuilders';
@@ -172,6 +173,16 @@ describe('history', () => {
     expect(editor.getState().viewState.selectedTaskIds).toEqual(new Set(['b']));
   });
 
+  test('deselects a task that an edit moves out of the filter', () => {
+    const dateWindow = { start: PROJECT.startDate, end: PROJECT.startDate };
+    const filter = { ...EMPTY_FILTER, dateWindow };
+    editor.updateViewState({ filter, selectedTaskIds: new Set(['a', 'b']) });
+
+    shiftFirstTask();
+
+    expect(editor.getState().viewState.selectedTaskIds).toEqual(new Set(['b']));
+  });
+
   test('is kept when the open project is opened again', () => {
     renameProject('Edited');
 
@@ -227,4 +238,12 @@ describe('a Library action on the open project', () => {
       deletedAt: services.clock.getTimestamp(),
     });
   });
+});
+
+test('a task that the filter hides cannot be selected', () => {
+  editor.updateViewState({ filter: { ...EMPTY_FILTER, nameQuery: 'b' } });
+
+  editor.updateViewState({ selectedTaskIds: new Set(['a']) });
+
+  expect(editor.getState().viewState.selectedTaskIds.size).toBe(0);
 });

@@ -16,11 +16,12 @@ import {
   pruneViewState,
 } from '@/core/storage/viewState';
 import type { OpenProjectState, ProjectActions } from '@/types/openProject.types';
-import type { ProjectDocument } from '@/types/project.types';
+import type { EpochDay, ProjectDocument } from '@/types/project.types';
 import type { Clock } from '@/types/services.types';
 import type { ViewState } from '@/types/view.types';
 import { createDebouncer } from '@/utils/createDebouncer';
 import { createStore, type ReadonlyStore } from '@/utils/createStore';
+import { getLocalDay } from '@/utils/localDay';
 
 import type { LibraryStore } from './libraryStore';
 
@@ -54,6 +55,10 @@ export function createOpenProjectStore(library: LibraryStore, clock: Clock): Ope
     return session?.document.project.id ?? null;
   }
 
+  function getToday(): EpochDay {
+    return getLocalDay(clock.getTimestamp());
+  }
+
   function updateDocument(patch: Partial<ProjectDocument>): void {
     if (!session) return;
     session.document = { ...session.document, ...patch };
@@ -77,7 +82,7 @@ export function createOpenProjectStore(library: LibraryStore, clock: Clock): Ope
     store.setState({
       project,
       schedule,
-      viewState: pruneViewState(getState().viewState, schedule),
+      viewState: pruneViewState(getState().viewState, schedule, getToday()),
       canUndo: canUndo(history),
       canRedo: canRedo(history),
     });
@@ -86,7 +91,8 @@ export function createOpenProjectStore(library: LibraryStore, clock: Clock): Ope
   function updateViewState(patch: Partial<ViewState>): void {
     if (!session) return;
     const state = getState();
-    const viewState = { ...state.viewState, ...patch };
+    let viewState = { ...state.viewState, ...patch };
+    if (patch.selectedTaskIds) viewState = pruneViewState(viewState, state.schedule, getToday());
     if (!hasSameStoredFields(state.viewState, viewState)) {
       updateDocument({ viewState: getStoredViewState(viewState) });
     }

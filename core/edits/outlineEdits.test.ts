@@ -177,6 +177,14 @@ describe('moveTaskRows', () => {
     expect(formatOutline(unwrapEdit(result))).toEqual(['1 X', '2 P', '2.1 A', '2.2 B']);
   });
 
+  test('moves past a hidden sibling to the next visible one', () => {
+    const isVisible = (taskIndex: number) => flat.tasks[taskIndex].id !== 'B';
+
+    const result = moveTaskRows(flat, { taskIds: ['C'], direction: 'up', isVisible });
+
+    expect(formatOutline(unwrapEdit(result))).toEqual(['1 C', '2 A', '3 B']);
+  });
+
   test('lets a last child move up but not down', () => {
     expect(canMoveTaskRows(grouped, ['B'], 'up')).toBe(true);
     expect(canMoveTaskRows(grouped, ['B'], 'down')).toBe(false);

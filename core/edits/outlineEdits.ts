@@ -104,18 +104,24 @@ export function groupTasks(
   return applyOutlineDraft(draft, group);
 }
 
-/** Moves each task past the adjacent unselected sibling. */
+/** Moves each task past the nearest unselected sibling for which `isVisible` is true. */
 export function moveTaskRows(
   project: Project,
-  { taskIds, direction }: { taskIds: TaskIds; direction: MoveDirection },
+  args: { taskIds: TaskIds; direction: MoveDirection; isVisible?: (taskIndex: number) => boolean },
 ): EditResult {
+  const { taskIds, direction, isVisible = () => true } = args;
   const { draft, outline, rootIndices, isRoot } = beginOutlineEdit(project, taskIds);
   for (const parentIndex of getDistinctParents(outline, rootIndices)) {
     const siblings = getDraftChildren(draft, parentIndex);
     if (direction === 'down') siblings.reverse();
-    for (let index = 1; index < siblings.length; index++) {
-      if (isRoot(siblings[index]) && !isRoot(siblings[index - 1])) {
-        [siblings[index - 1], siblings[index]] = [siblings[index], siblings[index - 1]];
+    let insertionIndex = NO_INDEX;
+    for (const [index, taskIndex] of siblings.entries()) {
+      if (isRoot(taskIndex) && insertionIndex !== NO_INDEX) {
+        siblings.copyWithin(insertionIndex + 1, insertionIndex, index);
+        siblings[insertionIndex] = taskIndex;
+        insertionIndex++;
+      } else if (!isRoot(taskIndex) && isVisible(taskIndex)) {
+        insertionIndex = index;
       }
     }
     if (direction === 'down') siblings.reverse();

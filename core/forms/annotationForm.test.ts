@@ -3,10 +3,15 @@ import { ROW_HEIGHT } from '@/core/chart/metrics';
 import { EMPTY_FILTER } from '@/core/outline/filter';
 import { buildVisibleRows } from '@/core/outline/visibleRows';
 import { computeSchedule } from '@/core/schedule/computeSchedule';
-import { buildProject } from '@/test/support/projectBuilders';
+import { buildAnnotation, buildProject } from '@/test/support/projectBuilders';
 import { ANNOTATION_KINDS, type Annotation } from '@/types/project.types';
 
-import { changeAnchor, createAnnotation, finalizeAnnotation } from './annotationForm';
+import {
+  changeAnchor,
+  createAnnotation,
+  finalizeAnnotation,
+  truncateAnnotation,
+} from './annotationForm';
 
 function createFitted(patch: Partial<Annotation>) {
   const original = createAnnotation('note', { taskId: null, x: 0, y: 0 });
@@ -88,4 +93,11 @@ describe('changeAnchor', () => {
   test('keeps the offset if the same anchor is chosen', () => {
     expect(changeAnchor({ schedule, rows }, placement, 'B')).toEqual(placement);
   });
+});
+
+test.each([
+  ['keeps a text of maxLineCount lines', 'a\nb\nc', 'a\nb\nc'],
+  ['ends a longer text with an ellipsis', 'a\nb\nc\nd', 'a\nb\n…'],
+])('truncateAnnotation %s', (_title, text, expectedText) => {
+  expect(truncateAnnotation(buildAnnotation({ text }), 3).text).toBe(expectedText);
 });

@@ -68,6 +68,14 @@ export function finalizeAnnotation(original: Annotation, draft: Annotation): Ann
   return { ...trimmed, ...size, y };
 }
 
+/** Returns `annotation` with only its first lines, so that a scaled preview stays readable. */
+export function truncateAnnotation(annotation: Annotation, maxLineCount: number): Annotation {
+  const { lines } = measureAnnotation(annotation);
+  if (lines.length <= maxLineCount) return annotation;
+  const text = [...lines.slice(0, maxLineCount - 1), '…'].join('\n');
+  return { ...annotation, text, height: MIN_FITTED_SIZE.height };
+}
+
 /** A new anchor moves the annotation to that bar. A `taskId` of null keeps its chart position. */
 export function changeAnchor(
   { schedule, rows }: { schedule: Schedule; rows: VisibleRows },

@@ -14,7 +14,7 @@ export interface TimedPoint extends Point {
   readonly timestamp: number;
 }
 
-const MAX_DOUBLE_TAP_INTERVAL_MS = 350;
+export const MAX_DOUBLE_TAP_INTERVAL_MS = 350;
 const MAX_DOUBLE_TAP_DISTANCE = 20;
 
 export function findHitTarget(targets: readonly HitTarget[], { x, y }: Point): HitTarget | null {

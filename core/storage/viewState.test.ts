@@ -12,6 +12,7 @@ const SCHEDULE = computeSchedule(
     annotations: [buildAnnotation({ id: 'note' })],
   }),
 );
+const TODAY = SCHEDULE.project.startDate;
 
 function buildViewState(fields: Partial<ViewState>): ViewState {
   return { ...createViewState(DEFAULT_STORED_VIEW_STATE), ...fields };
@@ -24,7 +25,7 @@ test('returns the same view state when every id exists', () => {
     filter: { ...EMPTY_FILTER, resourceId: 'Ana' },
   });
 
-  expect(pruneViewState(viewState, SCHEDULE)).toBe(viewState);
+  expect(pruneViewState(viewState, SCHEDULE, TODAY)).toBe(viewState);
 });
 
 test.each<[string, Partial<ViewState>, Partial<ViewState>]>([
@@ -49,10 +50,17 @@ test.each<[string, Partial<ViewState>, Partial<ViewState>]>([
     { filter: { ...EMPTY_FILTER, nameQuery: 'paint' } },
   ],
   [
+    'keeps the selection when the filtered person is deleted',
+    { selectedTaskIds: new Set(['a']), filter: { ...EMPTY_FILTER, resourceId: 'deleted' } },
+    { selectedTaskIds: new Set(['a']) },
+  ],
+  [
     'keeps a deleted group collapsed for undo',
     { collapsedTaskIds: new Set(['deleted']) },
     { collapsedTaskIds: new Set(['deleted']) },
   ],
 ])('%s', (_description, fields, expectedFields) => {
-  expect(pruneViewState(buildViewState(fields), SCHEDULE)).toEqual(buildViewState(expectedFields));
+  expect(pruneViewState(buildViewState(fields), SCHEDULE, TODAY)).toEqual(
+    buildViewState(expectedFields),
+  );
 });

@@ -1,5 +1,5 @@
-import { EMPTY_FILTER } from '@/core/outline/filter';
-import type { StoredViewState } from '@/types/project.types';
+import { createTaskMatcher, EMPTY_FILTER } from '@/core/outline/filter';
+import type { EpochDay, StoredViewState } from '@/types/project.types';
 import type { Schedule } from '@/types/schedule.types';
 import type { ViewState } from '@/types/view.types';
 
@@ -29,21 +29,29 @@ function isDanglingId(id: string | null, records: readonly { id: string }[]): bo
 }
 
 /**
- * Removes selected tasks, the selected annotation and the filtered resource where they no longer
- * exist. Collapsed ids stay, so that undoing a deletion restores a collapsed group as it was.
+ * Removes the ids that no longer exist, and deselects the tasks that the filter hides, so that no
+ * command acts on them. Collapsed ids stay, so that undoing a deletion restores a collapsed group.
  */
-export function pruneViewState(viewState: ViewState, { project, outline }: Schedule): ViewState {
+export function pruneViewState(
+  viewState: ViewState,
+  schedule: Schedule,
+  today: EpochDay,
+): ViewState {
+  const { project, outline } = schedule;
   let result = viewState;
-  const taskIds = [...viewState.selectedTaskIds].filter((id) => outline.taskIndexById.has(id));
-  if (taskIds.length < viewState.selectedTaskIds.size) {
-    const selectionMode = taskIds.length === 0 ? 'single' : viewState.selectionMode;
-    result = { ...result, selectedTaskIds: new Set(taskIds), selectionMode };
-  }
   if (isDanglingId(viewState.selectedAnnotationId, project.annotations)) {
     result = { ...result, selectedAnnotationId: null };
   }
   if (isDanglingId(viewState.filter.resourceId, project.resources)) {
     result = { ...result, filter: { ...viewState.filter, resourceId: null } };
   }
-  return result;
+
+  const matchesFilter = createTaskMatcher(schedule, result.filter, today);
+  const taskIds = [...viewState.selectedTaskIds].filter((id) => {
+    const taskIndex = outline.taskIndexById.get(id);
+    return taskIndex !== undefined && matchesFilter(taskIndex);
+  });
+  if (taskIds.length === viewState.selectedTaskIds.size) return result;
+  const selectionMode = taskIds.length === 0 ? 'single' : viewState.selectionMode;
+  return { ...result, selectedTaskIds: new Set(taskIds), selectionMode };
 }

@@ -4,9 +4,11 @@ import { ORIGIN_DAY, PHONE_METRICS } from '@/test/support/viewportMetrics';
 
 import {
   computeVisibleRange,
+  getBoxRevealPosition,
   getFitPosition,
   getInitialPosition,
   getRevealPosition,
+  getUncoveredRowPosition,
   measureContent,
 } from './scrollTargets';
 
@@ -49,6 +51,38 @@ describe('getRevealPosition', () => {
     const { top } = getRevealPosition(START_POSITION, metrics, { rowIndex: 9, start: ORIGIN_DAY });
 
     expect(top).toBe(122);
+  });
+
+  test('centers a task just past the right edge', () => {
+    const task = { rowIndex: 0, start: ORIGIN_DAY + 26 };
+
+    const { leftDay } = getRevealPosition(START_POSITION, PHONE_METRICS, task);
+
+    expect(task.start - leftDay).toBe(12.5);
+  });
+});
+
+describe('getBoxRevealPosition', () => {
+  test.each([
+    ['does not move for a visible box', { x: 50, y: 50, width: 100 }, { dayOffset: 0, top: 0 }],
+    ['moves only as far as needed', { x: 200, y: 500, width: 100 }, { dayOffset: 5, top: 100 }],
+    ['shows the start of a wide box', { x: 200, y: 50, width: 400 }, { dayOffset: 20, top: 0 }],
+  ])('%s', (_title, box, { dayOffset, top }) => {
+    const position = getBoxRevealPosition(START_POSITION, PHONE_METRICS, { ...box, height: 40 });
+
+    expect(position).toMatchObject({ leftDay: ORIGIN_DAY + dayOffset, top });
+  });
+});
+
+describe('getUncoveredRowPosition', () => {
+  test.each([
+    ['does not move for a row above the inset', 7, 0],
+    ['moves a covered row above the inset', 9, 58],
+    ['does not move for a row below the viewport', 10, 0],
+  ])('%s', (_title, rowIndex, expectedTop) => {
+    const metrics = { ...PHONE_METRICS, bottomInset: 58 };
+
+    expect(getUncoveredRowPosition(START_POSITION, metrics, rowIndex).top).toBe(expectedTop);
   });
 });
 

@@ -2,12 +2,13 @@ import { doRangesOverlap } from '@/core/calendar/epochDay';
 import { getAnnotationBounds, listAnnotationLayouts } from '@/core/chart/annotationLayout';
 import { getContentDates } from '@/core/chart/contentBounds';
 import { ROW_HEIGHT } from '@/core/chart/metrics';
+import { inflateRect } from '@/core/chart/rect';
 import { getDaysInSpan, MAX_DAY_WIDTH, MIN_DAY_WIDTH } from '@/core/chart/timeScale';
 import { clamp } from '@/core/math';
 import { hasChildren, NO_INDEX } from '@/core/outline/tree';
 import { getTaskRange } from '@/core/schedule/scheduledTask';
 import type { ScrollPosition, ViewportMetrics } from '@/types/canvas.types';
-import type { ChartScene } from '@/types/chart.types';
+import type { AnnotationLayout, ChartScene, Rect } from '@/types/chart.types';
 import type { DateRange, EpochDay } from '@/types/project.types';
 import type { VisibleRange, VisibleRow } from '@/types/view.types';
 
@@ -19,6 +20,8 @@ const START_MARGIN = 16;
 /** Room for a short label after the last bar. */
 const END_MARGIN = 56;
 const MIN_FIT_WIDTH = 60;
+/** Room for the resize handle of an annotation and for the bar at the tip of its pointer. */
+const ANNOTATION_MARGIN = 24;
 
 /** Returns the extent of the rows, the annotations and today. */
 export function measureContent(
@@ -115,11 +118,48 @@ export function getRevealPosition(
 
   const startX = (start - leftDay) * dayWidth;
   const isStartVisible = startX >= 0 && startX <= width - END_MARGIN;
+  // A bar just past the right edge stops in the middle, so the bars before it stay in view.
+  const isNearRightEdge = startX > 0 && startX < 2 * width;
+  const revealedX = isNearRightEdge ? width / 2 : 2 * START_MARGIN;
   return {
-    leftDay: isStartVisible ? leftDay : start - (2 * START_MARGIN) / dayWidth,
+    leftDay: isStartVisible ? leftDay : start - revealedX / dayWidth,
     top: Math.max(top, 0),
     dayWidth,
   };
+}
+
+/** Returns the box of an annotation with its handle, and with its pointer if that is short. */
+export function getAnnotationRevealBox(layout: AnnotationLayout): Rect {
+  const { box } = layout;
+  const bounds = getAnnotationBounds(layout);
+  const pointerExtent = Math.max(bounds.width - box.width, bounds.height - box.height);
+  return inflateRect(pointerExtent <= 2 * ROW_HEIGHT ? bounds : box, ANNOTATION_MARGIN);
+}
+
+/** Returns the nearest position that shows `box`, or its top left corner if it does not fit. */
+export function getBoxRevealPosition(
+  position: ScrollPosition,
+  metrics: ViewportMetrics,
+  box: Rect,
+): ScrollPosition {
+  'worklet';
+  const { leftDay, dayWidth } = position;
+  const { x, y, width, height } = getVisibleRect(position, metrics);
+  const left = clamp(x, box.x + box.width - width, box.x);
+  const top = clamp(y, box.y + box.height - height, box.y);
+  return { leftDay: leftDay + (left - x) / dayWidth, top, dayWidth };
+}
+
+/** Moves a row above `metrics.bottomInset` if the inset covers any of it. */
+export function getUncoveredRowPosition(
+  position: ScrollPosition,
+  { bodyHeight, bottomInset }: ViewportMetrics,
+  rowIndex: number,
+): ScrollPosition {
+  'worklet';
+  const overlap = (rowIndex + 1) * ROW_HEIGHT - (position.top + bodyHeight - bottomInset);
+  const isCovered = overlap > 0 && overlap < bottomInset + ROW_HEIGHT;
+  return isCovered ? { ...position, top: position.top + overlap } : position;
 }
 
 export function computeVisibleRange(

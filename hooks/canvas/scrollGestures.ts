@@ -80,7 +80,7 @@ function beginTouch(viewport: Viewport, state: TouchState, canvasPoint: Point): 
   cancelAnimation(viewport.leftDay);
   cancelAnimation(viewport.top);
   cancelAnimation(viewport.tableOffset);
-  viewport.isFollowingTask.set(false);
+  viewport.isRevealActive.set(false);
   state.origin.set(locateViewportTouch(viewport, canvasPoint));
 }
 

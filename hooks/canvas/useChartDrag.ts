@@ -9,6 +9,7 @@ import {
 } from '@/core/gestures/dragEdits';
 import { findScheduledTask } from '@/core/schedule/scheduledTask';
 import { useApplyEdit } from '@/hooks/useApplyEdit';
+import { useExplainSortRestriction } from '@/hooks/useExplainSortRestriction';
 import { useOpenProject } from '@/hooks/useOpenProject';
 import { useOverlay } from '@/hooks/useOverlay';
 import { useProjectActions } from '@/hooks/useProjectActions';
@@ -43,31 +44,29 @@ function useDragHandlers(scene: ChartScene, setDrag: (drag: Drag | null) => void
   const { showToast } = useOverlay();
   const { getState, updateViewState } = useProjectActions();
   const applyEdit = useApplyEdit();
+  const explainSortRestriction = useExplainSortRestriction();
 
-  function findRefusalMessage(drag: Drag): string | null {
+  function isRefused(drag: Drag): boolean {
     const { schedule, viewState } = getState();
-    if (drag.type === 'dates' && findScheduledTask(schedule, drag.taskId)?.isParent) {
-      return t('edit.errors.parentReadOnly');
-    }
-    const isSorted = viewState.sortKey !== 'outline';
-    return drag.type === 'reorder' && isSorted ? t('editor.sort.blocksReordering') : null;
+    if (drag.type === 'reorder') return viewState.sortKey !== 'outline';
+    return drag.type === 'dates' && findScheduledTask(schedule, drag.taskId)?.isParent === true;
   }
 
   return {
     onDragStart: (drag) => {
-      const message = findRefusalMessage(drag);
-      if (message === null) setDrag(drag);
-      else showToast({ message });
+      if (!isRefused(drag)) setDrag(drag);
+      else if (drag.type === 'reorder') explainSortRestriction();
+      else showToast({ message: t('edit.errors.parentReadOnly') });
     },
     onDragChange: (drag) => {
-      if (findRefusalMessage(drag) !== null) return;
+      if (isRefused(drag)) return;
       setDrag(drag);
       if (drag.type !== 'annotation') haptics.playSelection();
     },
     // One render removes the preview and shows the edit, so the old position never reappears.
     onDrop: (drag) => {
       setDrag(null);
-      if (findRefusalMessage(drag) !== null) return;
+      if (isRefused(drag)) return;
       const { viewState } = getState();
       const edit = createDropEdit(scene, drag, viewState, createId);
       updateViewState(getDragSelection(drag, viewState));

@@ -1,33 +1,48 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { scheduleOnUI } from 'react-native-worklets';
 
+import { listAnnotationLayouts } from '@/core/chart/annotationLayout';
 import { findRowIndex } from '@/core/gestures/dropTargets';
 import { getTaskRange } from '@/core/schedule/scheduledTask';
 import {
   computeVisibleRange,
+  getAnnotationRevealBox,
+  getBoxRevealPosition,
   getFitPosition,
   getPresetZoomPosition,
   getRevealPosition,
   getTodayPosition,
 } from '@/core/viewport/scrollTargets';
 import type { GanttCanvasHandle, ScrollPosition, ViewportMetrics } from '@/types/canvas.types';
-import type { ChartScene } from '@/types/chart.types';
+import type { ChartScene, Rect } from '@/types/chart.types';
 import type { EpochDay } from '@/types/project.types';
 
 import { animatePosition, getPosition, setPosition, type Viewport } from './useViewport';
 
+interface RevealRequest {
+  readonly kind: 'task' | 'annotation';
+  readonly id: string;
+}
+
 function applyZoom(viewport: Viewport, position: ScrollPosition): void {
   'worklet';
-  viewport.isFollowingTask.set(false);
+  viewport.isRevealActive.set(false);
   setPosition(viewport, position);
   viewport.layoutDayWidth.set(position.dayWidth);
 }
 
 function revealRow(viewport: Viewport, rowIndex: number, start: EpochDay): void {
   'worklet';
-  if (!viewport.isFollowingTask.get()) return;
+  if (!viewport.isRevealActive.get()) return;
   const metrics = viewport.metrics.get();
   animatePosition(viewport, getRevealPosition(getPosition(viewport), metrics, { rowIndex, start }));
+}
+
+function revealBox(viewport: Viewport, box: Rect): void {
+  'worklet';
+  if (!viewport.isRevealActive.get()) return;
+  const metrics = viewport.metrics.get();
+  animatePosition(viewport, getBoxRevealPosition(getPosition(viewport), metrics, box));
 }
 
 export function useScrollCommands(
@@ -36,7 +51,7 @@ export function useScrollCommands(
   metrics: ViewportMetrics,
 ): GanttCanvasHandle {
   // The request is state, so that it is served by the render that contains a new task.
-  const [revealRequest, setRevealRequest] = useState<{ taskId: string } | null>(null);
+  const [revealRequest, setRevealRequest] = useState<RevealRequest | null>(null);
   const visibleHeight = metrics.bodyHeight - metrics.bottomInset;
 
   const revealTask = useEffectEvent((taskId: string) => {
@@ -46,19 +61,30 @@ export function useScrollCommands(
     scheduleOnUI(revealRow, viewport, rowIndex, start);
   });
 
+  const revealAnnotation = useEffectEvent((annotationId: string) => {
+    const layout = listAnnotationLayouts(scene).find(
+      ({ annotation }) => annotation.id === annotationId,
+    );
+    if (layout) scheduleOnUI(revealBox, viewport, getAnnotationRevealBox(layout));
+  });
+
   // The keyboard changes `visibleHeight` after the request.
   useEffect(() => {
-    if (revealRequest) revealTask(revealRequest.taskId);
+    if (revealRequest?.kind === 'task') revealTask(revealRequest.id);
+    if (revealRequest?.kind === 'annotation') revealAnnotation(revealRequest.id);
   }, [revealRequest, visibleHeight]);
 
+  function requestReveal(request: RevealRequest): void {
+    viewport.isRevealActive.set(true);
+    setRevealRequest(request);
+  }
+
   return {
-    scrollToTask: (taskId) => {
-      viewport.isFollowingTask.set(true);
-      setRevealRequest({ taskId });
-    },
+    scrollToTask: (id) => requestReveal({ kind: 'task', id }),
+    scrollToAnnotation: (id) => requestReveal({ kind: 'annotation', id }),
     scrollToToday: () => {
       const position = getTodayPosition(scene, viewport.top.get(), metrics);
-      viewport.isFollowingTask.set(false);
+      viewport.isRevealActive.set(false);
       scheduleOnUI(animatePosition, viewport, position);
     },
     fitProject: () => {

@@ -19,8 +19,8 @@ export interface Viewport {
   readonly tableOffset: SharedValue<number>;
   readonly metrics: SharedValue<ViewportMetrics>;
   readonly hitMap: SharedValue<HitMap>;
-  /** True from `scrollToTask` until the next touch or scroll command. */
-  readonly isFollowingTask: SharedValue<boolean>;
+  /** True from `scrollToTask` or `scrollToAnnotation` until the next touch or scroll command. */
+  readonly isRevealActive: SharedValue<boolean>;
 }
 
 const SCROLL_TIMING = { duration: ANIMATION_DURATION_MS };
@@ -71,7 +71,7 @@ export function useViewport(scene: ChartScene, metrics: ViewportMetrics): Viewpo
   const tableOffset = useSharedValue(0);
   const sharedMetrics = useSharedValue(metrics);
   const hitMap = useSharedValue(EMPTY_HIT_MAP);
-  const isFollowingTask = useSharedValue(false);
+  const isRevealActive = useSharedValue(false);
   const [viewport] = useState<Viewport>({
     initialPosition,
     leftDay,
@@ -81,7 +81,7 @@ export function useViewport(scene: ChartScene, metrics: ViewportMetrics): Viewpo
     tableOffset,
     metrics: sharedMetrics,
     hitMap,
-    isFollowingTask,
+    isRevealActive,
   });
 
   useEffect(() => scheduleOnUI(applyMetrics, viewport, metrics), [viewport, metrics]);

@@ -1,12 +1,12 @@
 import { createSelection } from '@/components/editor/viewChanges';
-import { addAnnotation } from '@/core/edits/annotationEdits';
 import { copyTasks, pasteTasks } from '@/core/edits/fragmentEdits';
 import { formatClipboardText } from '@/core/formats/export/delimitedText';
 import { runJob } from '@/core/progress';
 import type { TaskFragment } from '@/types/edit.types';
 
+import { duplicateAnnotation } from './annotationActions';
 import type { Command, CommandEnvironment } from './command.types';
-import { hasSelectedTasks, hasSelection } from './selectors';
+import { findSelectedAnnotation, hasSelectedTasks, hasSelection } from './selectors';
 
 /**
  * The system clipboard holds only text. The lossless payload stays here for the life of the
@@ -27,8 +27,8 @@ function pasteFragment(environment: CommandEnvironment, fragment: TaskFragment):
   const rootIds = result.createdTaskIds.filter(
     (_id, index) => fragment.tasks[index].parentId === null,
   );
-  actions.updateViewState(createSelection(rootIds));
   revealTasks(rootIds);
+  actions.updateViewState(createSelection(rootIds));
 }
 
 async function copySelection(environment: CommandEnvironment): Promise<void> {
@@ -53,16 +53,10 @@ async function pasteClipboard(environment: CommandEnvironment): Promise<void> {
 }
 
 function duplicateSelection(environment: CommandEnvironment): void {
-  const { state, taskIds, services, actions, applyEdit } = environment;
-  const { selectedAnnotationId } = state.viewState;
-  const original = state.project.annotations.find(({ id }) => id === selectedAnnotationId);
-  if (!original) {
-    pasteFragment(environment, copyTasks(state.project, taskIds));
-    return;
-  }
-  const annotation = { ...original, id: services.createId(), y: original.y + 1 };
-  const result = applyEdit((project) => addAnnotation(project, { annotation }));
-  if (result.ok) actions.updateViewState({ selectedAnnotationId: annotation.id });
+  const { state, taskIds } = environment;
+  const annotation = findSelectedAnnotation(state);
+  if (annotation) duplicateAnnotation(environment, annotation);
+  else pasteFragment(environment, copyTasks(state.project, taskIds));
 }
 
 export const CLIPBOARD_COMMANDS = {

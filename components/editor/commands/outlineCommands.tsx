@@ -8,7 +8,10 @@ import {
   indentTasks,
   moveTaskRows,
   outdentTasks,
+  type MoveDirection,
 } from '@/core/edits/outlineEdits';
+import { NO_INDEX } from '@/core/outline/tree';
+import { buildVisibleRows } from '@/core/outline/visibleRows';
 import type { EditResult, TaskIds } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
 
@@ -16,13 +19,22 @@ import type { Command, CommandEnvironment } from './command.types';
 import { hasSelectedTasks } from './selectors';
 
 /** Applies `edit` to the selection and keeps the moved rows in view. */
-function createRowExecutor(
+function rearrangeSelection(
+  { applyEdit, revealTasks, taskIds }: CommandEnvironment,
   edit: (project: Project, args: { taskIds: TaskIds }) => EditResult,
-): Command['execute'] {
-  return ({ applyEdit, revealTasks, taskIds }) => {
-    const result = applyEdit((project) => edit(project, { taskIds }));
-    if (result.ok) revealTasks([...taskIds]);
-  };
+): void {
+  const result = applyEdit((project) => edit(project, { taskIds }));
+  if (result.ok) revealTasks([...taskIds]);
+}
+
+function moveSelection(environment: CommandEnvironment, direction: MoveDirection): void {
+  const { state, today, language } = environment;
+  const rows = buildVisibleRows(state.schedule, { ...state.viewState, today, language });
+  const isVisible = (taskIndex: number): boolean =>
+    rows.rowIndexByTaskIndex[taskIndex] !== NO_INDEX;
+  rearrangeSelection(environment, (project, { taskIds }) =>
+    moveTaskRows(project, { taskIds, direction, isVisible }),
+  );
 }
 
 function groupSelection(environment: CommandEnvironment, name: string): void {
@@ -30,8 +42,8 @@ function groupSelection(environment: CommandEnvironment, name: string): void {
   const { createId } = services;
   const result = applyEdit((project) => groupTasks(project, { taskIds, name, createId }));
   if (!result.ok) return;
-  actions.updateViewState(createSelection(result.createdTaskIds));
   revealTasks(result.createdTaskIds);
+  actions.updateViewState(createSelection(result.createdTaskIds));
 }
 
 export const OUTLINE_COMMANDS = {
@@ -40,14 +52,14 @@ export const OUTLINE_COMMANDS = {
     getLabel: (t) => t('editor.commands.indent'),
     requiresOutlineOrder: true,
     isEnabled: ({ project, viewState }) => canIndentTasks(project, viewState.selectedTaskIds),
-    execute: createRowExecutor(indentTasks),
+    execute: (environment) => rearrangeSelection(environment, indentTasks),
   },
   outdent: {
     icon: 'format-indent-decrease',
     getLabel: (t) => t('editor.commands.outdent'),
     requiresOutlineOrder: true,
     isEnabled: ({ project, viewState }) => canOutdentTasks(project, viewState.selectedTaskIds),
-    execute: createRowExecutor(outdentTasks),
+    execute: (environment) => rearrangeSelection(environment, outdentTasks),
   },
   moveUp: {
     icon: 'arrow-upward',
@@ -55,9 +67,7 @@ export const OUTLINE_COMMANDS = {
     requiresOutlineOrder: true,
     isEnabled: ({ project, viewState }) =>
       canMoveTaskRows(project, viewState.selectedTaskIds, 'up'),
-    execute: createRowExecutor((project, args) =>
-      moveTaskRows(project, { ...args, direction: 'up' }),
-    ),
+    execute: (environment) => moveSelection(environment, 'up'),
   },
   moveDown: {
     icon: 'arrow-downward',
@@ -65,9 +75,7 @@ export const OUTLINE_COMMANDS = {
     requiresOutlineOrder: true,
     isEnabled: ({ project, viewState }) =>
       canMoveTaskRows(project, viewState.selectedTaskIds, 'down'),
-    execute: createRowExecutor((project, args) =>
-      moveTaskRows(project, { ...args, direction: 'down' }),
-    ),
+    execute: (environment) => moveSelection(environment, 'down'),
   },
   group: {
     icon: 'account-tree',

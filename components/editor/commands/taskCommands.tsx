@@ -1,46 +1,20 @@
-import { AnnotationSheet } from '@/components/annotation/AnnotationSheet';
-import { computeAnnotationPlacement } from '@/components/editor/annotationPlacement';
 import { AssignSheet } from '@/components/resources/AssignSheet';
 import { TaskStyleSheet } from '@/components/style/TaskStyleSheet';
-import { deleteAnnotation } from '@/core/edits/annotationEdits';
 import { countDeletedTasks, deleteTasks } from '@/core/edits/deleteTasks';
 import { markTasksDone } from '@/core/edits/taskEdits';
-import { buildVisibleRows } from '@/core/outline/visibleRows';
-import type { Annotation } from '@/types/project.types';
 
+import { confirmAndDeleteAnnotation, openAnnotation, openNewAnnotation } from './annotationActions';
 import type { Command, CommandEnvironment } from './command.types';
 import { findSelectedAnnotation, hasSelectedTasks, hasSelection } from './selectors';
 
-function addCallout({ state, canvas, overlay, today, language }: CommandEnvironment): void {
-  const rows = buildVisibleRows(state.schedule, { ...state.viewState, today, language });
-  const placement = computeAnnotationPlacement(
-    state,
-    canvas.getVisibleRange(),
-    rows.rowIndexByTaskIndex,
-  );
-  overlay.showSheet(<AnnotationSheet placement={placement} />);
+function editSelection(environment: CommandEnvironment): void {
+  const annotation = findSelectedAnnotation(environment.state);
+  const [taskId] = environment.taskIds;
+  if (annotation) openAnnotation(environment, annotation);
+  else environment.navigation.navigate('TaskEditor', { taskId });
 }
 
-function editSelection({ state, taskIds, overlay, navigation }: CommandEnvironment): void {
-  const annotationId = state.viewState.selectedAnnotationId;
-  const [taskId] = taskIds;
-  if (annotationId === null) navigation.navigate('TaskEditor', { taskId });
-  else overlay.showSheet(<AnnotationSheet annotationId={annotationId} />);
-}
-
-async function deleteSelectedAnnotation(
-  { overlay, applyEdit, t }: CommandEnvironment,
-  { id, kind }: Annotation,
-): Promise<void> {
-  const isConfirmed = await overlay.requestConfirmation({
-    title: t(`annotation.deleteTitles.${kind}`),
-    confirmLabel: t('common.delete'),
-    isDestructive: true,
-  });
-  if (isConfirmed) applyEdit((project) => deleteAnnotation(project, { annotationId: id }));
-}
-
-async function deleteSelectedTasks(environment: CommandEnvironment): Promise<void> {
+async function confirmAndDeleteTasks(environment: CommandEnvironment): Promise<void> {
   const { state, taskIds, overlay, applyEdit, t } = environment;
   const isConfirmed = await overlay.requestConfirmation({
     title: t('editor.deletion.title', { count: countDeletedTasks(state.project, taskIds) }),
@@ -51,11 +25,10 @@ async function deleteSelectedTasks(environment: CommandEnvironment): Promise<voi
   if (isConfirmed) applyEdit((project) => deleteTasks(project, { taskIds }));
 }
 
-function deleteSelection(environment: CommandEnvironment): Promise<void> {
+async function deleteSelection(environment: CommandEnvironment): Promise<void> {
   const annotation = findSelectedAnnotation(environment.state);
-  return annotation
-    ? deleteSelectedAnnotation(environment, annotation)
-    : deleteSelectedTasks(environment);
+  if (annotation) await confirmAndDeleteAnnotation(environment, annotation);
+  else await confirmAndDeleteTasks(environment);
 }
 
 export const TASK_COMMANDS = {
@@ -78,7 +51,7 @@ export const TASK_COMMANDS = {
   addCallout: {
     icon: 'chat-bubble-outline',
     getLabel: (t) => t('editor.commands.addCallout'),
-    execute: addCallout,
+    execute: openNewAnnotation,
   },
   edit: {
     icon: 'edit',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useStartImport } from '@/components/import/useStartImport';
 import { useApplyEdit } from '@/hooks/useApplyEdit';
+import { useExplainSortRestriction } from '@/hooks/useExplainSortRestriction';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useOverlay } from '@/hooks/useOverlay';
 import { useProjectActions } from '@/hooks/useProjectActions';
@@ -31,16 +32,7 @@ export function useCommandExecutor(
   const applyEdit = useApplyEdit();
   const readClipboard = useReadClipboard();
   const { importSource } = useStartImport('openProject');
-
-  function explainSortRestriction(): void {
-    overlay.showToast({
-      message: t('editor.sort.blocksReordering'),
-      action: {
-        label: t('editor.sort.clear'),
-        onPress: () => actions.updateViewState({ sortKey: 'outline' }),
-      },
-    });
-  }
+  const explainSortRestriction = useExplainSortRestriction();
 
   return (commandId) => {
     const command = COMMANDS[commandId];

@@ -1,8 +1,11 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { dragRowBelow } from '@/test/support/chartGestures';
 import {
+  executeMoreCommand,
   getRowNames,
   openPlan,
+  selectTasks,
   submitText,
   tapTask,
   readSavedProject,
@@ -104,6 +107,17 @@ describe('filter', () => {
     expect(getRowNames()).toEqual(['Long']);
   });
 
+  test('Move up passes the hidden rows above a task', async () => {
+    await openFilter();
+    await selectPriority('Priority from', 4);
+    await applyFilter();
+    await selectTasks('Wire');
+
+    await executeMoreCommand('Move up');
+
+    expect(getRowNames()).toEqual(['Wire', 'Paint']);
+  });
+
   test('resets the draft', async () => {
     await openFilter();
     await pressControl('checkbox', 'Done');
@@ -188,6 +202,15 @@ describe('sort', () => {
       screen.getByText(/can’t be reordered or indented while they are sorted/),
     ).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+  });
+
+  test('offers Clear sort after a refused row drag', async () => {
+    await sortByName();
+    await dragRowBelow('A', 'Z');
+
+    await pressButton('Clear sort');
+
+    expect(getRowNames()).toEqual(['P', 'Z', 'Y', 'A']);
   });
 
   test('disables Move up with the reason', async () => {

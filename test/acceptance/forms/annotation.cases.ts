@@ -1,18 +1,24 @@
 import { screen } from '@testing-library/react-native';
 
 import { measureAnnotation } from '@/core/chart/annotationLayout';
-import { performAccessibilityAction } from '@/test/support/chartGestures';
+import { getRow, performAccessibilityAction } from '@/test/support/chartGestures';
 import { openProject } from '@/test/support/formActions';
-import { buildAnnotation } from '@/test/support/projectBuilders';
+import { buildAnnotation, type TaskSpec } from '@/test/support/projectBuilders';
 import { enterText, pressButton, pressControl } from '@/test/support/screenActions';
 
 const TASKS = [{ id: 'Paint' }];
 
-async function openAnnotation() {
+async function openAnnotation(tasks: TaskSpec[] = TASKS) {
   const annotation = buildAnnotation({ text: 'Buy brushes' });
-  const readProject = await openProject({ tasks: TASKS, annotations: [annotation] });
+  const readProject = await openProject({ tasks, annotations: [annotation] });
   await performAccessibilityAction(screen.getByLabelText(annotation.text), 'activate');
   return readProject;
+}
+
+async function saveWithAnchor(taskName: string) {
+  await pressButton('Points to');
+  await pressControl('radio', taskName);
+  await pressButton('Save');
 }
 
 describe('Annotation sheet', () => {
@@ -63,6 +69,25 @@ describe('Annotation sheet', () => {
       fontSize: 16,
       shadow: true,
     });
+  });
+
+  test('scrolls to a callout whose new anchor is off screen', async () => {
+    await openAnnotation([...TASKS, { id: 'Tile', start: '2027-09-01' }]);
+
+    await saveWithAnchor('Tile');
+
+    expect(screen.getByLabelText('Visible dates')).toHaveAccessibilityValue({ text: /Sep 2027/ });
+  });
+
+  test('expands the collapsed group of the new anchor', async () => {
+    await openProject({ tasks: [{ id: 'Floor', children: [{ id: 'Tile' }] }] });
+    await performAccessibilityAction(getRow('Floor'), 'collapse');
+    await pressButton('Callout');
+    await enterText('Text', 'Buy grout');
+
+    await saveWithAnchor('Tile');
+
+    expect(getRow('Floor')).toBeExpanded();
   });
 
   test('asks before discarding typed text', async () => {
