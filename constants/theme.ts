@@ -91,7 +91,7 @@ export interface Theme {
 export const LIGHT_THEME: Theme = { colorScheme: 'light', colors: LIGHT_COLORS };
 export const DARK_THEME: Theme = { colorScheme: 'dark', colors: DARK_COLORS };
 
-/** The text colour and the background of each tinted element: badges, banners, icon squares. */
+/** The text color and the background of each tinted element: badges, banners, icon squares. */
 export const TONES = {
   action: { foreground: 'actionForeground', tint: 'actionTint' },
   error: { foreground: 'statusError', tint: 'statusErrorTint' },

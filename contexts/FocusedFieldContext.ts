@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 import type { View } from 'react-native';
 
-/** Lets a field tell the enclosing `ScrollBody` that it has the keyboard focus. */
+/** Lets a field notify the enclosing `ScrollBody` that it has the keyboard focus. */
 export interface FocusedFieldListener {
   readonly onFieldFocus: (field: View | null) => void;
   readonly onFieldBlur: (field: View | null) => void;

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While `isActive`, the Back button calls `onBack`. The most recently activated handler wins. */
+/** While `isActive`, the Back button calls `onBack`. Only the last activated handler runs. */
 export function useAndroidBack(isActive: boolean, onBack: () => void): void {
   const handleBack = useEffectEvent(onBack);
 

@@ -27,7 +27,7 @@ function computePlacement(selectedIds: string[]) {
   );
 }
 
-test('centres a free annotation in the viewport', () => {
+test('centers a free annotation in the viewport', () => {
   expect(computePlacement([])).toEqual({ taskId: null, x: 4, y: 1.5 });
 });
 

@@ -13,7 +13,7 @@ import { useServices } from '@/hooks/useServices';
 import type { Size } from '@/types/chart.types';
 import type { ExportLayout } from '@/types/export.types';
 
-/** More rows would be too small to tell apart, and slow to draw. */
+/** More rows would be too small to distinguish, and slow to draw. */
 const MAX_IMAGE_ROW_COUNT = 60;
 
 interface PagePreviewProps {

@@ -13,7 +13,7 @@ interface SidePaneLayoutProps {
   readonly children: ReactNode;
 }
 
-/** Places `sidePane` beside a screen of phone width. */
+/** Positions `sidePane` beside a screen of phone width. */
 export function SidePaneLayout({ sidePane, children }: SidePaneLayoutProps): ReactNode {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();

@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { SIZES } from '@/constants/theme';
 
-/** Applies the page gutter, and centres the content at a readable width on tablets. */
+/** Applies the page gutter, and centers the content at a readable width on tablets. */
 export function ContentColumn({ style, ...viewProps }: ViewProps): ReactNode {
   return <View {...viewProps} style={[styles.column, style]} />;
 }

@@ -8,7 +8,7 @@ import { Slider } from '@/components/ui/Slider';
 import { formatHexColor } from '@/utils/hexColor';
 
 const CHANNEL_MAXIMUMS = { h: 360, s: 100, l: 100 } as const;
-/** The hue track stays vivid, so that it is readable while the colour is grey, black or white. */
+/** The hue track stays vivid, so that it is readable while the color is gray, black or white. */
 const HUE_TRACK_COLOR: HslColor = { h: 0, s: 85, l: 55 };
 const STOP_OFFSETS = [0, 1 / 6, 2 / 6, 3 / 6, 4 / 6, 5 / 6, 1];
 const TRACK_HEIGHT = 12;

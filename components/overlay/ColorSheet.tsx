@@ -25,7 +25,7 @@ export function ColorSheet({ title, value, onSelect }: ColorSheetProps): ReactNo
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const closeSheet = useCloseSheet();
-  // Both forms are state: a grey hex code has no hue, and rounded HSL cannot express every code.
+  // Both forms are state: a gray hex code has no hue, and rounded HSL cannot express every code.
   const [hexText, setHexText] = useState(value);
   const [hslColor, setHslColor] = useState<HslColor>(() => colord(value).toHsl());
   const color = parseHexColorInput(hexText);

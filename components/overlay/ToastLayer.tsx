@@ -14,7 +14,7 @@ interface ToastLayerProps {
   readonly insets: OverlayState['toastInsets'];
 }
 
-/** Stays mounted without a toast, because on iOS it learns the keyboard's height only from events. */
+/** Stays mounted without a toast, because iOS reports the keyboard's height only in events. */
 export function ToastLayer({ toast, insets }: ToastLayerProps): ReactNode {
   const safeArea = useSafeAreaInsets();
   const bottomInset = Math.max(safeArea.bottom, ...insets.map((inset) => inset.height));

@@ -53,7 +53,7 @@ export function useSheetMotion({
       hiddenFraction.set(Math.max(event.translationY, 0) / panelHeight.get());
     })
     .onEnd((event, isCompleted) => {
-      // The panel returns unless the dismissal goes ahead, which a discard confirmation can prevent.
+      // The panel returns unless the dismissal completes, which a discard confirmation can prevent.
       hiddenFraction.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));
       const isDismissal =
         event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY;

@@ -9,7 +9,7 @@ interface CardSegmentProps {
   readonly children: ReactNode;
 }
 
-/** One row of a card, for a virtualised list, whose rows have no common parent view. */
+/** One row of a card, for a virtualized list, whose rows have no common parent view. */
 export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactNode {
   return <Card style={[!isFirst && styles.openTop, !isLast && styles.openBottom]}>{children}</Card>;
 }

@@ -18,7 +18,7 @@ export function buildOverviewSections(
   expandedKeys: readonly SectionKey[],
 ): OverviewSection[] {
   function createSection(key: SectionKey, taskIndices: readonly number[]): OverviewSection {
-    // Show all takes a row itself, so it never stands for a single task.
+    // Show all takes a row itself, so it never represents a single task.
     const isComplete = expandedKeys.includes(key) || taskIndices.length <= PREVIEW_ROW_COUNT + 1;
     const data = isComplete ? taskIndices : taskIndices.slice(0, PREVIEW_ROW_COUNT);
     return { key, data, taskCount: taskIndices.length };

@@ -18,7 +18,7 @@ interface SegmentedRowProps<Value> {
   readonly onChange: (value: Value) => void;
 }
 
-/** A row of a `RowGroup`. The control wraps below a label that leaves it too little room. */
+/** A row of a `RowGroup`. The control wraps below a label that leaves it too little space. */
 export function SegmentedRow<Value extends string>(props: SegmentedRowProps<Value>): ReactNode {
   const rowStyles = useThemedStyles(createRowStyles);
   const { fontScale } = useWindowDimensions();

@@ -17,7 +17,7 @@ interface NumberFieldProps {
   readonly onChangeText: (text: string) => void;
 }
 
-/** Until the form is submitted, hides `error` during typing, when a lone minus sign is expected. */
+/** Until the form is submitted, hides `error` during typing, when the text can be incomplete. */
 export function NumberField({ error, hasSubmitted, ...fieldProps }: NumberFieldProps): ReactNode {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);

@@ -16,7 +16,7 @@ interface ChipProps {
   readonly label: string;
   readonly onPress: () => void;
   readonly role?: 'button' | 'radio' | 'checkbox';
-  /** A selected checkbox defaults to a check mark, so that its state does not rely on colour. */
+  /** A selected checkbox defaults to a check mark, so that its state does not rely on color. */
   readonly icon?: IconName;
   readonly accessibilityLabel?: string;
   readonly isSelected?: boolean;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '@/constants/theme';
 import type { HexColor } from '@/types/project.types';
 
-/** The slim bar that identifies a task by its colour in a list. */
+/** The slim bar that identifies a task by its color in a list. */
 export function ColorMark({ color }: { readonly color: HexColor }): ReactNode {
   return <View style={[styles.mark, { backgroundColor: color }]} />;
 }

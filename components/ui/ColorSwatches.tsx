@@ -18,7 +18,7 @@ const MIN_REGULAR_WINDOW_WIDTH = 376;
 interface ColorSwatchesProps {
   readonly label: string;
   readonly colors: readonly HexColor[];
-  /** Null selects no swatch, as for a selection with mixed colours. */
+  /** Null selects no swatch, as for a selection with mixed colors. */
   readonly value: HexColor | null;
   readonly onChange: (color: HexColor) => void;
 }

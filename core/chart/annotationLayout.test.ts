@@ -27,7 +27,7 @@ test('positions an anchored annotation from its bar', () => {
   expect(listLayouts({ taskId: 'Anchor', x: 2, y: -2 })).toMatchObject([{ box: { x: 90, y: 44 } }]);
 });
 
-test('moves below its bar when a filter leaves no room above', () => {
+test('moves below its bar when a filter leaves no space above', () => {
   const layouts = listLayouts({ taskId: 'Anchor', y: -3 }, { filter: { nameQuery: 'Anchor' } });
 
   expect(layouts).toMatchObject([{ box: { y: 88 } }]);

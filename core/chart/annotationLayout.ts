@@ -27,7 +27,7 @@ interface AnnotationText {
 const TEXT_PADDING: Point = { x: 10, y: 6 };
 /** The fraction of the width and the height that the outline of each kind leaves for text. */
 const TEXT_AREA_RATIOS = { callout: 1, balloon: 0.86 };
-/** Room for the border and the shadow. */
+/** Space for the border and the shadow. */
 const BOUNDS_MARGIN = 5;
 const FREE_POINTER_LENGTH = 12;
 

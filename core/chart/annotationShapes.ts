@@ -8,7 +8,7 @@ import { getCenter } from './rect';
 import { getLineHeight } from './text';
 
 const CALLOUT_RADIUS = 8;
-/** 0.55 gives an ellipse. A fuller curve leaves more room for text. */
+/** 0.55 gives an ellipse. A fuller curve leaves more space for text. */
 const BALLOON_CONTROL_RATIO = 0.68;
 const BORDER_WIDTH = 1.25;
 const POINTER_HALF_WIDTH = 8;

@@ -46,7 +46,7 @@ describe('ellipsizeText', () => {
     expect(ellipsizeText('基礎工事', 40, FONT)).toBe('基礎工事');
   });
 
-  test('leaves room for the ellipsis', () => {
+  test('leaves space for the ellipsis', () => {
     expect(ellipsizeText('基礎工事', 39, FONT)).toBe('基礎…');
   });
 

@@ -30,7 +30,7 @@ export function getNextResourceColor(resources: readonly Resource[]): HexColor {
   return BAR_PALETTE[resources.length % BAR_PALETTE.length];
 }
 
-/** Matches each of `newResources` by name or creates them. `resourceIds` is parallel to `newResources`. */
+/** Matches each of `newResources` by name or creates it. `resourceIds` has the same order. */
 export function resolveResources(
   project: Project,
   newResources: readonly NewResource[],

@@ -32,7 +32,7 @@ const USABLE_HEIGHT_RATIO = 0.95;
 const MIN_ROW_HEIGHT = 30;
 const MAX_NAME_FRACTION = 0.26;
 const MAX_TABLE_FRACTION = 0.64;
-/** Absorbs the floating-point error of a span that ends exactly on a tile edge. */
+/** Tolerates the floating-point error of a span that ends exactly on a tile edge. */
 const TILE_TOLERANCE = 0.01;
 
 export function getPaperDimensions({ paperSize, orientation }: PageSetup): Size {

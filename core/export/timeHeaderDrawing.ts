@@ -20,7 +20,7 @@ const LOWER_TIER = { y: 25, height: 18 };
 const DETAIL_GAP = 2;
 const MAX_TODAY_BADGE_WIDTH = 22;
 const TODAY_BADGE_RADIUS = 6;
-/** Absorbs the floating-point error of a cell that ends exactly on the edge of the page. */
+/** Tolerates the floating-point error of a cell that ends exactly on the edge of the page. */
 const EDGE_TOLERANCE = 0.5;
 
 /** A period that the page edge cuts keeps its label if the remaining part can hold it. */

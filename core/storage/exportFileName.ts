@@ -1,7 +1,7 @@
 import { formatIsoDate } from '@/core/calendar/epochDay';
 import type { EpochDay } from '@/types/project.types';
 
-/** Leaves room for the date and the extension within the file system's 255 bytes. */
+/** Leaves space for the date and the extension within the file system's 255 bytes. */
 const MAX_TITLE_BYTES = 200;
 /** Reserved in file names or in Android's file URIs; controls; unpaired surrogates. */
 const UNSAFE_CHARACTER_PATTERN = /[[\]|/\\:*?"<>^\p{Cc}\p{Cs}]/gu;

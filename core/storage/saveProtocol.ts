@@ -1,6 +1,6 @@
 /**
  * Crash-safe replacement of a JSON file, for a file system with no atomic overwrite.
- * A `basePath` has no extension and stands for up to three revisions of one file.
+ * A `basePath` has no extension and represents up to three revisions of one file.
  * Reading returns I/O errors as results. Writing, listing and deleting throw them.
  */
 import { parseJson } from '@/core/formats/versionedJson';

@@ -1,4 +1,4 @@
-// The cases share a suite because each suite pays for starting React Native.
+// The cases share one suite because each suite has to load React Native again.
 import './editor/quickEntry.cases';
 import './editor/selection.cases';
 import './editor/commands.cases';

@@ -1,4 +1,4 @@
-// The cases share a suite because each suite pays for starting React Native.
+// The cases share one suite because each suite has to load React Native again.
 import './editor/filter.cases';
 import './editor/planning.cases';
 import './editor/overview.cases';

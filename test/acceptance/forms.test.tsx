@@ -1,4 +1,4 @@
-// The cases share one suite because each suite pays for starting React Native.
+// The cases share one suite because each suite has to load React Native again.
 import './forms/taskDates.cases';
 import './forms/taskFields.cases';
 import './forms/project.cases';

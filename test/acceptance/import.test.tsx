@@ -48,7 +48,7 @@ async function readClipboardInLibrary(prepareClipboard: (services: FakeServices)
 }
 
 describe('from the Library', () => {
-  test('acceptance check 8: imports the 5 valid rows and reports the row with a bad date', async () => {
+  test('acceptance check 8: imports the 5 valid rows and reports the row with an invalid date', async () => {
     const services = await pickFileInLibrary(CSV_WITH_BAD_DATE);
     expect(screen.getByText('Row 7: invalid date')).toBeOnTheScreen();
     expect(screen.getByText('Start is “2027-02-31”')).toBeOnTheScreen();
@@ -72,7 +72,7 @@ describe('from the Library', () => {
     expect(screen.getByText(/Ends 12 Mar 2027/)).toBeOnTheScreen();
   });
 
-  test('creates no project when the review is cancelled', async () => {
+  test('creates no project when the review is canceled', async () => {
     const services = await pickFileInLibrary(CSV_WITH_BAD_DATE);
 
     await pressButton('Cancel');

@@ -89,7 +89,7 @@ describe('Library', () => {
     expect(getCardTitles()[0]).toBe(expectedTitle);
   });
 
-  test('keeps a project when its deletion is cancelled', async () => {
+  test('keeps a project when its deletion is canceled', async () => {
     await renderApp({ projects: [KITCHEN] });
 
     await runCardAction('Kitchen', 'Delete');

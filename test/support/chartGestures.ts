@@ -10,12 +10,12 @@ import { getCenter } from '@/core/chart/rect';
 import { getLinkHandleCenter } from '@/core/gestures/hitMap';
 import { computeSchedule } from '@/core/schedule/computeSchedule';
 import { getTaskRange } from '@/core/schedule/scheduledTask';
-import { readProjectDocument } from '@/core/storage/projectStorage';
 import type { FakeServices } from '@/test/fakes/createFakeServices';
 import type { Point, Rect } from '@/types/chart.types';
 import type { Project } from '@/types/project.types';
 
 import { advanceTime } from './screenActions';
+import { readSavedDocument } from './storageHelpers';
 
 type GestureEvent = Record<string, number>;
 
@@ -67,7 +67,7 @@ export function getRowPoint(name: string): Point {
   const listRows = (band: typeof row) => within(band).queryAllByTestId('outline-row');
   const [band] = screen
     .getAllByTestId('outline-band')
-    .filter((each) => listRows(each).includes(row));
+    .filter((candidate) => listRows(candidate).includes(row));
   const rowTop =
     StyleSheet.flatten(band.props.style).top + listRows(band).indexOf(row) * ROW_HEIGHT;
   const { translateY } = getLayerTransform('row-layer');
@@ -142,9 +142,7 @@ export function createChartDriver(services: FakeServices, openedProject: Project
   const originDay = computeSchedule(openedProject).range.start;
 
   function getSavedProject(): Project {
-    const result = readProjectDocument(services.fileStorage, openedProject.id);
-    if (!result.ok) throw new Error(`Project "${openedProject.id}" is not readable`);
-    return result.value.project;
+    return readSavedDocument(services, openedProject.id).project;
   }
 
   /** Returns canvas coordinates. */

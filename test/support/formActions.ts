@@ -1,15 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { tapRow } from './chartGestures';
-import { openPlan } from './editorActions';
+import { openPlan, readSavedProject } from './editorActions';
 import type { ProjectSpec } from './projectBuilders';
 import { pressButton } from './screenActions';
-import { readSavedDocument } from './storageHelpers';
 
 /** Opens a project in the editor, and returns a function that reads it from storage. */
 export async function openProject(spec: ProjectSpec = {}) {
   const services = await openPlan(spec);
-  return () => readSavedDocument(services).project;
+  return () => readSavedProject(services);
 }
 
 /** Like `openProject`, and then opens the Task Editor. */

@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { renderHook } from '@testing-library/react-native';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 
 import { AppProviders } from '@/app/AppProviders';
 import { OverlayHost } from '@/components/overlay/OverlayHost';
@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useOverlay } from '@/hooks/useOverlay';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
 
-import { advanceTime } from './screenActions';
+import { advanceTime, runAction } from './screenActions';
 
 export const PREVIOUS_SCREEN_TEXT = 'Previous screen';
 
@@ -41,4 +41,9 @@ export async function renderComponent(element: ReactNode = null) {
   const { result } = renderHook(useOverlay, { wrapper: Wrapper });
   await advanceTime();
   return result.current;
+}
+
+export async function renderSheets(...sheets: ReactElement[]) {
+  const overlay = await renderComponent(<Text>Screen content</Text>);
+  for (const sheet of sheets) await runAction(() => overlay.showSheet(sheet));
 }

@@ -41,3 +41,17 @@ export async function changeAppState(status: AppStateStatus) {
   });
   await advanceTime(0);
 }
+
+export async function runAction(action: () => unknown) {
+  act(() => void action());
+  await advanceTime();
+}
+
+/** Both presses arrive before the next render, as they do while the JavaScript thread is busy. */
+export function doubleTapButton(name: string) {
+  const button = screen.getByRole('button', { name });
+  return runAction(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}

@@ -122,6 +122,6 @@ const createStyles = defineStyles(({ colors }) => ({
     backgroundColor: colors.action,
   },
   addLabel: { paddingHorizontal: ADD_BUTTON.labelPadding },
-  // Widths follow the labels, so a long translation takes room from the short ones.
+  // Widths follow the labels, so a long translation takes space from the short ones.
   tool: { flexGrow: 1, flexShrink: 1, paddingHorizontal: TOOL_PADDING },
 }));

@@ -23,7 +23,7 @@ test('drops the label of the add button before any command', () => {
   expect(computeLayout('idle', 299)).toMatchObject({ addButton: 'icon', overflowCommandIds: [] });
 });
 
-test('makes room for More when an idle command overflows', () => {
+test('makes space for More when an idle command overflows', () => {
   expect(computeLayout('idle', 259)).toMatchObject({
     overflowCommandIds: ['paste', 'select'],
     hasMoreButton: true,

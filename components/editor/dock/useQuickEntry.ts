@@ -25,7 +25,7 @@ export interface QuickEntryController {
   readonly updateDraft: (patch: Partial<QuickEntryDraft>) => void;
   /** Adds the task and empties the field. Returns false if the edit was refused. */
   readonly submitDraft: () => boolean;
-  /** Hands the draft to the Task Editor. */
+  /** Passes the draft to the Task Editor. */
   readonly openDetails: () => void;
 }
 

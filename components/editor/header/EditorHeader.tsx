@@ -22,7 +22,7 @@ const MIN_CONTROLS_WIDTH = 290;
 const MAX_CONTROLS_WIDTH = 396;
 
 interface EditorHeaderProps {
-  /** Drops the second row, to leave room for the chart above the keyboard. */
+  /** Drops the second row, to leave space for the chart above the keyboard. */
   readonly isTyping: boolean;
   readonly onZoom: (dayWidth: number) => void;
 }

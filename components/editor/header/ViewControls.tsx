@@ -18,7 +18,7 @@ interface ViewControlsProps {
   readonly onZoom: (dayWidth: number) => void;
 }
 
-/** Export is also in the menu, so it gives way when the zoom labels need its room. */
+/** Export is also in the menu, so it is omitted when the zoom labels need its space. */
 export function ViewControls({ width, onZoom }: ViewControlsProps): ReactNode {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();

@@ -30,7 +30,7 @@ function listCommandIds(state: OpenProjectState): CommandId[] {
 }
 
 interface MoreSheetProps {
-  /** The toolbar commands for which the toolbar has no room. */
+  /** The toolbar commands for which the toolbar has no space. */
   readonly overflowCommandIds: readonly CommandId[];
   readonly executeCommand: ExecuteCommand;
 }

@@ -1,13 +1,8 @@
 import fc from 'fast-check';
 
 import { createProjectDocument } from '@/core/storage/projectDocument';
-import {
-  buildWorkbook,
-  createFileSource,
-  readImportFixture,
-  renderTextCells,
-  runImport,
-} from '@/test/support/importHelpers';
+import { createFileSource, readImportFixture, runImport } from '@/test/support/importHelpers';
+import { buildWorkbook, renderTextCells } from '@/test/support/workbookBuilders';
 
 import { parseProjectFile, serializeProjectFile } from '../projectFile';
 

@@ -61,7 +61,7 @@ describe('text and clipboard', () => {
 describe('encodings', () => {
   const windowsBytes = Uint8Array.from(Buffer.from('Name\nCafé', 'latin1'));
 
-  test.each(['utf8', 'utf16le'] as const)('honours the byte order mark of %s', async (encoding) => {
+  test.each(['utf8', 'utf16le'] as const)('honors the byte order mark of %s', async (encoding) => {
     const bytes = Uint8Array.from(Buffer.from('\ufeffName\nCafé', encoding));
 
     expect((await importTasks(createFileSource('plan.csv', bytes))).project.tasks[0].name).toBe(

@@ -156,7 +156,7 @@ describe('keyboard shortcuts', () => {
     expect(getRowNames()).toEqual(['A', 'B', 'B', 'C']);
   });
 
-  test('C leaves the clipboard alone without a selection', async () => {
+  test('C does not change the clipboard without a selection', async () => {
     const services = await openPlan(FLAT_PLAN);
     services.clipboard.setText('Unchanged');
 

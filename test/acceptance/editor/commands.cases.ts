@@ -106,7 +106,7 @@ describe('link commands', () => {
     expect(formatLinks(readSavedProject(services))).toEqual(['C>A']);
   });
 
-  test('links nothing after link mode is cancelled', async () => {
+  test('links nothing after link mode is canceled', async () => {
     const services = await openPlan(FLAT_PLAN);
     await tapTask('A');
     await pressButton('Link');

@@ -50,7 +50,7 @@ describe('delete', () => {
     expect(readSavedProject(services)).toEqual(buildProject(plan));
   });
 
-  test('changes nothing when cancelled', async () => {
+  test('changes nothing when canceled', async () => {
     await requestGroupDeletion();
 
     await pressButton('Cancel');

@@ -11,7 +11,7 @@ async function openOverview(plan: ProjectSpec) {
   await pressButton('Overview');
 }
 
-function getRow(name: string) {
+function getRowQueries(name: string) {
   return within(screen.getByRole('button', { name }));
 }
 
@@ -45,10 +45,10 @@ describe('Overview', () => {
   ])('lists %s', async (_title, fields, expectedBadge) => {
     await openOverview({ tasks: [{ id: 'A', ...fields }] });
 
-    expect(getRow('A').getByText(expectedBadge)).toBeOnTheScreen();
+    expect(getRowQueries('A').getByText(expectedBadge)).toBeOnTheScreen();
   });
 
-  test('a row speaks its badge', async () => {
+  test('a row announces its badge', async () => {
     await openOverview({ tasks: [{ id: 'A', start: '2027-02-26' }] });
 
     expect(screen.getByRole('button', { name: 'A' })).toHaveAccessibilityValue({
@@ -97,7 +97,7 @@ describe('Overview', () => {
     expect(getRowNames()).toContain('B');
   });
 
-  test('leads back to the chart from an empty project', async () => {
+  test('returns to the chart from an empty project', async () => {
     await openOverview({});
 
     await pressButton('Back to the chart');

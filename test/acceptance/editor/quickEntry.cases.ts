@@ -114,7 +114,7 @@ describe('quick entry', () => {
     expect(getRowNames()).toEqual(['A', 'Y', 'B', 'C']);
   });
 
-  test('hands the typed name to the Task Editor on Details', async () => {
+  test('passes the typed name to the Task Editor on Details', async () => {
     await openPlan(FLAT_PLAN);
     await pressButton('Add task');
     await enterText('Task name', 'Dig');
@@ -125,7 +125,7 @@ describe('quick entry', () => {
     expect(getRowNames()).toEqual(['A', 'B', 'C', 'Dig']);
   });
 
-  test('keeps the typed name and the open project when leaving is cancelled', async () => {
+  test('keeps the typed name and the open project when leaving is canceled', async () => {
     await openPlan({});
     await pressButton('Add task');
     await enterText('Task name', 'Dig');

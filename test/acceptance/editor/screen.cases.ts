@@ -117,7 +117,7 @@ describe('undo history', () => {
     await pressButton('+1 day');
   }
 
-  test('survives the background', async () => {
+  test('is kept while the app is in the background', async () => {
     await openEditedPlan();
 
     await changeAppState('background');

@@ -79,7 +79,7 @@ describe('Project Settings', () => {
     expect(screen.getByText('Keep at least one working day.')).toBeOnTheScreen();
   });
 
-  test('a labelled holiday range delays the tasks', async () => {
+  test('a labeled holiday range delays the tasks', async () => {
     const readProject = await openSettings();
 
     await pressButton('Add a date or range');

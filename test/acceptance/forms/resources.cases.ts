@@ -94,7 +94,7 @@ describe('Resources', () => {
     expect(getRow('Paint')).toBeSelected();
   });
 
-  test('renames and recolours a person', async () => {
+  test('renames and recolors a person', async () => {
     const readProject = await openResourcesTab();
 
     await pressButton('More actions for Ana');

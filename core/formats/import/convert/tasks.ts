@@ -59,7 +59,7 @@ export function buildTasks(
     const ownDuration = computeDuration(row, calendar);
     const durationDays = isParent ? clamp(ownDuration, 1, LIMITS.maxDurationDays) : ownDuration;
     assertWithinLimit('durationDays', durationDays, row.rowNumber);
-    // Links only push, so an undated successor starts early for its predecessors to place it.
+    // Links only push, so an undated successor starts early for its predecessors to push it.
     const defaultStart = successorRowIndices.has(rowIndex) ? project.startDate : previousStart;
     previousStart = computeStart(row, durationDays, calendar) ?? defaultStart;
     const task = createTask({

@@ -5,7 +5,7 @@ import { MILESTONE_TERMS } from '../values/vocabulary';
 /**
  * Comma-separated headers for each field: the CSV export's, those of other planners and
  * model-written synonyms in the 21 supported languages. Case, accents, spacing and punctuation are
- * ignored. When several columns match one field, the earlier alias wins.
+ * ignored. When several columns match one field, the earlier alias takes precedence.
  */
 export const HEADER_ALIASES: Readonly<Record<ImportField, string>> = {
   name: `task name, name, task, tasks, title, task title, name / title, activity name, activity,

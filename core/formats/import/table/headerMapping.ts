@@ -79,7 +79,7 @@ export function isFieldMapped(fields: FieldByColumn, field: ImportField): boolea
   return [...fields.values()].includes(field);
 }
 
-/** An exact match beats a contained one; then valid content wins, then planned beats actual. */
+/** Ranks the matches: exact before contained, then valid content, then planned before actual. */
 export function mapColumnsByHeader(
   columns: readonly SampledColumn[],
   matcher: HeaderMatcher,

@@ -59,7 +59,7 @@ function findPlausibleOrders(readings: readonly DateReadings[]): DateOrder[] {
   const orders = selectBestOrders(validOrders, countWeekdays);
 
   // Nearly every `dd/MM/yy` date, and even 31/02/27, is a valid `yy/MM/dd` date. That rare order
-  // therefore needs further evidence: the weekdays settle it, and a shorter plan suggests it.
+  // therefore needs further evidence: the weekdays determine it, and a shorter plan suggests it.
   if (countValidDates('yearFirst') < countValidDates(orders[0])) return orders;
   if (countWeekdays('yearFirst') > countWeekdays(orders[0])) return ['yearFirst'];
   const isShorter = measureSpan(readings, 'yearFirst') < measureSpan(readings, orders[0]);

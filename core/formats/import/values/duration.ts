@@ -12,7 +12,7 @@ const DAYS_PER_UNIT: Record<DurationUnit, number> = {
   week: 5,
   month: 20,
 };
-/** Absorbs floating-point error, so that 480 minutes do not round up to 2 days. */
+/** Tolerates floating-point error, so that 480 minutes do not round up to 2 days. */
 const ROUNDING_TOLERANCE = 1e-6;
 const TERM_PATTERN = /([.,]?\d[\d.,]*)(\D*)/g;
 /** Planners write `3m` for minutes, and people for months. */

@@ -1,14 +1,13 @@
 import { zipSync } from 'fflate';
 
 import {
-  buildWorkbook,
   createFileSource,
   getRefusal,
   importTasks,
   listTaskDates,
-  renderTextCells,
 } from '@/test/support/importHelpers';
 import { formatOutline } from '@/test/support/projectBuilders';
+import { buildWorkbook, renderTextCells } from '@/test/support/workbookBuilders';
 
 const HEADER_ROW = `<row>${renderTextCells('Name', 'Start', 'Progress')}</row>`;
 const NAME_CELL = renderTextCells('A');

@@ -25,7 +25,7 @@ const ELEMENT_NAMES = listElementNames(`Title Name UID MinutesPerDay CalendarUID
   PredecessorLink PredecessorUID LinkLag LagFormat
   Resources Resource Assignments Assignment TaskUID ResourceUID Units`);
 
-/** The resource with this UID stands for "unassigned". */
+/** The resource with this UID represents "unassigned". */
 const UNASSIGNED_RESOURCE_UID = '0';
 
 function readResourceNames(root: XmlElement): Map<string, string> {
