@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@/test/fakes/createFakeServices';
 import { tapRow } from '@/test/support/chartGestures';
@@ -105,6 +105,16 @@ describe('a chosen language', () => {
 
     expect(screen.getByLabelText('Eigene Dezimalzahl')).toHaveDisplayValue('1250,5');
   });
+});
+
+test('the editor omits the current year from a subtitle that is too wide', async () => {
+  await openPlan({ tasks: [{ id: 'A', durationDays: 3 }] }, { settings: { language: 'de' } });
+
+  fireEvent(screen.getByText(/^Ende 3\. März 2027/), 'layout', {
+    nativeEvent: { layout: { width: 176 } },
+  });
+
+  expect(screen.getByText('Ende 3. März · 0 % fertig')).toBeOnTheScreen();
 });
 
 describe('the System language setting', () => {

@@ -1,13 +1,7 @@
 import { tapButton } from '@/test/e2e/support/preview';
 import { createTouchscreen, getCenterPoint, offsetPoint } from '@/test/e2e/support/touchscreen';
 
-import { type AppDriver, test } from './sceneTest';
-
-/** Selects the sample's task in progress through the Overview, which also scrolls to its bar. */
-async function selectCurrentTask(app: AppDriver) {
-  await app.tapLabel('overview.title');
-  await app.tapText('Draw layout');
-}
+import { test } from './sceneTest';
 
 test('chart', { tag: '@all-languages' }, async ({ app }) => {
   await app.launchEditor();
@@ -17,7 +11,8 @@ test('chart', { tag: '@all-languages' }, async ({ app }) => {
   await app.captureScreen('editor-month-critical-path');
   await app.tapLabel('editor.commands.criticalPath');
   await app.tapLabel('editor.zoom.day', 'radio');
-  await selectCurrentTask(app);
+  await app.tapLabel('overview.title');
+  await app.tapText('Draw layout');
   await app.captureScreen('editor-day-selected');
   await app.tapLabel('editor.commands.more');
   await app.captureScreen('editor-more');
@@ -67,7 +62,9 @@ test('editing', async ({ app, page }) => {
   await app.runCommand('editor.commands.selectAll');
   await app.captureScreen('editor-baseline-multi-select');
 
-  await app.tapButtons('editor.commands.clearSelection', 'editor.commands.filter');
+  await app.tapButtons('editor.commands.clearSelection', 'editor.commands.menu');
+  await app.captureScreen('editor-menu-baseline');
+  await app.tapButtons('common.close', 'editor.commands.filter');
   await app.captureScreen('filter');
   await app.enterText('editor.entry.taskName', 'zzz');
   await app.scrollToText('editor.sort.label');

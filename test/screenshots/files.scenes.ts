@@ -55,9 +55,9 @@ test('import and export', async ({ app, page }) => {
   await app.captureScreen('import-question');
   await app.tapLabel('importing.dateOrders.dayFirst', 'radio');
   await app.captureScreen('import-review');
-  await app.scrollToText('importing.choices');
-  await app.captureScreen('import-review-report');
-  await app.tapLabel('common.cancel');
+  await app.tapLabel('importing.columns');
+  await app.captureScreen('import-columns');
+  await app.tapButtons('common.done', 'common.cancel');
   await suspendJobs(page);
   await importCsv(page, app, LARGE_CSV);
   await page.getByText(app.t('importing.reading')).waitFor();

@@ -3,12 +3,12 @@ import path from 'node:path';
 import { test as baseTest, type Page } from '@playwright/test';
 import type { ParseKeys } from 'i18next';
 
+import { parseIsoDate } from '@/core/calendar/epochDay';
 import { SCREENSHOT_DIRECTORY } from '@/dev/scripts/outputDirectories';
 import { getI18n } from '@/locales/i18n';
 import { openPreview, type PreviewOptions, tapControl } from '@/test/e2e/support/preview';
 import { getCenterPoint } from '@/test/e2e/support/touchscreen';
 import type { LanguageCode } from '@/types/settings.types';
-import { parseIsoDate } from '@/core/calendar/epochDay';
 import { getFormatter } from '@/utils/formatter';
 
 export interface VariantOptions {
@@ -38,17 +38,11 @@ function createAppDriver(page: Page, language: LanguageCode, outputDirectory: st
     return page.getByText(text, { exact: true }).last().tap();
   }
 
-  function getRowCenter(taskName: string) {
-    return getCenterPoint(page.getByTestId('outline-row').getByText(taskName));
-  }
-
   return {
     t,
-    formatter,
     launchApp,
     tapLabel,
     tapText,
-    getRowCenter,
 
     async launchEditor(options?: PreviewOptions) {
       await launchApp(options);
@@ -69,7 +63,7 @@ function createAppDriver(page: Page, language: LanguageCode, outputDirectory: st
 
     async tapRow(taskName: string) {
       await page.getByTestId('outline-row').first().tap({ trial: true });
-      const { x, y } = await getRowCenter(taskName);
+      const { x, y } = await getCenterPoint(page.getByTestId('outline-row').getByText(taskName));
       await page.touchscreen.tap(x, y);
     },
 
