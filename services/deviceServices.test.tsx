@@ -10,7 +10,7 @@ import { Appearance, Platform, View } from 'react-native';
 import { readProjectDocument, writeProjectDocument } from '@/core/storage/projectStorage';
 import { buildProject } from '@/test/support/projectBuilders';
 import { advanceTime } from '@/test/support/screenActions';
-import { buildDocument } from '@/test/support/storageHelpers';
+import { buildDocument } from '@/test/support/storageFixtures';
 import type { SharingService } from '@/types/services.types';
 
 import { deviceServices } from './deviceServices';

@@ -1,5 +1,5 @@
 import type { Point, Rect } from './chart.types';
-import type { EditError } from './edit.types';
+import type { DropPosition, EditError } from './edit.types';
 import type { Annotation, DateRange, EpochDay, TaskField } from './project.types';
 import type { ViewState, VisibleRange } from './view.types';
 
@@ -77,7 +77,7 @@ export interface HitTarget extends Rect {
   readonly id: string;
 }
 
-/** In each list, an earlier target wins where two overlap. */
+/** In each list, an earlier target takes precedence where two overlap. */
 export interface HitMap {
   /** x is a canvas coordinate and y is a chart coordinate. */
   readonly outline: readonly HitTarget[];
@@ -121,7 +121,7 @@ export type DragOfType<Type extends Drag['type']> = Extract<Drag, { type: Type }
 
 export interface DropTarget {
   readonly targetTaskId: string;
-  readonly position: 'before' | 'after' | 'firstChild';
+  readonly position: DropPosition;
   /** The index of the row whose top edge shows the drop indicator. */
   readonly gapIndex: number;
   /** The outline depth that the dropped task gets. */

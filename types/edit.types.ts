@@ -51,6 +51,8 @@ export type Edit = (project: Project) => EditResult;
 /** The order is irrelevant, and unknown ids are ignored. */
 export type TaskIds = ReadonlySet<string> | readonly string[];
 
+export type DropPosition = 'before' | 'after' | 'firstChild';
+
 export type EditableTaskFields = Omit<Task, 'id' | 'parentId' | 'baselineStart' | 'baselineEnd'>;
 
 export interface PredecessorDraft {

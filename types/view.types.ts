@@ -32,11 +32,15 @@ export interface ViewState extends StoredViewState {
   readonly sortKey: SortKey;
 }
 
-/** The days and rows inside the editor's viewport. All bounds are inclusive. */
-export interface VisibleRange {
-  readonly dates: DateRange;
+/** Both bounds are inclusive. The range is empty if `lastRowIndex` is below `firstRowIndex`. */
+export interface RowRange {
   readonly firstRowIndex: number;
   readonly lastRowIndex: number;
+}
+
+/** The days and rows inside the editor's viewport. */
+export interface VisibleRange extends RowRange {
+  readonly dates: DateRange;
 }
 
 export interface VisibleRow {

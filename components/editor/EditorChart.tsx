@@ -3,30 +3,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { GanttCanvas } from '@/components/timeline/GanttCanvas';
 import { selectAnnotation } from '@/core/gestures/selection';
-import { buildVisibleRows } from '@/core/outline/visibleRows';
-import { useLanguage } from '@/hooks/useLanguage';
-import { useOpenProject } from '@/hooks/useOpenProject';
 import { useProjectActions } from '@/hooks/useProjectActions';
 import { useProjectSelector } from '@/hooks/useProjectSelector';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
-import { useToday } from '@/hooks/useToday';
+import { useVisibleRows } from '@/hooks/useVisibleRows';
 import { useWindowClass } from '@/hooks/useWindowClass';
 import type { GanttCanvasHandle } from '@/types/canvas.types';
-import type { VisibleRows } from '@/types/view.types';
 
 import { ChartEmptyState } from './ChartEmptyState';
 import { useExecuteCommand } from './commands/CommandContext';
 import { isSelecting } from './commands/selectors';
 import { SELECTION_CARD_HEIGHT } from './dock/ToolDock';
 import { FilterBar } from './header/FilterBar';
-
-function useVisibleRows(): VisibleRows {
-  const { schedule, viewState } = useOpenProject();
-  const { collapsedTaskIds, filter, sortKey } = viewState;
-  const today = useToday();
-  const language = useLanguage();
-  return buildVisibleRows(schedule, { collapsedTaskIds, filter, sortKey, today, language });
-}
 
 interface EditorChartProps {
   readonly canvasRef: Ref<GanttCanvasHandle>;

@@ -1,10 +1,9 @@
 import type { RefObject } from 'react';
 
+import { computeRevealPatch } from '@/core/view/viewChanges';
 import { useProjectActions } from '@/hooks/useProjectActions';
 import { useToday } from '@/hooks/useToday';
 import type { GanttCanvasHandle } from '@/types/canvas.types';
-
-import { computeRevealPatch } from './viewChanges';
 
 /** Returns a function that unfilters and expands the rows of `taskIds` and scrolls to the first. */
 export function useRevealTasks(

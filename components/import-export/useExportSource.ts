@@ -1,9 +1,9 @@
 import { LIGHT_COLORS } from '@/constants/theme';
-import { buildVisibleRows } from '@/core/outline/visibleRows';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useOpenProject } from '@/hooks/useOpenProject';
 import { useToday } from '@/hooks/useToday';
+import { useVisibleRows } from '@/hooks/useVisibleRows';
 import type { ChartScene } from '@/types/chart.types';
 import type { ExportSource } from '@/types/export.types';
 import type { VisibleRange } from '@/types/view.types';
@@ -15,9 +15,10 @@ export function useExportSource(visibleRange: VisibleRange | null): ExportSource
   const formatter = useFormatter(project.dateFormat);
   const language = useLanguage();
   const today = useToday();
+  const rows = useVisibleRows();
   const scene: ChartScene = {
     schedule,
-    rows: buildVisibleRows(schedule, { ...viewState, today, language }),
+    rows,
     originDay: schedule.range.start,
     dayWidth: viewState.dayWidth,
     today,

@@ -8,11 +8,11 @@ import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { getVarianceDays } from '@/core/schedule/baseline';
+import { getBaselineRange, getVarianceDays } from '@/core/schedule/baseline';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useOverlay } from '@/hooks/useOverlay';
 import type { TaskPreview } from '@/types/form.types';
-import type { DateRange, EpochDay, Task } from '@/types/project.types';
+import type { EpochDay } from '@/types/project.types';
 
 interface ScheduleSectionProps {
   readonly preview: TaskPreview;
@@ -75,8 +75,4 @@ export function ScheduleSection({
       </RowGroup>
     </Section>
   );
-}
-
-function getBaselineRange({ baselineStart: start, baselineEnd: end }: Task): DateRange | null {
-  return start === null || end === null ? null : { start, end };
 }

@@ -1,14 +1,13 @@
 import { createFakeStorageServices } from '@/test/fakes/createFakeStorageServices';
 import { buildProject } from '@/test/support/projectBuilders';
+import { FAULT_MODES, runWithFaultAtEachStep } from '@/test/support/storageFaults';
 import {
   buildDocument,
   createServicesWithProjects,
-  FAULT_MODES,
   launchStores,
   patchStoredJson,
   readSavedDocument,
-  runWithFaultAtEachStep,
-} from '@/test/support/storageHelpers';
+} from '@/test/support/storageFixtures';
 
 const PROJECT = buildProject({
   tasks: [{ id: 'a', people: ['Ana'] }, { id: 'b' }],

@@ -12,7 +12,7 @@ import {
   launchStores,
   patchStoredJson,
   readSavedDocument,
-} from '@/test/support/storageHelpers';
+} from '@/test/support/storageFixtures';
 
 import { createLibraryStore } from './libraryStore';
 

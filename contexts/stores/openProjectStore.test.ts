@@ -8,7 +8,7 @@ import {
   createServicesWithProjects,
   launchStores,
   readSavedDocument,
-} from '@/test/support/storageHelpers';
+} from '@/test/support/storageFixtures';
 
 import type { LibraryActions } from './libraryActions';
 import type { OpenProjectStore } from './openProjectStore';

@@ -14,7 +14,7 @@ import {
   getStoredViewState,
   hasSameStoredFields,
   pruneViewState,
-} from '@/core/storage/viewState';
+} from '@/core/view/viewState';
 import type { OpenProjectState, ProjectActions } from '@/types/openProject.types';
 import type { EpochDay, ProjectDocument } from '@/types/project.types';
 import type { Clock } from '@/types/services.types';

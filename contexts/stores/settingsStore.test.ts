@@ -1,7 +1,7 @@
 import { DEFAULT_SETTINGS } from '@/core/storage/settingsStorage';
 import { FULL_DISK_FAULT } from '@/test/fakes/createFakeFileStorage';
 import { createFakeStorageServices } from '@/test/fakes/createFakeStorageServices';
-import { FAULT_MODES, runWithFaultAtEachStep } from '@/test/support/storageHelpers';
+import { FAULT_MODES, runWithFaultAtEachStep } from '@/test/support/storageFaults';
 
 import { createSettingsStore } from './settingsStore';
 

@@ -3,15 +3,10 @@ import { getTaskRange } from '@/core/schedule/scheduledTask';
 import type { BarKind, ChartScale, ChartScene, Rect, VerticalSpan } from '@/types/chart.types';
 import type { DateRange } from '@/types/project.types';
 import type { Schedule } from '@/types/schedule.types';
+import type { RowRange } from '@/types/view.types';
 
 import { BAR_HEIGHT, MILESTONE_SIZE, MIN_BAR_WIDTH, ROW_HEIGHT, SUMMARY_HEIGHT } from './metrics';
 import { convertDayToX } from './timeScale';
-
-/** Both bounds are inclusive. The range is empty if `lastRowIndex` is below `firstRowIndex`. */
-export interface RowRange {
-  readonly firstRowIndex: number;
-  readonly lastRowIndex: number;
-}
 
 const HEIGHT_BY_KIND: Record<BarKind, number> = {
   task: BAR_HEIGHT,

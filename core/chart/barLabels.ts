@@ -43,7 +43,7 @@ function getRightLabelText(scene: ChartScene, { scheduledTask, appearance }: Row
     : formatBarLabel(fallbackField, scheduledTask, scene);
 }
 
-/** Places `fullText` directly beside a bar, in the font of its task. */
+/** Positions `fullText` directly beside a bar, in the font of its task. */
 export function layOutBarLabel(
   { appearance, bar }: Pick<RowLayout, 'appearance' | 'bar'>,
   side: 'left' | 'right',

@@ -2,9 +2,7 @@ import { memoizeLatest } from '@/core/memoize';
 import { NO_INDEX } from '@/core/outline/tree';
 import type { ChartScene } from '@/types/chart.types';
 import type { DependencyGraph, LinkLists } from '@/types/schedule.types';
-import type { VisibleRows } from '@/types/view.types';
-
-import type { RowRange } from './barGeometry';
+import type { RowRange, VisibleRows } from '@/types/view.types';
 
 /** For each entry, the first and last row that its incoming arrows reach. */
 interface RowSpans {

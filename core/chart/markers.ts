@@ -1,3 +1,4 @@
+import { getBaselineRange } from '@/core/schedule/baseline';
 import { isDeadlineMissed } from '@/core/schedule/status';
 import type { ChartColors, ChartScene, LayeredPath, Rect, RowLayout } from '@/types/chart.types';
 
@@ -15,9 +16,9 @@ const DEADLINE_STEM_WIDTH = 1.5;
 
 /** Returns the baseline of a row in chart coordinates, or null if none is shown. */
 export function getBaselineRect(scene: ChartScene, row: RowLayout): Rect | null {
-  const { baselineStart: start, baselineEnd: end } = row.scheduledTask.task;
-  if (!scene.showBaseline || row.appearance.isDimmed || start === null || end === null) return null;
-  const { x, y, width, height } = computeBarRect(scene, 'task', { start, end }, row.rowIndex);
+  const dates = getBaselineRange(row.scheduledTask.task);
+  if (!scene.showBaseline || row.appearance.isDimmed || dates === null) return null;
+  const { x, y, width, height } = computeBarRect(scene, 'task', dates, row.rowIndex);
   return { x, y: y + height + BASELINE_GAP, width, height: BASELINE_HEIGHT };
 }
 

@@ -8,6 +8,7 @@ import {
   unwrapEdit,
   type TaskSpec,
 } from '@/test/support/projectBuilders';
+import type { DropPosition } from '@/types/edit.types';
 
 import {
   canIndentTasks,
@@ -18,7 +19,6 @@ import {
   moveTaskRows,
   outdentTasks,
   reorderTasks,
-  type DropPosition,
 } from './outlineEdits';
 
 const createId = createIdSequence();
@@ -139,7 +139,7 @@ describe('outdentTasks', () => {
 });
 
 describe('groupTasks', () => {
-  test('gathers the selection at the position of its first task', () => {
+  test('groups the selection at the position of its first task', () => {
     const result = groupTasks(flat, { taskIds: ['C', 'A'], name: 'Group', createId });
 
     expect(formatOutline(unwrapEdit(result))).toEqual(['1 Group', '1.1 A', '1.2 C', '2 B']);

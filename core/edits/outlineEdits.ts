@@ -2,7 +2,7 @@ import { createTask } from '@/core/defaults';
 import { getRootIndices } from '@/core/outline/selection';
 import { isAncestor, NO_INDEX } from '@/core/outline/tree';
 import { computeSchedule } from '@/core/schedule/computeSchedule';
-import type { EditResult, TaskIds } from '@/types/edit.types';
+import type { DropPosition, EditResult, TaskIds } from '@/types/edit.types';
 import type { IdGenerator, Project } from '@/types/project.types';
 import type { Outline } from '@/types/schedule.types';
 
@@ -16,7 +16,6 @@ import {
 import { findTaskError } from './validation';
 
 export type MoveDirection = 'up' | 'down';
-export type DropPosition = 'before' | 'after' | 'firstChild';
 
 interface OutlineEdit {
   readonly draft: OutlineDraft;

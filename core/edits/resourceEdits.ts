@@ -13,7 +13,7 @@ interface NewResource {
   readonly color?: HexColor;
 }
 
-interface AssignmentChanges {
+export interface AssignmentChanges {
   readonly addedResourceIds?: readonly string[];
   readonly removedResourceIds?: readonly string[];
   /** People to add by name. A name that the project lacks creates a resource. */

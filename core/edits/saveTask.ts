@@ -54,7 +54,9 @@ function findSaveTarget(schedule: Schedule, args: SaveTaskArguments): SaveTarget
   if (taskIndex === undefined) return undefined;
   const current = project.tasks[taskIndex];
   const { id, parentId, baselineStart, baselineEnd, start, durationDays, percentDone } = current;
-  const readOnlyFields = hasChildren(outline, taskIndex) && { start, durationDays, percentDone };
+  const readOnlyFields = hasChildren(outline, taskIndex)
+    ? { start, durationDays, percentDone }
+    : {};
   const task = { ...fields, ...readOnlyFields, id, parentId, baselineStart, baselineEnd };
   return { task, current, taskIndex, parentIndex: outline.parentIndices[taskIndex] };
 }

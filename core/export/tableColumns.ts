@@ -1,4 +1,3 @@
-import type { RowRange } from '@/core/chart/barGeometry';
 import { CELL_PADDING, formatTaskField } from '@/core/chart/taskFields';
 import { estimateTextWidth } from '@/core/chart/text';
 import { clamp } from '@/core/math';
@@ -7,6 +6,7 @@ import { getScheduledTask } from '@/core/schedule/scheduledTask';
 import type { ExportSource, TableColumn } from '@/types/export.types';
 import type { TaskField } from '@/types/project.types';
 import type { ScheduledTask } from '@/types/schedule.types';
+import type { RowRange } from '@/types/view.types';
 
 import { BOLD_FONT, STATUS_ICON_SIZE } from './pageMetrics';
 

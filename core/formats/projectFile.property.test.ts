@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { MAX_EPOCH_DAY, MIN_EPOCH_DAY } from '@/core/calendar/epochDay';
 import { ALL_WEEKDAYS } from '@/core/defaults';
 import { generatePlan, PLAN_SHAPES } from '@/test/support/generatePlan';
-import { readVersion1Fixture, unwrapRead } from '@/test/support/storageHelpers';
+import { readVersion1Fixture, unwrapRead } from '@/test/support/storageFixtures';
 import {
   ANNOTATION_KINDS,
   DATE_FORMATS,

@@ -1,4 +1,4 @@
-import { readVersion1Fixture, unwrapRead } from '@/test/support/storageHelpers';
+import { readVersion1Fixture, unwrapRead } from '@/test/support/storageFixtures';
 
 import { parseProjectArchive } from './backupFile';
 import {

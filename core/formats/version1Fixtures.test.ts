@@ -1,5 +1,5 @@
 import { parseIsoDate } from '@/core/calendar/epochDay';
-import { readVersion1Fixture, unwrapRead } from '@/test/support/storageHelpers';
+import { readVersion1Fixture, unwrapRead } from '@/test/support/storageFixtures';
 import type { ProjectDocument, Task } from '@/types/project.types';
 
 import { parseProjectArchive } from './backupFile';

@@ -27,7 +27,7 @@ const MIN_FITTED_SIZE: Size = { width: 56, height: 32 };
 const MAX_FITTED_WIDTH = { ems: 14, points: 240 };
 /** Keeps rounding from wrapping the longest line again. */
 const FITTED_WIDTH_MARGIN = 2;
-/** Below the bar, where the first row also has room. */
+/** Below the bar, where the first row also has space. */
 const NEW_ANCHOR_OFFSET = { x: 1, y: 1.2 };
 
 export function createAnnotation(id: string, placement: AnnotationPlacement): Annotation {

@@ -1,13 +1,9 @@
-import { getResourceNameKey } from '@/core/edits/resourceEdits';
+import { getResourceNameKey, type AssignmentChanges } from '@/core/edits/resourceEdits';
 import type { TaskIds } from '@/types/edit.types';
 import type { AssignmentForm } from '@/types/form.types';
 import type { Project, Resource } from '@/types/project.types';
 
-interface AssignmentFormChanges {
-  readonly addedResourceIds: readonly string[];
-  readonly removedResourceIds: readonly string[];
-  readonly newResourceNames: readonly string[];
-}
+type AssignmentFormChanges = Required<Omit<AssignmentChanges, 'createId'>>;
 
 export function createAssignmentForm(project: Project, taskIds: TaskIds): AssignmentForm {
   const selectedIds = new Set(taskIds);

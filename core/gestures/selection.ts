@@ -16,6 +16,14 @@ export function selectTask(taskId: string): Selection {
   return { ...EMPTY_SELECTION, selectedTaskIds: new Set([taskId]) };
 }
 
+export function createSelection(taskIds: readonly string[]): Selection {
+  return {
+    selectedTaskIds: new Set(taskIds),
+    selectedAnnotationId: null,
+    selectionMode: taskIds.length > 1 ? 'multiple' : 'single',
+  };
+}
+
 export function selectAnnotation(annotationId: string): Selection {
   return { ...EMPTY_SELECTION, selectedAnnotationId: annotationId };
 }

@@ -1,11 +1,18 @@
 import { diffWorkingDays } from '@/core/calendar/workCalendar';
-import type { EpochDay, Project } from '@/types/project.types';
+import type { DateRange, EpochDay, Project, Task } from '@/types/project.types';
 import type { Schedule, ScheduledTask } from '@/types/schedule.types';
 
 import { countOverdueTasks } from './status';
 
 export function hasBaseline(project: Project): boolean {
   return project.tasks.some((task) => task.baselineEnd !== null);
+}
+
+export function getBaselineRange({
+  baselineStart: start,
+  baselineEnd: end,
+}: Task): DateRange | null {
+  return start === null || end === null ? null : { start, end };
 }
 
 /** Returns the latest baseline end of any task, or null without a baseline. */

@@ -8,15 +8,14 @@ import {
 } from '@/test/fakes/createFakeStorageServices';
 import { FULL_DISK_FAULT } from '@/test/fakes/createFakeFileStorage';
 import { buildProject } from '@/test/support/projectBuilders';
+import { FAULT_MODES, runWithFaultAtEachStep } from '@/test/support/storageFaults';
 import {
   buildDocument,
   createServicesWithProjects,
-  FAULT_MODES,
   launchStores,
   readSavedDocument,
-  runWithFaultAtEachStep,
   unwrapRead,
-} from '@/test/support/storageHelpers';
+} from '@/test/support/storageFixtures';
 
 import { createBackupJob, createRestoreJob } from './backupJobs';
 

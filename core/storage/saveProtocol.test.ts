@@ -4,7 +4,7 @@ import {
   FULL_DISK_FAULT,
   type StorageFault,
 } from '@/test/fakes/createFakeFileStorage';
-import { FAULT_MODES, runWithFaultAtEachStep } from '@/test/support/storageHelpers';
+import { FAULT_MODES, runWithFaultAtEachStep } from '@/test/support/storageFaults';
 
 import { deleteRevisions, listBaseNames, readCurrentRevision, writeRevision } from './saveProtocol';
 import { tryOperation } from './tryOperation';

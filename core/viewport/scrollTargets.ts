@@ -17,10 +17,10 @@ import { clampPosition, getVisibleRect, zoomPosition } from './scrollLimits';
 /** The fraction of the timeline that lies before today. */
 const TODAY_POSITION_RATIO = 0.4;
 const START_MARGIN = 16;
-/** Room for a short label after the last bar. */
+/** Space for a short label after the last bar. */
 const END_MARGIN = 56;
 const MIN_FIT_WIDTH = 60;
-/** Room for the resize handle of an annotation and for the bar at the tip of its pointer. */
+/** Space for the resize handle of an annotation and for the bar at the tip of its pointer. */
 const ANNOTATION_MARGIN = 24;
 
 /** Returns the extent of the rows, the annotations and today. */

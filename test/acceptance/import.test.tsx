@@ -9,7 +9,7 @@ import { executeMenuCommand } from '@/test/support/editorActions';
 import { buildProject, formatOutline } from '@/test/support/projectBuilders';
 import { renderApp, renderEditor } from '@/test/support/renderApp';
 import { pressButton, pressControl } from '@/test/support/screenActions';
-import { readSavedDocument } from '@/test/support/storageHelpers';
+import { readSavedDocument } from '@/test/support/storageFixtures';
 
 const CSV_WITH_BAD_DATE = [
   'WBS,Name,Type,Start,Duration,PercentDone,Priority,Resources,Predecessors,CustomText,CustomInt,CustomFloat,Notes',

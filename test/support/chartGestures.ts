@@ -15,7 +15,7 @@ import type { Point, Rect } from '@/types/chart.types';
 import type { Project } from '@/types/project.types';
 
 import { advanceTime } from './screenActions';
-import { readSavedDocument } from './storageHelpers';
+import { readSavedDocument } from './storageFixtures';
 
 type GestureEvent = Record<string, number>;
 

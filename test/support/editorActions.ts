@@ -6,7 +6,7 @@ import { createChartDriver, tapRow } from './chartGestures';
 import { buildProject, type ProjectSpec } from './projectBuilders';
 import { renderEditor } from './renderApp';
 import { advanceTime, pressButton } from './screenActions';
-import { readSavedDocument } from './storageHelpers';
+import { readSavedDocument } from './storageFixtures';
 
 let chartDriver: ReturnType<typeof createChartDriver>;
 

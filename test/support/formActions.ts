@@ -6,14 +6,14 @@ import type { ProjectSpec } from './projectBuilders';
 import { pressButton } from './screenActions';
 
 /** Opens a project in the editor, and returns a function that reads it from storage. */
-export async function openProject(spec: ProjectSpec = {}) {
+export async function openPlanWithReader(spec: ProjectSpec = {}) {
   const services = await openPlan(spec);
   return () => readSavedProject(services);
 }
 
-/** Like `openProject`, and then opens the Task Editor. */
+/** Like `openPlanWithReader`, and then opens the Task Editor. */
 export async function openTaskEditor(spec: ProjectSpec, taskName: string) {
-  const readProject = await openProject(spec);
+  const readProject = await openPlanWithReader(spec);
   await tapRow(taskName);
   return readProject;
 }

@@ -1,9 +1,8 @@
 import { AnnotationSheet } from '@/components/annotation/AnnotationSheet';
-import { computeAnnotationPlacement } from '@/components/editor/annotationPlacement';
 import { addAnnotation, deleteAnnotation, updateAnnotation } from '@/core/edits/annotationEdits';
 import { createAnnotation } from '@/core/forms/annotationForm';
+import { computeAnnotationPlacement } from '@/core/forms/annotationPlacement';
 import { selectAnnotation } from '@/core/gestures/selection';
-import { buildVisibleRows } from '@/core/outline/visibleRows';
 import type { Edit } from '@/types/edit.types';
 import type { Annotation } from '@/types/project.types';
 
@@ -48,12 +47,11 @@ export async function confirmAndDeleteAnnotation(
 }
 
 export function openNewAnnotation(environment: CommandEnvironment): void {
-  const { state, canvas, overlay, services, today, language } = environment;
-  const rows = buildVisibleRows(state.schedule, { ...state.viewState, today, language });
+  const { state, canvas, overlay, services, getVisibleRows } = environment;
   const placement = computeAnnotationPlacement(
     state,
     canvas.getVisibleRange(),
-    rows.rowIndexByTaskIndex,
+    getVisibleRows().rowIndexByTaskIndex,
   );
   overlay.showSheet(
     <AnnotationSheet

@@ -1,6 +1,6 @@
-import { createSelection } from '@/components/editor/viewChanges';
 import { copyTasks, pasteTasks } from '@/core/edits/fragmentEdits';
 import { formatClipboardText } from '@/core/formats/export/delimitedText';
+import { createSelection } from '@/core/gestures/selection';
 import { runJob } from '@/core/progress';
 import type { TaskFragment } from '@/types/edit.types';
 
@@ -9,12 +9,12 @@ import type { Command, CommandEnvironment } from './command.types';
 import { findSelectedAnnotation, hasSelectedTasks, hasSelection } from './selectors';
 
 /**
- * The system clipboard holds only text. The lossless payload stays here for the life of the
+ * The system clipboard holds only text. The lossless payload stays here for the lifetime of the
  * process, so that it can be pasted into another project, and applies while the text is unchanged.
  */
 let lastCopy: { readonly text: string; readonly fragment: TaskFragment } | null = null;
 
-/** A clipboard that is synchronised with a desktop may convert line endings. */
+/** A clipboard that is synchronized with a desktop may convert line endings. */
 function normalizeLineEndings(text: string): string {
   return text.replace(/\r\n/g, '\n');
 }

@@ -9,6 +9,7 @@ import type { OpenProjectState, ProjectActions } from '@/types/openProject.types
 import type { OverlayActions } from '@/types/overlay.types';
 import type { EpochDay, TaskType } from '@/types/project.types';
 import type { Services, ShortcutEvent } from '@/types/services.types';
+import type { VisibleRows } from '@/types/view.types';
 
 /** Everything that a command can read or call. `state` is read when the command starts. */
 export interface CommandEnvironment {
@@ -16,13 +17,14 @@ export interface CommandEnvironment {
   /** The selected tasks. */
   readonly taskIds: ReadonlySet<string>;
   readonly today: EpochDay;
-  readonly language: string;
   readonly t: TFunction;
   readonly services: Services;
   readonly actions: ProjectActions;
   readonly overlay: OverlayActions;
   readonly navigation: RootNavigation;
   readonly canvas: GanttCanvasHandle;
+  /** Reads the current state, so the rows include the changes that the command has made. */
+  readonly getVisibleRows: () => VisibleRows;
   readonly applyEdit: (edit: Edit) => EditResult;
   readonly revealTasks: (taskIds: readonly string[]) => void;
   readonly openQuickEntry: (type: TaskType) => void;

@@ -1,5 +1,4 @@
 import { GroupSheet } from '@/components/editor/sheets/GroupSheet';
-import { createSelection } from '@/components/editor/viewChanges';
 import {
   canIndentTasks,
   canMoveTaskRows,
@@ -10,8 +9,8 @@ import {
   outdentTasks,
   type MoveDirection,
 } from '@/core/edits/outlineEdits';
+import { createSelection } from '@/core/gestures/selection';
 import { NO_INDEX } from '@/core/outline/tree';
-import { buildVisibleRows } from '@/core/outline/visibleRows';
 import type { EditResult, TaskIds } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
 
@@ -28,8 +27,7 @@ function rearrangeSelection(
 }
 
 function moveSelection(environment: CommandEnvironment, direction: MoveDirection): void {
-  const { state, today, language } = environment;
-  const rows = buildVisibleRows(state.schedule, { ...state.viewState, today, language });
+  const rows = environment.getVisibleRows();
   const isVisible = (taskIndex: number): boolean =>
     rows.rowIndexByTaskIndex[taskIndex] !== NO_INDEX;
   rearrangeSelection(environment, (project, { taskIds }) =>

@@ -2,6 +2,7 @@ import type { RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useStartImport } from '@/components/import/useStartImport';
+import { buildVisibleRows } from '@/core/outline/visibleRows';
 import { useApplyEdit } from '@/hooks/useApplyEdit';
 import { useExplainSortRestriction } from '@/hooks/useExplainSortRestriction';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -12,12 +13,13 @@ import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 import type { GanttCanvasHandle } from '@/types/canvas.types';
+import type { VisibleRows } from '@/types/view.types';
 
 import type { CommandEnvironment } from './command.types';
 import { isBlockedBySort, isCommandEnabled } from './selectors';
 import { COMMANDS, type ExecuteCommand } from './registry';
 
-/** The returned function reads the project when called, so its identity survives edits. */
+/** The returned function reads the project when called, so its identity is stable across edits. */
 export function useCommandExecutor(
   canvasRef: RefObject<GanttCanvasHandle | null>,
   { revealTasks, openQuickEntry }: Pick<CommandEnvironment, 'revealTasks' | 'openQuickEntry'>,
@@ -34,6 +36,11 @@ export function useCommandExecutor(
   const { importSource } = useStartImport('openProject');
   const explainSortRestriction = useExplainSortRestriction();
 
+  function getVisibleRows(): VisibleRows {
+    const { schedule, viewState } = actions.getState();
+    return buildVisibleRows(schedule, { ...viewState, today, language });
+  }
+
   return (commandId) => {
     const command = COMMANDS[commandId];
     const state = actions.getState();
@@ -47,13 +54,13 @@ export function useCommandExecutor(
       state,
       taskIds: state.viewState.selectedTaskIds,
       today,
-      language,
       t,
       services,
       actions,
       overlay,
       navigation,
       canvas,
+      getVisibleRows,
       applyEdit,
       revealTasks,
       openQuickEntry,

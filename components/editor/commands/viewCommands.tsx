@@ -1,14 +1,9 @@
 import { ColumnsSheet } from '@/components/editor/sheets/ColumnsSheet';
 import { FilterSheet } from '@/components/editor/sheets/FilterSheet';
-import {
-  computeFilterPatch,
-  createSelection,
-  getSelectableTaskIds,
-} from '@/components/editor/viewChanges';
-import { EMPTY_SELECTION } from '@/core/gestures/selection';
+import { createSelection, EMPTY_SELECTION } from '@/core/gestures/selection';
 import { EMPTY_FILTER, isFilterActive } from '@/core/outline/filter';
 import { getParentIds } from '@/core/outline/tree';
-import { buildVisibleRows } from '@/core/outline/visibleRows';
+import { computeFilterPatch, getSelectableTaskIds } from '@/core/view/viewChanges';
 import type { SortKey, TaskFilter } from '@/types/view.types';
 
 import type { Command, CommandEnvironment } from './command.types';
@@ -16,15 +11,13 @@ import { hasGroups, hasTasks, isSorted } from './selectors';
 
 /** Scrolls to the first match, because the previous scroll position may show none. */
 function applyFilterAndSort(
-  { state, actions, canvas, today, language }: CommandEnvironment,
+  { state, actions, canvas, today, getVisibleRows }: CommandEnvironment,
   filter: TaskFilter,
   sortKey: SortKey,
 ): void {
   actions.updateViewState({ ...computeFilterPatch(state, filter, today), sortKey });
-  const { project, schedule, viewState } = actions.getState();
-  const rows = buildVisibleRows(schedule, { ...viewState, today, language });
-  const firstMatch = rows.items.find((row) => !row.isDimmed);
-  if (firstMatch) canvas.scrollToTask(project.tasks[firstMatch.taskIndex].id);
+  const firstMatch = getVisibleRows().items.find((row) => !row.isDimmed);
+  if (firstMatch) canvas.scrollToTask(state.project.tasks[firstMatch.taskIndex].id);
 }
 
 export const VIEW_COMMANDS = {

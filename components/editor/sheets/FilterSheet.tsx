@@ -1,13 +1,13 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findMatchingIndices } from '@/components/editor/viewChanges';
 import { FormActions } from '@/components/layout/FormActions';
 import { Section } from '@/components/layout/Section';
 import { Sheet } from '@/components/overlay/Sheet';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { EMPTY_FILTER } from '@/core/outline/filter';
+import { findMatchingIndices } from '@/core/view/viewChanges';
 import { useCloseSheet } from '@/hooks/useCloseSheet';
 import { useOpenProject } from '@/hooks/useOpenProject';
 import { useToday } from '@/hooks/useToday';

@@ -12,7 +12,7 @@ import {
   importTasks,
   listNamedLinks,
   listResourceNames,
-} from '@/test/support/importHelpers';
+} from '@/test/support/importFixtures';
 import { buildProject } from '@/test/support/projectBuilders';
 import type { Project } from '@/types/project.types';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { createProjectDocument } from '@/core/storage/projectDocument';
-import { createFileSource, readImportFixture, runImport } from '@/test/support/importHelpers';
+import { createFileSource, readImportFixture, runImport } from '@/test/support/importFixtures';
 import { buildWorkbook, renderTextCells } from '@/test/support/workbookBuilders';
 
 import { parseProjectFile, serializeProjectFile } from '../projectFile';

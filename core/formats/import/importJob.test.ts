@@ -6,7 +6,7 @@ import {
   importTasks,
   listTaskDates,
   runImport,
-} from '@/test/support/importHelpers';
+} from '@/test/support/importFixtures';
 import { buildProject, createIdSequence, formatOutline } from '@/test/support/projectBuilders';
 
 import { serializeBackupFile } from '../backupFile';

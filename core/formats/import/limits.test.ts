@@ -6,7 +6,7 @@ import {
   createFileSource,
   getRefusal,
   importTasks,
-} from '@/test/support/importHelpers';
+} from '@/test/support/importFixtures';
 import { buildProject } from '@/test/support/projectBuilders';
 
 const EXCESS_TASK_COUNT = LIMITS.maxTaskCount + 1;

@@ -9,7 +9,7 @@ import {
 } from '@/test/support/editorActions';
 import { getDates, getStart, type ProjectSpec } from '@/test/support/projectBuilders';
 import { enterText, pressButton, pressControl } from '@/test/support/screenActions';
-import { readSavedDocument } from '@/test/support/storageHelpers';
+import { readSavedDocument } from '@/test/support/storageFixtures';
 
 import { FLAT_PLAN, LINKED_PLAN } from './plans';
 

@@ -19,7 +19,7 @@ import {
   pressControl,
   pressText,
 } from '@/test/support/screenActions';
-import { readSavedDocument } from '@/test/support/storageHelpers';
+import { readSavedDocument } from '@/test/support/storageFixtures';
 
 import { FLAT_PLAN, GROUPED_PLAN } from './plans';
 

@@ -52,7 +52,7 @@ describe('selection', () => {
       expect(screen.getByRole('button', { name })).toBeDisabled();
   });
 
-  test('offers a command under More when the toolbar has no room for it', async () => {
+  test('offers a command under More when the toolbar has no space for it', async () => {
     await openPlan(FLAT_PLAN, { windowSize: { width: 320, height: 568 } });
     await selectTasks('A');
     expect(screen.queryByRole('button', { name: 'Style' })).toBeNull();

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { measureAnnotation } from '@/core/chart/annotationLayout';
 import { getRow, performAccessibilityAction } from '@/test/support/chartGestures';
-import { openProject } from '@/test/support/formActions';
+import { openPlanWithReader } from '@/test/support/formActions';
 import { buildAnnotation, type TaskSpec } from '@/test/support/projectBuilders';
 import { enterText, pressButton, pressControl } from '@/test/support/screenActions';
 
@@ -10,7 +10,7 @@ const TASKS = [{ id: 'Paint' }];
 
 async function openAnnotation(tasks: TaskSpec[] = TASKS) {
   const annotation = buildAnnotation({ text: 'Buy brushes' });
-  const readProject = await openProject({ tasks, annotations: [annotation] });
+  const readProject = await openPlanWithReader({ tasks, annotations: [annotation] });
   await performAccessibilityAction(screen.getByLabelText(annotation.text), 'activate');
   return readProject;
 }
@@ -23,7 +23,7 @@ async function saveWithAnchor(taskName: string) {
 
 describe('Annotation sheet', () => {
   test('creates a callout that fits its text', async () => {
-    const readProject = await openProject({ tasks: TASKS });
+    const readProject = await openPlanWithReader({ tasks: TASKS });
 
     await pressButton('Callout');
     await enterText('Text', 'Buy two brushes');
@@ -33,7 +33,7 @@ describe('Annotation sheet', () => {
   });
 
   test('empty text is an inline error', async () => {
-    await openProject({ tasks: TASKS });
+    await openPlanWithReader({ tasks: TASKS });
 
     await pressButton('Callout');
     await pressButton('Save');
@@ -80,7 +80,7 @@ describe('Annotation sheet', () => {
   });
 
   test('expands the collapsed group of the new anchor', async () => {
-    await openProject({ tasks: [{ id: 'Floor', children: [{ id: 'Tile' }] }] });
+    await openPlanWithReader({ tasks: [{ id: 'Floor', children: [{ id: 'Tile' }] }] });
     await performAccessibilityAction(getRow('Floor'), 'collapse');
     await pressButton('Callout');
     await enterText('Text', 'Buy grout');

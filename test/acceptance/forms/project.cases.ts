@@ -4,16 +4,16 @@ import { parseIsoDate } from '@/core/calendar/epochDay';
 import { listProjectIds } from '@/core/storage/projectStorage';
 import { getRow } from '@/test/support/chartGestures';
 import { executeMenuCommand } from '@/test/support/editorActions';
-import { chooseDate, openProject } from '@/test/support/formActions';
+import { chooseDate, openPlanWithReader } from '@/test/support/formActions';
 import { getDates, getStart, type ProjectSpec } from '@/test/support/projectBuilders';
 import { renderApp } from '@/test/support/renderApp';
 import { enterText, pressButton, pressControl } from '@/test/support/screenActions';
-import { readSavedDocument } from '@/test/support/storageHelpers';
+import { readSavedDocument } from '@/test/support/storageFixtures';
 
 /** Paint lasts from Friday 5 to Monday 8 March. */
 async function openSettings(spec: ProjectSpec = {}) {
   const tasks = [{ id: 'Paint', start: '2027-03-05', durationDays: 2 }];
-  const readProject = await openProject({ tasks, ...spec });
+  const readProject = await openPlanWithReader({ tasks, ...spec });
   await executeMenuCommand('Project settings');
   return readProject;
 }

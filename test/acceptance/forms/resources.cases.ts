@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { getRow, tapRow } from '@/test/support/chartGestures';
 import { executeMenuCommand } from '@/test/support/editorActions';
-import { getFieldValue, openProject } from '@/test/support/formActions';
+import { getFieldValue, openPlanWithReader } from '@/test/support/formActions';
 import { buildProject, type ProjectSpec } from '@/test/support/projectBuilders';
 import { renderApp } from '@/test/support/renderApp';
 import { enterText, pressButton, pressControl, pressText } from '@/test/support/screenActions';
-import { readSavedDocument } from '@/test/support/storageHelpers';
+import { readSavedDocument } from '@/test/support/storageFixtures';
 
 const PLAN: ProjectSpec = {
   tasks: [
@@ -126,7 +126,7 @@ describe('Resources', () => {
   });
 
   test('an edit from the editor joins its undo history', async () => {
-    const readProject = await openProject(PLAN);
+    const readProject = await openPlanWithReader(PLAN);
     await executeMenuCommand('Resources');
     await addPerson('Omar');
     await pressButton('Close');

@@ -3,7 +3,7 @@ import { screen, within } from '@testing-library/react-native';
 import { CHART_FONTS } from '@/constants/theme';
 import { getTaskResources } from '@/core/schedule/assignments';
 import { executeMoreCommand, selectTasks } from '@/test/support/editorActions';
-import { openProject } from '@/test/support/formActions';
+import { openPlanWithReader } from '@/test/support/formActions';
 import type { ProjectSpec } from '@/test/support/projectBuilders';
 import { enterText, pressButton, pressControl } from '@/test/support/screenActions';
 
@@ -16,7 +16,7 @@ const PLAN: ProjectSpec = {
 };
 
 async function selectTwoTasks() {
-  const readProject = await openProject(PLAN);
+  const readProject = await openPlanWithReader(PLAN);
   await selectTasks('Plaster', 'Paint');
   return readProject;
 }
@@ -38,7 +38,7 @@ describe('Style sheet', () => {
   });
 
   test('applies any color to the tasks of a selected group', async () => {
-    const readProject = await openProject(PLAN);
+    const readProject = await openPlanWithReader(PLAN);
     await selectTasks('Floor');
 
     await pressButton('Style');

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { chooseDate, getFieldValue, openProject, openTaskEditor } from '@/test/support/formActions';
+import {
+  chooseDate,
+  getFieldValue,
+  openPlanWithReader,
+  openTaskEditor,
+} from '@/test/support/formActions';
 import { formatLinks, getDates, getStart, type ProjectSpec } from '@/test/support/projectBuilders';
 import { enterText, pressButton, pressControl } from '@/test/support/screenActions';
 
@@ -11,7 +16,7 @@ const LINKED_TASKS: ProjectSpec = { ...TWO_TASKS, links: [['Plaster', 'Paint']] 
 
 describe('Task Editor dates', () => {
   test('acceptance check 2: a new 3-day task from a Friday ends on Tuesday', async () => {
-    const readProject = await openProject();
+    const readProject = await openPlanWithReader();
     await pressButton('Add task');
     await pressButton('Details');
     await enterText('Name', 'Paint');

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getTaskResources } from '@/core/schedule/assignments';
 import { performAccessibilityAction } from '@/test/support/chartGestures';
-import { openProject, openTaskEditor } from '@/test/support/formActions';
+import { openPlanWithReader, openTaskEditor } from '@/test/support/formActions';
 import { buildProject, type ProjectSpec } from '@/test/support/projectBuilders';
 import { enterText, pressButton, pressControl } from '@/test/support/screenActions';
 
@@ -128,7 +128,7 @@ describe('leaving the Task Editor', () => {
   });
 
   test('asks before discarding a name that was typed in the quick entry', async () => {
-    const readProject = await openProject();
+    const readProject = await openPlanWithReader();
     await pressButton('Add task');
     await enterText('Task name', 'Paint');
     await pressButton('Details');

@@ -14,7 +14,7 @@ import {
   pressControl,
   pressText,
 } from '@/test/support/screenActions';
-import { patchStoredJson, readSavedDocument, unwrapRead } from '@/test/support/storageHelpers';
+import { patchStoredJson, readSavedDocument, unwrapRead } from '@/test/support/storageFixtures';
 
 const PROJECT = buildProject({ title: 'Kitchen', tasks: [{ id: 'Paint' }] });
 const SAVE_FAILED_PATTERN = /^Could not save your changes/;

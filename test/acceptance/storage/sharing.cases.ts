@@ -6,7 +6,7 @@ import { createFakeServices, type FakeServices } from '@/test/fakes/createFakeSe
 import { buildProject } from '@/test/support/projectBuilders';
 import { renderApp, restartApp } from '@/test/support/renderApp';
 import { pressButton, pressControl, pressText } from '@/test/support/screenActions';
-import { readVersion1Fixture, unwrapRead } from '@/test/support/storageHelpers';
+import { readVersion1Fixture, unwrapRead } from '@/test/support/storageFixtures';
 
 const PROJECT = buildProject({ title: 'Kitchen', tasks: [{ id: 'Paint' }] });
 

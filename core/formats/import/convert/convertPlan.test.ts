@@ -5,7 +5,7 @@ import {
   importTasks,
   listNamedLinks,
   listTaskDates,
-} from '@/test/support/importHelpers';
+} from '@/test/support/importFixtures';
 import { buildProject, formatOutline } from '@/test/support/projectBuilders';
 
 const SATURDAY = parseIsoDate('2027-03-06');

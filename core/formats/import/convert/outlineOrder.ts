@@ -32,7 +32,8 @@ export function arrangeOutline(plan: ImportPlan, warnings: ImportWarning[]): Out
     const level = parentIndex === null ? 1 : entries[parentIndex].level + 1;
     assertWithinLimit('outlineLevels', level, row.rowNumber);
     if (parentIndex !== null) entries[parentIndex].isParent = true;
-    return entries.push({ row, rowIndex, parentIndex, level, isParent: false }) - 1;
+    entries.push({ row, rowIndex, parentIndex, level, isParent: false });
+    return entries.length - 1;
   }
 
   function addSubtree(rootRowIndex: number): void {

@@ -1,5 +1,5 @@
 import { getColumnTitlesInAllLanguages } from '@/locales/columnTitles';
-import { importTasks, listTaskDates } from '@/test/support/importHelpers';
+import { importTasks, listTaskDates } from '@/test/support/importFixtures';
 import { IMPORT_FIELDS, type ColumnTitles, type ImportOptions } from '@/types/import.types';
 
 import { overrideColumn } from './columnOverrides';

@@ -56,7 +56,8 @@ function hasNameHeader(row: TableRow, matcher: HeaderMatcher): boolean {
 /** Returns the index of the first row that is not a title, which fills far fewer cells. */
 function findFirstWideRow(rows: readonly TableRow[]): number {
   const cellCounts = rows.map(countFilledCells);
-  const medianCount = [...cellCounts].sort((first, second) => first - second)[rows.length >> 1];
+  const middleIndex = Math.floor(rows.length / 2);
+  const medianCount = [...cellCounts].sort((first, second) => first - second)[middleIndex];
   return cellCounts.findIndex((cellCount) => cellCount > medianCount / 2);
 }
 

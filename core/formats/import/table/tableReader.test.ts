@@ -4,7 +4,7 @@ import {
   listResourceNames,
   listTaskDates,
   readImportFixture,
-} from '@/test/support/importHelpers';
+} from '@/test/support/importFixtures';
 
 describe('layout', () => {
   test('reads every export column', async () => {

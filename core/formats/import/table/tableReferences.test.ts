@@ -1,5 +1,5 @@
 import { CSV_HEADERS } from '@/core/formats/csvConventions';
-import { importTasks, listNamedLinks } from '@/test/support/importHelpers';
+import { importTasks, listNamedLinks } from '@/test/support/importFixtures';
 import { formatOutline } from '@/test/support/projectBuilders';
 
 async function readOutline(csv: string) {

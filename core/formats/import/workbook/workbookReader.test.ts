@@ -5,7 +5,7 @@ import {
   getRefusal,
   importTasks,
   listTaskDates,
-} from '@/test/support/importHelpers';
+} from '@/test/support/importFixtures';
 import { formatOutline } from '@/test/support/projectBuilders';
 import { buildWorkbook, renderTextCells } from '@/test/support/workbookBuilders';
 

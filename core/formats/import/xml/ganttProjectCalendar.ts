@@ -41,7 +41,7 @@ function listOccurrences(element: XmlElement, planYears: readonly number[]): Epo
     Number(getAttribute(element, name)),
   );
   return (year === 0 ? planYears : [year]).flatMap(
-    (eachYear) => tryToEpochDay(eachYear, month, day) ?? [],
+    (occurrenceYear) => tryToEpochDay(occurrenceYear, month, day) ?? [],
   );
 }
 

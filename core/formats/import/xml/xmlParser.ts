@@ -34,6 +34,7 @@ function decodeEntities(text: string): string {
   if (!text.includes('&')) return text;
   return text.replace(ENTITY_PATTERN, (entity, digits: string | undefined) => {
     if (digits === undefined) return decode(entity);
+    // The leading 0 turns `x1F` into the hexadecimal literal `0x1F`, and keeps a decimal value.
     const codePoint = Number(`0${digits}`);
     return codePoint <= MAX_CODE_POINT ? String.fromCodePoint(codePoint) : entity;
   });

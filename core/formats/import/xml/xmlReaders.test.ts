@@ -8,7 +8,7 @@ import {
   listResourceNames,
   listTaskDates,
   readImportFixture,
-} from '@/test/support/importHelpers';
+} from '@/test/support/importFixtures';
 import { formatOutline } from '@/test/support/projectBuilders';
 
 function importFixture(fileName: string, editText = (text: string) => text) {

@@ -2,11 +2,11 @@ import { parseIsoDate } from '@/core/calendar/epochDay';
 import { DEFAULT_STORED_VIEW_STATE } from '@/core/defaults';
 import { EMPTY_FILTER } from '@/core/outline/filter';
 import { computeSchedule } from '@/core/schedule/computeSchedule';
-import { createViewState } from '@/core/storage/viewState';
 import { buildProject } from '@/test/support/projectBuilders';
 import type { ViewState } from '@/types/view.types';
 
 import { computeFilterPatch, computeRevealPatch, getSelectableTaskIds } from './viewChanges';
+import { createViewState } from './viewState';
 
 const TODAY = parseIsoDate('2027-03-01');
 const HIGH_PRIORITY_FILTER = { ...EMPTY_FILTER, minPriority: 5 };

@@ -1,9 +1,10 @@
-import type { AnnotationPlacement } from '@/core/forms/annotationForm';
 import { clamp } from '@/core/math';
 import { getTaskIndices } from '@/core/outline/selection';
 import { getTaskRange } from '@/core/schedule/scheduledTask';
 import type { OpenProjectState } from '@/types/openProject.types';
 import type { VisibleRange } from '@/types/view.types';
+
+import type { AnnotationPlacement } from './annotationForm';
 
 /** Points between the left edge of a new annotation and the right edge of the viewport. */
 const RESERVED_WIDTH = 200;

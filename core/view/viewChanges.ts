@@ -2,21 +2,12 @@ import { EMPTY_SELECTION } from '@/core/gestures/selection';
 import { createTaskMatcher, EMPTY_FILTER, isFilterActive } from '@/core/outline/filter';
 import { getTaskIndices } from '@/core/outline/selection';
 import { NO_INDEX } from '@/core/outline/tree';
-import type { Selection } from '@/types/canvas.types';
 import type { OpenProjectState } from '@/types/openProject.types';
 import type { EpochDay } from '@/types/project.types';
 import type { Schedule } from '@/types/schedule.types';
 import type { TaskFilter, ViewState } from '@/types/view.types';
 
 type ChartState = Pick<OpenProjectState, 'schedule' | 'viewState'>;
-
-export function createSelection(taskIds: readonly string[]): Selection {
-  return {
-    selectedTaskIds: new Set(taskIds),
-    selectedAnnotationId: null,
-    selectionMode: taskIds.length > 1 ? 'multiple' : 'single',
-  };
-}
 
 export function findMatchingIndices(
   schedule: Schedule,

@@ -1,7 +1,7 @@
 import { parseIsoDate } from '@/core/calendar/epochDay';
 import { DEFAULT_STORED_VIEW_STATE } from '@/core/defaults';
 import { computeSchedule } from '@/core/schedule/computeSchedule';
-import { createViewState } from '@/core/storage/viewState';
+import { createViewState } from '@/core/view/viewState';
 import { buildProject } from '@/test/support/projectBuilders';
 
 import { computeAnnotationPlacement } from './annotationPlacement';
