@@ -1,9 +1,10 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
+import { estimateLabelWidth } from '@/components/ui/estimateLabelWidth';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { SPACING, type Tone } from '@/constants/theme';
@@ -19,10 +20,7 @@ import { joinDetails } from '@/utils/joinDetails';
 import { LibraryCard } from './LibraryCard';
 import { ProjectActionSheet } from './ProjectActionSheet';
 import { ProjectThumbnail } from './ProjectThumbnail';
-
-/** Every space except the one after the dash, which is where a long range should wrap. */
-const SPACE_INSIDE_DATE_PATTERN = /([^–]) /g;
-const NO_BREAK_SPACE = '\u00A0';
+import { formatSpanLabel } from './spanLabel';
 
 interface ProjectCardProps {
   readonly entry: ProjectEntry;
@@ -41,10 +39,17 @@ export function ProjectCard({ entry, width, now }: ProjectCardProps): ReactNode 
   const formatter = useFormatter(entry.dateFormat);
   const { showSheet } = useOverlay();
   const openEditor = useOpenEditor();
-  const badge = getStatusBadge(entry, useToday(), t);
+  const { fontScale } = useWindowDimensions();
+  const today = useToday();
+  const badge = getStatusBadge(entry, today, t);
   const spanText = formatter.formatDateRange(span);
   const percentText = formatter.formatPercent(percentDone);
   const editedText = formatter.formatEditedTime(entry.updatedAt, now);
+
+  function fitsOneLine(text: string): boolean {
+    return estimateLabelWidth(text, 'caption', fontScale) <= width - 2 * SPACING.md;
+  }
+
   return (
     <LibraryCard
       title={entry.title}
@@ -60,7 +65,7 @@ export function ProjectCard({ entry, width, now }: ProjectCardProps): ReactNode 
       }
     >
       <Text variant="caption" color="foregroundSubtle" style={styles.span}>
-        {spanText.replace(SPACE_INSIDE_DATE_PATTERN, `$1${NO_BREAK_SPACE}`)}
+        {formatSpanLabel(span, today, formatter, fitsOneLine)}
       </Text>
       <View aria-hidden style={styles.progress}>
         <ProgressBar percent={percentDone} label={percentText} style={styles.progressBar} />

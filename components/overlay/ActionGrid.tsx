@@ -41,7 +41,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     paddingVertical: SPACING.sm,
-    paddingHorizontal: SPACING.xs,
   },
   cell: { justifyContent: 'flex-start', paddingVertical: 10, paddingHorizontal: 2 },
 });

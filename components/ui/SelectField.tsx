@@ -41,6 +41,7 @@ export function SelectField(props: SelectFieldProps): ReactNode {
           fieldStyles.frame,
           fieldStyles.row,
           styles.frame,
+          hasChevron && styles.chevronFrame,
           isDisabled && styles.readOnly,
           Boolean(error) && fieldStyles.invalid,
         ]}
@@ -62,7 +63,9 @@ export function SelectField(props: SelectFieldProps): ReactNode {
 }
 
 const createStyles = defineStyles(({ colors }) => ({
-  frame: { paddingRight: SPACING.sm },
+  // Leaves room for a Japanese date in half the width of a small phone.
+  frame: { gap: 6 },
+  chevronFrame: { paddingRight: SPACING.sm },
   // A disabled field still shows a value that the user needs to read.
   readOnly: { opacity: 1, backgroundColor: colors.surfaceMuted },
   text: { flex: 1 },
