@@ -8,6 +8,8 @@ import type {
   Weekday,
 } from '@/types/project.types';
 
+import { copyTask } from './copyTask';
+
 export const MONDAY_TO_FRIDAY: readonly Weekday[] = [1, 2, 3, 4, 5];
 export const ALL_WEEKDAYS: readonly Weekday[] = [0, 1, 2, 3, 4, 5, 6];
 export const DEFAULT_DATE_FORMAT: DateFormat = 'd MMM yyyy';
@@ -51,9 +53,11 @@ export const DEFAULT_TASK_FIELDS: Omit<Task, 'id' | 'name' | 'start'> = {
   baselineEnd: null,
 };
 
+const DEFAULT_TASK: Task = { ...DEFAULT_TASK_FIELDS, id: '', name: '', start: 0 };
+
 /** Returns a top-level, one-day task with `fields` applied. */
 export function createTask(fields: Pick<Task, 'id' | 'name' | 'start'> & Partial<Task>): Task {
-  return { ...DEFAULT_TASK_FIELDS, ...fields };
+  return copyTask(DEFAULT_TASK, fields);
 }
 
 /** Returns an empty Monday-to-Friday project with `fields` applied. */

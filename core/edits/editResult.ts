@@ -1,4 +1,5 @@
 import { fromWorkdayIndex } from '@/core/calendar/workCalendar';
+import { setTaskStart } from '@/core/copyTask';
 import type { CascadeOptions } from '@/core/schedule/cascade';
 import {
   buildSchedule,
@@ -12,7 +13,6 @@ import type { Project, Task } from '@/types/project.types';
 import type { DependencyGraph, Schedule } from '@/types/schedule.types';
 
 import { reuseIfEqual } from './equality';
-import { setTaskStart } from './taskList';
 
 type EditDetails = Partial<Pick<EditSuccess, 'warnings' | 'createdTaskIds'>>;
 

@@ -1,3 +1,4 @@
+import { copyTask } from '@/core/copyTask';
 import { getRootIndices, getSubtreeIndices } from '@/core/outline/selection';
 import { buildOutline, getParentIds } from '@/core/outline/tree';
 import { computeSchedule } from '@/core/schedule/computeSchedule';
@@ -112,11 +113,12 @@ export function insertFragment(
   const mapTaskId = createIdMapper(fragment.tasks, createdTaskIds);
   const mapResourceId = createIdMapper(fragment.resources, resourceIds);
 
-  const newTasks = delayWithinParent(schedule, parentIndex, fragment.tasks).map((task, index) => ({
-    ...task,
-    id: createdTaskIds[index],
-    parentId: task.parentId === null ? parentId : mapTaskId(task.parentId),
-  }));
+  const newTasks = delayWithinParent(schedule, parentIndex, fragment.tasks).map((task, index) =>
+    copyTask(task, {
+      id: createdTaskIds[index],
+      parentId: task.parentId === null ? parentId : mapTaskId(task.parentId),
+    }),
+  );
   const newLinks = fragment.links.map((link) => ({
     id: createId(),
     fromTaskId: mapTaskId(link.fromTaskId),

@@ -1,8 +1,9 @@
 import { addWorkingDays } from '@/core/calendar/workCalendar';
+import { setTaskStart } from '@/core/copyTask';
 import { LIMITS } from '@/core/limits';
 import { hasChildren, NO_INDEX } from '@/core/outline/tree';
 import { getScheduledTask } from '@/core/schedule/scheduledTask';
-import type { EpochDay, Task } from '@/types/project.types';
+import type { Task } from '@/types/project.types';
 import type { Schedule, WorkCalendar } from '@/types/schedule.types';
 
 export interface InsertionPoint {
@@ -44,32 +45,6 @@ export function getInsertionPoint(
     taskIndex: outline.subtreeEnds[siblingIndex],
     parentIndex: outline.parentIndices[siblingIndex],
     parentId: project.tasks[siblingIndex].parentId,
-  };
-}
-
-/** Lists every field, because a spread is four times slower on Hermes and dominates a cascade. */
-export function setTaskStart(task: Task, start: EpochDay): Task {
-  return {
-    id: task.id,
-    parentId: task.parentId,
-    name: task.name,
-    type: task.type,
-    start,
-    durationDays: task.durationDays,
-    percentDone: task.percentDone,
-    priority: task.priority,
-    color: task.color,
-    fontFamily: task.fontFamily,
-    fontSize: task.fontSize,
-    lineType: task.lineType,
-    shadow: task.shadow,
-    notes: task.notes,
-    customText: task.customText,
-    customInt: task.customInt,
-    customFloat: task.customFloat,
-    deadline: task.deadline,
-    baselineStart: task.baselineStart,
-    baselineEnd: task.baselineEnd,
   };
 }
 

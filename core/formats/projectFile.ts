@@ -1,9 +1,9 @@
 import { MAX_DAY_WIDTH, MIN_DAY_WIDTH } from '@/core/chart/timeScale';
-import { setTaskStart } from '@/core/edits/taskList';
+import { copyTask } from '@/core/copyTask';
 import { clamp } from '@/core/math';
 import { findProjectViolation } from '@/core/schedule/invariants';
 import type { ProjectHeader, ReadResult } from '@/types/library.types';
-import type { ProjectDocument, Task } from '@/types/project.types';
+import type { ProjectDocument } from '@/types/project.types';
 
 import { encodeProjectFile } from './projectFileEncoder';
 import {
@@ -13,11 +13,6 @@ import {
   projectHeaderSchema,
 } from './projectFileSchema';
 import { parseJson, validateVersionedJson } from './versionedJson';
-
-/** `setTaskStart` copies only the fields of `Task`. A rest pattern is much slower on Hermes. */
-function omitViewFields(task: ProjectFile['tasks'][number]): Task {
-  return setTaskStart(task, task.start);
-}
 
 function convertToDocument(file: ProjectFile): ProjectDocument {
   return {
@@ -33,7 +28,8 @@ function convertToDocument(file: ProjectFile): ProjectDocument {
       leftLabelField: file.leftLabelField,
       rightLabelField: file.rightLabelField,
       visibleColumns: file.visibleColumns,
-      tasks: file.tasks.map(omitViewFields),
+      // The copy leaves out `collapsed`, which belongs to the view state.
+      tasks: file.tasks.map((task) => copyTask(task)),
       links: file.links,
       resources: file.resources,
       assignments: file.assignments,

@@ -77,6 +77,7 @@ export function cascadeTimes(
 ): TaskTimes {
   const { outline, nodeOrder, outgoing, toIndices, lags } = graph;
   const { taskCount, parentIndices, subtreeEnds } = outline;
+  const { first, next } = outgoing;
   const starts = readStarts(tasks, calendar, outline);
   const finishes = new Float64Array(taskCount);
   const ends = new Float64Array(taskCount);
@@ -88,7 +89,7 @@ export function cascadeTimes(
     starts[taskIndex] = start;
     finishes[taskIndex] = finish;
     ends[taskIndex] = end;
-    for (let link = outgoing.first[taskIndex]; link !== NO_INDEX; link = outgoing.next[link]) {
+    for (let link = first[taskIndex]; link !== NO_INDEX; link = next[link]) {
       const successor = toIndices[link];
       const earliestStart = finish + lags[link];
       if (earliestStart > earliestStarts[successor]) earliestStarts[successor] = earliestStart;

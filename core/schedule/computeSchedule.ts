@@ -35,12 +35,12 @@ export function getDependencyGraph({
   tasks,
   links,
 }: Pick<Project, 'tasks' | 'links'>): DependencyGraph {
-  const latest = cachedSchedules.length > 0 ? cachedSchedules[0] : null;
+  const latest = cachedSchedules.at(0);
   if (!latest || !hasSameOutline(latest.project.tasks, tasks)) {
     return buildDependencyGraph(buildOutline(tasks), links);
   }
   if (latest.project.links === links) return latest.graph;
-  return buildDependencyGraph(latest.outline, links);
+  return buildDependencyGraph(latest.outline, links, latest);
 }
 
 /** The uncached form of `computeSchedule`. `graph` must be the graph of `project`. */

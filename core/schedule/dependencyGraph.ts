@@ -6,7 +6,7 @@
  */
 import { hasChildren, NO_INDEX } from '@/core/outline/tree';
 import type { Link } from '@/types/project.types';
-import type { DependencyGraph, LinkLists, Outline } from '@/types/schedule.types';
+import type { DependencyGraph, LinkLists, Outline, Schedule } from '@/types/schedule.types';
 
 type UnsortedGraph = Omit<DependencyGraph, 'nodeOrder' | 'hasLoop'>;
 
@@ -83,16 +83,27 @@ function sortNodes(graph: UnsortedGraph): Pick<DependencyGraph, 'nodeOrder' | 'h
   return { nodeOrder, hasLoop: sortedTaskCount < taskCount };
 }
 
-/** Throws if a link refers to a task that is not in `outline`. */
-export function buildDependencyGraph(outline: Outline, links: readonly Link[]): DependencyGraph {
+/**
+ * Throws if a link refers to a task that is not in `outline`. `previous` must have the same outline:
+ * its unchanged links keep their task indices, which saves hashing two ids for each.
+ */
+export function buildDependencyGraph(
+  outline: Outline,
+  links: readonly Link[],
+  previous?: Schedule,
+): DependencyGraph {
   const { taskIndexById, taskCount } = outline;
   const fromIndices = new Int32Array(links.length);
   const toIndices = new Int32Array(links.length);
   const lags = new Int32Array(links.length);
   for (let linkIndex = 0; linkIndex < links.length; linkIndex++) {
-    const { fromTaskId, toTaskId, lagDays } = links[linkIndex];
-    const fromIndex = taskIndexById.get(fromTaskId);
-    const toIndex = taskIndexById.get(toTaskId);
+    const link = links[linkIndex];
+    const { fromTaskId, toTaskId, lagDays } = link;
+    const isUnchanged = link === previous?.project.links[linkIndex];
+    const fromIndex = isUnchanged
+      ? previous.graph.fromIndices[linkIndex]
+      : taskIndexById.get(fromTaskId);
+    const toIndex = isUnchanged ? previous.graph.toIndices[linkIndex] : taskIndexById.get(toTaskId);
     if (fromIndex === undefined || toIndex === undefined) {
       throw new Error(`links[${linkIndex}] has an unknown task: "${fromTaskId}" to "${toTaskId}"`);
     }

@@ -32,25 +32,28 @@ export function computeProgress(
 
   // The recursion depth is bounded by `LIMITS.maxOutlineLevels`.
   function sumLeaves(parentIndex: number, subtreeEnd: number): LeafTotals {
-    const totals = { leafCount: 0, percentSum: 0, durationSum: 0, weightedPercentSum: 0 };
+    let leafCount = 0;
+    let percentSum = 0;
+    let durationSum = 0;
+    let weightedPercentSum = 0;
     for (let child = parentIndex + 1; child < subtreeEnd; child = subtreeEnds[child]) {
       if (hasChildren(outline, child)) {
         const subtotals = sumLeaves(child, subtreeEnds[child]);
         percentDoneByTask[child] = getAveragePercent(subtotals);
-        totals.leafCount += subtotals.leafCount;
-        totals.percentSum += subtotals.percentSum;
-        totals.durationSum += subtotals.durationSum;
-        totals.weightedPercentSum += subtotals.weightedPercentSum;
+        leafCount += subtotals.leafCount;
+        percentSum += subtotals.percentSum;
+        durationSum += subtotals.durationSum;
+        weightedPercentSum += subtotals.weightedPercentSum;
       } else {
         const { percentDone, durationDays } = tasks[child];
         percentDoneByTask[child] = percentDone;
-        totals.leafCount += 1;
-        totals.percentSum += percentDone;
-        totals.durationSum += durationDays;
-        totals.weightedPercentSum += percentDone * durationDays;
+        leafCount += 1;
+        percentSum += percentDone;
+        durationSum += durationDays;
+        weightedPercentSum += percentDone * durationDays;
       }
     }
-    return totals;
+    return { leafCount, percentSum, durationSum, weightedPercentSum };
   }
 
   return { percentDone: getAveragePercent(sumLeaves(NO_INDEX, taskCount)), percentDoneByTask };

@@ -11,12 +11,13 @@ export function computeSlack(
   projectFinish: WorkdayIndex,
 ): Float64Array {
   const { taskCount, parentIndices, subtreeEnds } = outline;
+  const { first, next } = outgoing;
   const slacks = new Float64Array(taskCount).fill(Infinity);
   const latestParentFinishes = new Float64Array(taskCount);
 
   function getLatestFinish(taskIndex: number, parentIndex: number): WorkdayIndex {
     let latestFinish = parentIndex === NO_INDEX ? projectFinish : latestParentFinishes[parentIndex];
-    for (let link = outgoing.first[taskIndex]; link !== NO_INDEX; link = outgoing.next[link]) {
+    for (let link = first[taskIndex]; link !== NO_INDEX; link = next[link]) {
       const successor = toIndices[link];
       const limit = starts[successor] + slacks[successor] - lags[link];
       if (limit < latestFinish) latestFinish = limit;
