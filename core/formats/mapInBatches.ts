@@ -9,9 +9,10 @@ export function* mapInBatches<Item, Result>(
 ): Job<Result[]> {
   const results: Result[] = [];
   while (results.length < items.length) {
-    const offset = results.length;
-    const batch = items.slice(offset, offset + BATCH_SIZE);
-    batch.forEach((item) => results.push(transform(item, results.length)));
+    const endIndex = Math.min(results.length + BATCH_SIZE, items.length);
+    for (let index = results.length; index < endIndex; index++) {
+      results.push(transform(items[index], index));
+    }
     yield results.length / items.length;
   }
   return results;

@@ -80,8 +80,7 @@ const annotationSchema = z.object({
   shadow: z.boolean(),
 });
 
-/** The part of a project file that the Library validates. */
-export const projectHeaderSchema = z.object({
+const headerSchema = z.object({
   id: z.string().regex(PROJECT_ID_PATTERN),
   title: z.string().min(1).max(LIMITS.maxTitleLength),
   dateFormat: z.enum(DATE_FORMATS),
@@ -100,7 +99,7 @@ export const projectHeaderSchema = z.object({
  * Version 1, which is frozen: see docs/storage.md before changing it. The output omits
  * `projectId`, `order` and a link's `type`, which repeat what the file's structure states.
  */
-const version1Schema = projectHeaderSchema.extend({
+const version1Schema = headerSchema.extend({
   startDate: isoDate,
   workingWeekdays: z.array(z.int().min(0).max(6)).min(1),
   extraWorkingDates: z.array(isoDate),
@@ -123,6 +122,8 @@ const version1Schema = projectHeaderSchema.extend({
 
 /** Compiled, which validates about five times faster on Hermes. */
 export const projectFileSchema = z.compile(version1Schema);
+/** The part of a project file that the Library validates. */
+export const projectHeaderSchema = z.compile(headerSchema);
 
 /** A project file as JSON, with ISO dates. */
 export type ProjectFileJson = FileSignature & z.input<typeof projectFileSchema>;

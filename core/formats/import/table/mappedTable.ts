@@ -24,6 +24,16 @@ export interface MappedTable {
   readonly getDistinctValues: (field: ImportField) => string[];
 }
 
+/** Returns the non-empty `cells` without repetitions. Spreading a Set is slower on Hermes. */
+export function listDistinctValues(cells: ColumnCells): string[] {
+  const previousCells = new Set<string>();
+  return cells.filter((cell) => {
+    if (cell === '' || previousCells.has(cell)) return false;
+    previousCells.add(cell);
+    return true;
+  });
+}
+
 export function createMappedTable(
   rows: readonly TableRow[],
   columns: readonly ImportColumn[],
@@ -31,7 +41,10 @@ export function createMappedTable(
   const emptyCells = rows.map(() => '');
   const headerKeywords = columns.map(({ header }) => toKeyword(header));
   const readTexts = memoize((columnIndex: number) =>
-    rows.map((row) => unescapeFormula(getCell(row, columnIndex))),
+    rows.map((row) => {
+      const cell = getCell(row, columnIndex);
+      return cell === '' ? '' : unescapeFormula(cell);
+    }),
   );
   const readValues = memoize((columnIndex: number) => {
     const cleanOnce = memoize(cleanValue);
@@ -57,6 +70,6 @@ export function createMappedTable(
     getTexts: (field) => findColumnIndices(field, 1).map(readTexts).at(0) ?? emptyCells,
     getValues,
     getValueColumns: (field, maxCount) => findColumnIndices(field, maxCount).map(readValues),
-    getDistinctValues: (field) => [...new Set(getValues(field))].filter((value) => value !== ''),
+    getDistinctValues: (field) => listDistinctValues(getValues(field)),
   };
 }

@@ -12,7 +12,7 @@ import { decideDateOrder } from '../values/dateOrder';
 import { inferGroupSeparator, type GroupSeparator } from '../values/number';
 import { mapColumns } from './columnMapping';
 import type { HeaderMatcher } from './headerMatcher';
-import { createMappedTable, type MappedTable } from './mappedTable';
+import { createMappedTable, listDistinctValues, type MappedTable } from './mappedTable';
 import { getCell, isFilledCell, type Table, type TableRow } from './table';
 import { readTableHierarchy } from './tableHierarchy';
 import { findTableLayout } from './tableLayout';
@@ -34,7 +34,7 @@ function decideTableDateOrder(
     table.getDistinctValues(field),
   );
   const { dateFormat } = target.kind === 'newProject' ? target : target.project;
-  return decideDateOrder([...new Set(dateTexts)], dateFormat, dateOrder);
+  return decideDateOrder(listDistinctValues(dateTexts), dateFormat, dateOrder);
 }
 
 function decideGroupSeparator(table: MappedTable, delimiter: string | undefined): GroupSeparator {

@@ -3,18 +3,27 @@ import { normalizeSearchText } from '@/core/outline/searchText';
 const TAB_WIDTH = 4;
 const MAX_INDENT_LENGTH = 1024;
 const INVISIBLE_MARK_PATTERN = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
+const LINE_BREAK_OR_TAB_PATTERN = /[\t\r\n]+/g;
 /** Case-sensitive, because `Na` and `Nan` are names of people. */
 const PLACEHOLDER_PATTERN = /^(?:[-–—]+|[Nn]one|NONE|null|NULL|nan|NaN|N\/?A|n\/a)$/;
 const WORD_PATTERN = /[%#]|\d+|\p{L}[\p{L}\p{M}]*/gu;
 
+/**
+ * On Hermes, `test` takes a third of the time of `replace` when nothing matches. Either branch
+ * leaves `pattern.lastIndex` at 0.
+ */
+function replaceRareMatches(text: string, pattern: RegExp, replacement: string): string {
+  return pattern.test(text) ? text.replace(pattern, replacement) : text;
+}
+
 /** Removes direction marks, zero-width spaces and surrounding whitespace. */
 export function cleanText(text: string): string {
-  return text.replace(INVISIBLE_MARK_PATTERN, '').trim();
+  return replaceRareMatches(text, INVISIBLE_MARK_PATTERN, '').trim();
 }
 
 /** `cleanText` for a value that is shown on one line. */
 export function cleanName(text: string): string {
-  return cleanText(text).replace(/[\t\r\n]+/g, ' ');
+  return replaceRareMatches(cleanText(text), LINE_BREAK_OR_TAB_PATTERN, ' ');
 }
 
 /** `cleanText` that also empties a placeholder such as `-` or `None`. */
