@@ -66,6 +66,10 @@ export function isSupportedDay(epochDay: EpochDay): boolean {
   return Number.isInteger(epochDay) && epochDay >= MIN_EPOCH_DAY && epochDay <= MAX_EPOCH_DAY;
 }
 
+export function isWithinOneYear({ start, end }: DateRange): boolean {
+  return toCivilDate(start).year === toCivilDate(end).year;
+}
+
 export function doRangesOverlap(first: DateRange, second: DateRange): boolean {
   return first.start <= second.end && second.start <= first.end;
 }

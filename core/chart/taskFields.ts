@@ -1,4 +1,4 @@
-import { toCivilDate, toEpochDay } from '@/core/calendar/epochDay';
+import { isWithinOneYear, toEpochDay } from '@/core/calendar/epochDay';
 import { memoizeLatest } from '@/core/memoize';
 import { getWbs, NO_INDEX } from '@/core/outline/tree';
 import { getTaskResources } from '@/core/schedule/assignments';
@@ -21,12 +21,12 @@ const MAX_WBS_WIDTH = 120;
 const LEFT_ALIGNED_FIELDS: readonly TaskField[] = ['wbs', 'name', 'resources', 'customText'];
 const SAMPLE_DAYS = Array.from({ length: 12 }, (_, index) => toEpochDay(2000, index + 1, 28));
 
+const isProjectWithinOneYear = memoizeLatest(isWithinOneYear);
+
 /** The default format omits the year while the whole project lies within it. */
 function formatDateField(day: EpochDay, { schedule, formatter }: FieldContext): string {
   const { project, range } = schedule;
-  const canOmitYear =
-    project.dateFormat === 'd MMM yyyy' &&
-    toCivilDate(range.start).year === toCivilDate(range.end).year;
+  const canOmitYear = project.dateFormat === 'd MMM yyyy' && isProjectWithinOneYear(range);
   return canOmitYear ? formatter.formatShortDate(day) : formatter.formatDate(day);
 }
 

@@ -21,6 +21,7 @@ const ASCII_WIDTHS = Array.from({ length: 128 }, (_, code) => {
   const character = String.fromCharCode(code);
   return ASCII_WIDTH_CLASSES.find(([pattern]) => pattern.test(character))?.[1] ?? DEFAULT_WIDTH;
 });
+const MONOSPACE_ASCII_WIDTHS = ASCII_WIDTHS.map(() => MONOSPACE_WIDTH);
 
 // Combining accents, Thai vowel and tone marks, kana voicing marks and variation selectors.
 const MARKS = '\\u0300-\\u036f\\u0e31\\u0e34-\\u0e3a\\u0e47-\\u0e4e\\u3099\\u309a\\ufe00-\\ufe0f';
@@ -42,12 +43,10 @@ const SEGMENT_PATTERN = new RegExp(
   'g',
 );
 
-function getCodeUnitWidth(text: string, index: number, isMonospace: boolean): number {
-  const code = text.charCodeAt(index);
-  if (code < ASCII_WIDTHS.length) return isMonospace ? MONOSPACE_WIDTH : ASCII_WIDTHS[code];
-  if (ZERO_WIDTH_PATTERN.test(text[index])) return 0;
-  if (FULL_WIDTH_PATTERN.test(text[index])) return FULL_WIDTH;
-  return EMOJI_PATTERN.test(text[index]) ? EMOJI_WIDTH : DEFAULT_WIDTH;
+function getNonAsciiWidth(codeUnit: string): number {
+  if (ZERO_WIDTH_PATTERN.test(codeUnit)) return 0;
+  if (FULL_WIDTH_PATTERN.test(codeUnit)) return FULL_WIDTH;
+  return EMOJI_PATTERN.test(codeUnit) ? EMOJI_WIDTH : DEFAULT_WIDTH;
 }
 
 export function getLineHeight(fontSize: number): number {
@@ -56,10 +55,10 @@ export function getLineHeight(fontSize: number): number {
 
 /** Returns the approximate width of one line, in points. It errs on the wide side. */
 export function estimateTextWidth(text: string, font: ChartFont): number {
-  const isMonospace = font.fontFamily === 'mono';
+  const asciiWidths = font.fontFamily === 'mono' ? MONOSPACE_ASCII_WIDTHS : ASCII_WIDTHS;
   let width = 0;
   for (let index = 0; index < text.length; index++) {
-    width += getCodeUnitWidth(text, index, isMonospace);
+    width += asciiWidths[text.charCodeAt(index)] ?? getNonAsciiWidth(text[index]);
   }
   return width * font.fontSize * (font.isBold ? BOLD_WIDTH_RATIO : 1);
 }

@@ -34,6 +34,9 @@ const OPACITY_LEVEL_COUNT = 21;
 /** fast-png omits an alpha of 255 from the transparency chunk, which shifts all later entries. */
 const MAX_ALPHA = 254;
 
+/** Encoding blocks for several frames, and many edits change no bar. */
+let latestThumbnail: { key: string; png: string } | undefined;
+
 function summarizeLeaves(schedule: Schedule, taskIndices: readonly number[]): ThumbnailBar {
   const { starts, ends } = schedule.times;
   let earliestIndex = taskIndices[0];
@@ -109,10 +112,8 @@ function buildPaletteEntries(color: HexColor): number[][] {
   ]);
 }
 
-/** Returns a base64 PNG of the bars. Its background is transparent, so it suits both themes. */
-export function renderThumbnail(schedule: Schedule): string {
-  const bars = listBars(schedule);
-  const rects = layOutBars(bars, schedule.range);
+function encodeBars(bars: readonly ThumbnailBar[], range: DateRange): string {
+  const rects = layOutBars(bars, range);
   const data = new Uint8Array(THUMBNAIL_WIDTH * THUMBNAIL_HEIGHT);
   const palette = [[0, 0, 0, 0]];
   bars.forEach((bar, barIndex) => {
@@ -122,4 +123,14 @@ export function renderThumbnail(schedule: Schedule): string {
   return toBase64(
     encode({ width: THUMBNAIL_WIDTH, height: THUMBNAIL_HEIGHT, channels: 1, data, palette }),
   );
+}
+
+/** Returns a base64 PNG of the bars. Its background is transparent, so it suits both themes. */
+export function renderThumbnail(schedule: Schedule): string {
+  const bars = listBars(schedule);
+  const key = JSON.stringify([bars, schedule.range]);
+  if (latestThumbnail?.key !== key) {
+    latestThumbnail = { key, png: encodeBars(bars, schedule.range) };
+  }
+  return latestThumbnail.png;
 }

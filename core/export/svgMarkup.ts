@@ -22,9 +22,12 @@ const SPECIAL_CHARACTER_PATTERN = /[&<>"]/g;
 const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
 /** One of these anywhere makes an XML parser reject the whole image. */
 const INVALID_XML_CHARACTER_PATTERN = /[^\t\n\r\u0020-\ufffd]/g;
+/** Matches what either of the patterns above matches. One test costs less than two replacements. */
+const UNSAFE_CHARACTER_PATTERN = /[^\t\n\r !#-%'-;=?-\ufffd]/;
 
 /** Makes `text` safe as element content or as a double-quoted attribute, in SVG and HTML. */
 export function escapeMarkup(text: string): string {
+  if (!UNSAFE_CHARACTER_PATTERN.test(text)) return text;
   return text
     .replace(INVALID_XML_CHARACTER_PATTERN, ' ')
     .replace(SPECIAL_CHARACTER_PATTERN, (character) => ENTITIES[character]);
