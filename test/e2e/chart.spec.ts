@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { buildAnnotation, buildProject, type ProjectSpec } from '@/test/support/projectBuilders';
 
+import { getRow } from './support/outlineRow';
 import { openEditor } from './support/preview';
 import { test } from './support/test';
 import { createTouchscreen, getBounds, getCenterPoint, offsetPoint } from './support/touchscreen';
@@ -18,10 +19,6 @@ const LINKED_TASKS: ProjectSpec = {
 
 function createSteps(taskCount: number): ProjectSpec {
   return { tasks: Array.from({ length: taskCount }, (_, index) => ({ id: `Step ${index + 1}` })) };
-}
-
-function getRow(page: Page, name: string) {
-  return page.getByRole('button', { name: new RegExp(`^${name}, `) });
 }
 
 /** Returns the point in the row of `name` that lies `dayOffset` days after the project's start. */

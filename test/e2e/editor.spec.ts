@@ -2,12 +2,9 @@ import { expect, type Page } from '@playwright/test';
 
 import { buildProject } from '@/test/support/projectBuilders';
 
+import { getRow } from './support/outlineRow';
 import { openEditor, openPreview, tapButton, tapControl } from './support/preview';
 import { test } from './support/test';
-
-function getRow(page: Page, name: string) {
-  return page.getByTestId('outline-row').filter({ has: page.getByText(name, { exact: true }) });
-}
 
 /** Types into whichever field has the focus, so that a lost focus fails the test. */
 async function typeLines(page: Page, lines: string[]) {

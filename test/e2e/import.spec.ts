@@ -1,17 +1,13 @@
 import { expect } from '@playwright/test';
 
+import { pickFile } from './support/pickFile';
 import { openPreview, tapButton } from './support/preview';
 import { test } from './support/test';
 
 test('loads the XML parser on demand to review a Microsoft Project file', async ({ page }) => {
   await openPreview(page);
   await tapButton(page, 'Import a task list');
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    tapButton(page, /^Project file/),
-  ]);
-
-  await fileChooser.setFiles('test/fixtures/import/kitchen.xml');
+  await pickFile(page, /^Project file/, 'test/fixtures/import/kitchen.xml');
 
   await expect(page.getByRole('button', { name: 'Import 4 tasks' })).toBeVisible();
 });

@@ -3,6 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { LIGHT_COLORS } from '@/constants/theme';
 import { BAR_HEIGHT } from '@/core/chart/metrics';
 
+import { pickFile } from './support/pickFile';
 import { openPreview, tapButton } from './support/preview';
 import { test } from './support/test';
 import { createTouchscreen, getBounds, offsetPoint } from './support/touchscreen';
@@ -16,11 +17,11 @@ const DAY_WIDTH = 12;
 
 async function importCsv(page: Page, fileName: string, text: string) {
   await tapButton(page, 'Import a task list');
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    tapButton(page, /^CSV or Excel file/),
-  ]);
-  await fileChooser.setFiles({ name: fileName, mimeType: 'text/csv', buffer: Buffer.from(text) });
+  await pickFile(page, /^CSV or Excel file/, {
+    name: fileName,
+    mimeType: 'text/csv',
+    buffer: Buffer.from(text),
+  });
   await tapButton(page, /^Import \d+ tasks$/);
 }
 

@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { generatePlan } from '@/test/support/generatePlan';
 import { buildProject } from '@/test/support/projectBuilders';
 
+import { pickFile } from './support/pickFile';
 import { openEditor, openPreview, tapButton, tapControl } from './support/preview';
 import { test } from './support/test';
 
@@ -30,11 +31,7 @@ test('a downloaded backup restores its project in another browser', async ({ pag
   const otherPage = await browser.newPage();
   await openPreview(otherPage);
   await tapControl(otherPage, 'tab', 'Settings');
-  const [fileChooser] = await Promise.all([
-    otherPage.waitForEvent('filechooser'),
-    tapButton(otherPage, 'Restore from a backup'),
-  ]);
-  await fileChooser.setFiles(await download.path());
+  await pickFile(otherPage, 'Restore from a backup', await download.path());
 
   await tapControl(otherPage, 'tab', 'Library');
   await expect(otherPage.getByText('Café ก่อสร้าง')).toBeVisible();
