@@ -5,3 +5,7 @@ export function truncateText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
   return text.slice(0, maxLength).replace(TRAILING_HIGH_SURROGATE_PATTERN, '');
 }
+
+export function normalizeNewlines(text: string): string {
+  return text.includes('\r') ? text.split('\r\n').join('\n').split('\r').join('\n') : text;
+}

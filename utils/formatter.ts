@@ -4,7 +4,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
 import type { TFunction } from 'i18next';
 
-import { toCivilDate, getWeekday } from '@/core/calendar/epochDay';
+import { getWeekday, isWithinOneYear, toCivilDate } from '@/core/calendar/epochDay';
 import { memoize } from '@/core/memoize';
 import { getI18n } from '@/locales/i18n';
 import { LANGUAGES } from '@/locales/languages';
@@ -135,10 +135,6 @@ function createFormatter(language: LanguageCode, dateFormat: DateFormat): Format
     formatList: (items) => items.join(listSeparator),
     formatEditedTime: (editedAt, now) => formatEditedTime(t, formatDate, editedAt, now),
   };
-}
-
-function isWithinOneYear({ start, end }: DateRange): boolean {
-  return toCivilDate(start).year === toCivilDate(end).year;
 }
 
 const getFormatterCache = memoize((language: LanguageCode) =>

@@ -1,4 +1,4 @@
-import { createTextMatcher } from '@/core/outline/searchText';
+import { createTextMatcher } from '@/core/searchText';
 import type { LibraryEntry, ProjectEntry } from '@/types/library.types';
 import type { LanguageCode, LibrarySortKey } from '@/types/settings.types';
 

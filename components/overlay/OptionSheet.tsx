@@ -9,7 +9,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import { LIST_WINDOW_SIZE } from '@/constants/lists';
 import { ANIMATION_DURATION_MS, SPACING } from '@/constants/theme';
-import { createTextMatcher } from '@/core/outline/searchText';
+import { createTextMatcher } from '@/core/searchText';
 import { useCloseSheet } from '@/hooks/useCloseSheet';
 
 import { OptionRow, type Option } from './OptionRow';

@@ -1,5 +1,5 @@
 import type { Option } from '@/components/overlay/OptionRow';
-import { toCivilDate } from '@/core/calendar/epochDay';
+import { isWithinOneYear } from '@/core/calendar/epochDay';
 import { getWbs } from '@/core/outline/tree';
 import { getTaskRange } from '@/core/schedule/scheduledTask';
 import type { Formatter } from '@/types/format.types';
@@ -8,8 +8,7 @@ import { joinDetails } from '@/utils/joinDetails';
 
 /** Returns the WBS number and the dates, which distinguish tasks that have the same name. */
 export function describeTask(schedule: Schedule, taskIndex: number, formatter: Formatter): string {
-  const isSingleYear =
-    toCivilDate(schedule.range.start).year === toCivilDate(schedule.range.end).year;
+  const isSingleYear = isWithinOneYear(schedule.range);
   const formatRange = isSingleYear ? formatter.formatShortDateRange : formatter.formatDateRange;
   const dates = formatRange(getTaskRange(schedule, taskIndex));
   return joinDetails([getWbs(schedule.outline, taskIndex), dates]);

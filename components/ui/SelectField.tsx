@@ -63,7 +63,7 @@ export function SelectField(props: SelectFieldProps): ReactNode {
 }
 
 const createStyles = defineStyles(({ colors }) => ({
-  // Leaves room for a Japanese date in half the width of a small phone.
+  // Leaves space for a Japanese date in half the width of a small phone.
   frame: { gap: 6 },
   chevronFrame: { paddingRight: SPACING.sm },
   // A disabled field still shows a value that the user needs to read.

@@ -3,7 +3,7 @@ import { memoize } from '@/core/memoize';
 import type { DateRange, EpochDay, Weekday } from '@/types/project.types';
 
 /** A Gregorian date. `month` is 1–12 and `day` is 1–31. */
-export interface CivilDate {
+interface CivilDate {
   readonly year: number;
   readonly month: number;
   readonly day: number;

@@ -9,7 +9,7 @@ import type { Outline, ScheduledTask } from '@/types/schedule.types';
 
 import { estimateTextWidth } from './text';
 
-export type FieldContext = Pick<ChartScene, 'schedule' | 'formatter'>;
+type FieldContext = Pick<ChartScene, 'schedule' | 'formatter'>;
 type FieldFormatter = (scheduledTask: ScheduledTask, context: FieldContext) => string;
 
 export const CELL_FONT_SIZE = 12;

@@ -80,7 +80,7 @@ function mapAssignments(
 }
 
 /** Moves `tasks` as a block to the first date that the links into `parentIndex` allow. */
-function delayWithinParent(
+function delayTasksWithinParent(
   schedule: Schedule,
   parentIndex: number,
   tasks: readonly Task[],
@@ -113,11 +113,12 @@ export function insertFragment(
   const mapTaskId = createIdMapper(fragment.tasks, createdTaskIds);
   const mapResourceId = createIdMapper(fragment.resources, resourceIds);
 
-  const newTasks = delayWithinParent(schedule, parentIndex, fragment.tasks).map((task, index) =>
-    copyTask(task, {
-      id: createdTaskIds[index],
-      parentId: task.parentId === null ? parentId : mapTaskId(task.parentId),
-    }),
+  const newTasks = delayTasksWithinParent(schedule, parentIndex, fragment.tasks).map(
+    (task, index) =>
+      copyTask(task, {
+        id: createdTaskIds[index],
+        parentId: task.parentId === null ? parentId : mapTaskId(task.parentId),
+      }),
   );
   const newLinks = fragment.links.map((link) => ({
     id: createId(),

@@ -6,7 +6,7 @@ import { getScheduledTask } from '@/core/schedule/scheduledTask';
 import type { Task } from '@/types/project.types';
 import type { Schedule, WorkCalendar } from '@/types/schedule.types';
 
-export interface InsertionPoint {
+interface InsertionPoint {
   readonly taskIndex: number;
   readonly parentIndex: number;
   readonly parentId: string | null;

@@ -13,7 +13,7 @@ import {
 
 export type TapTarget = Pick<HitTarget, 'kind' | 'id'>;
 
-export type TapAction =
+type TapAction =
   | { readonly type: 'none' }
   | { readonly type: 'select'; readonly selection: Selection }
   | { readonly type: 'openTask' | 'toggleCollapsed'; readonly taskId: string }

@@ -2,11 +2,10 @@ import { doRangesOverlap } from '@/core/calendar/epochDay';
 import { LIMITS } from '@/core/limits';
 import { getTaskRange } from '@/core/schedule/scheduledTask';
 import { hasStatus } from '@/core/schedule/status';
+import { createTextMatcher } from '@/core/searchText';
 import type { EpochDay, Project } from '@/types/project.types';
 import type { Schedule } from '@/types/schedule.types';
 import type { TaskFilter } from '@/types/view.types';
-
-import { createTextMatcher } from './searchText';
 
 export const EMPTY_FILTER: TaskFilter = {
   nameQuery: '',

@@ -8,7 +8,7 @@ import { buildDependencyGraph } from './dependencyGraph';
 import { computeProgress } from './progress';
 import { computeSlack } from './slack';
 
-/** The cache is bounded because the undo history keeps every snapshot alive. */
+/** The cache is bounded because the undo history retains every snapshot. */
 const CACHE_CAPACITY = 4;
 
 /** The most recently used schedule is first. */

@@ -54,7 +54,7 @@ function createAppDriver(page: Page, language: LanguageCode, outputDirectory: st
       for (const key of keys) await tapLabel(key);
     },
 
-    /** Runs a toolbar command, through the More sheet when the toolbar has no room for it. */
+    /** Runs a toolbar command, through the More sheet when the toolbar has no space for it. */
     async runCommand(key: ParseKeys) {
       const button = page.getByRole('toolbar').getByRole('button', { name: t(key), exact: true });
       if ((await button.count()) === 0) await tapLabel('editor.commands.more');

@@ -2,6 +2,7 @@ import { copyTasks, pasteTasks } from '@/core/edits/fragmentEdits';
 import { formatClipboardText } from '@/core/formats/export/delimitedText';
 import { createSelection } from '@/core/gestures/selection';
 import { runJob } from '@/core/progress';
+import { normalizeNewlines } from '@/core/text';
 import type { TaskFragment } from '@/types/edit.types';
 
 import { duplicateAnnotation } from './annotationActions';
@@ -13,11 +14,6 @@ import { findSelectedAnnotation, hasSelectedTasks, hasSelection } from './select
  * process, so that it can be pasted into another project, and applies while the text is unchanged.
  */
 let lastCopy: { readonly text: string; readonly fragment: TaskFragment } | null = null;
-
-/** A clipboard that is synchronized with a desktop may convert line endings. */
-function normalizeLineEndings(text: string): string {
-  return text.replace(/\r\n/g, '\n');
-}
 
 function pasteFragment(environment: CommandEnvironment, fragment: TaskFragment): void {
   const { taskIds, services, actions, applyEdit, revealTasks } = environment;
@@ -41,14 +37,15 @@ async function copySelection(environment: CommandEnvironment): Promise<void> {
     return;
   }
   const fragment = copyTasks(state.project, taskIds);
-  lastCopy = { text: normalizeLineEndings(text), fragment };
+  lastCopy = { text: normalizeNewlines(text), fragment };
   overlay.showToast({ message: t('editor.clipboard.copied', { count: fragment.tasks.length }) });
 }
 
 async function pasteClipboard(environment: CommandEnvironment): Promise<void> {
   const text = await environment.readClipboard();
   if (text === null) return;
-  if (lastCopy?.text === normalizeLineEndings(text)) pasteFragment(environment, lastCopy.fragment);
+  // A clipboard that is synchronized with a desktop may convert line endings.
+  if (lastCopy?.text === normalizeNewlines(text)) pasteFragment(environment, lastCopy.fragment);
   else await environment.importSource({ kind: 'clipboard', text });
 }
 

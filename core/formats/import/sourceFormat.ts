@@ -1,3 +1,4 @@
+import { normalizeNewlines } from '@/core/text';
 import type { ImportSource } from '@/types/import.types';
 
 import { decodeText, hasDecodingErrors } from './encodings';
@@ -6,7 +7,6 @@ import { iterateLines, removeBullet } from './outlineReader';
 import { chooseDelimiter } from './table/delimitedReader';
 import type { HeaderMatcher } from './table/headerMatcher';
 import { MIN_HEADER_FIELD_COUNT } from './table/headerRow';
-import { normalizeNewlines } from './values/text';
 
 const SAMPLE_LENGTH = 8 * 1024;
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];

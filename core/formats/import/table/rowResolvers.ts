@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@/core/outline/searchText';
+import { normalizeSearchText } from '@/core/searchText';
 
 import type { RowResolver } from '../values/predecessor';
 import type { ColumnCells, MappedTable } from './mappedTable';
@@ -74,22 +74,22 @@ export function* iterateKeyResolvers(table: MappedTable): Generator<ResolverFact
     yield createKeyResolver(table.getValueColumns(null, 1)[0]);
 }
 
-export interface ScoredResolver {
+interface ScoredResolver {
   readonly createResolver: ResolverFactory;
-  /** The share of the sampled references that resolve, from 0 to 1. */
-  readonly resolvedShare: number;
+  /** The fraction of the sampled references that resolve, from 0 to 1. */
+  readonly resolvedFraction: number;
 }
 
-/** Returns the first of `candidates` that resolves the largest share of the references. */
+/** Returns the first of `candidates` that resolves the largest fraction of the references. */
 export function chooseResolver(
   candidates: Iterable<ResolverFactory>,
-  measureShare: (createResolver: ResolverFactory) => number,
+  measureFraction: (createResolver: ResolverFactory) => number,
 ): ScoredResolver {
-  let best: ScoredResolver = { createResolver: () => () => null, resolvedShare: 0 };
+  let best: ScoredResolver = { createResolver: () => () => null, resolvedFraction: 0 };
   for (const createResolver of candidates) {
-    const resolvedShare = measureShare(createResolver);
-    if (resolvedShare > best.resolvedShare) best = { createResolver, resolvedShare };
-    if (resolvedShare === 1) break;
+    const resolvedFraction = measureFraction(createResolver);
+    if (resolvedFraction > best.resolvedFraction) best = { createResolver, resolvedFraction };
+    if (resolvedFraction === 1) break;
   }
   return best;
 }

@@ -19,7 +19,7 @@ import {
 const MAX_SAMPLED_LIST_LENGTH = 256;
 
 /** A reference from a row to itself counts as unresolved. */
-function measureResolvedShare(
+function measureResolvedFraction(
   cells: readonly ReferenceCell[],
   createResolver: ResolverFactory,
 ): number {
@@ -45,14 +45,14 @@ function choosePredecessorResolver(
     .slice(0, REFERENCE_SAMPLE_SIZE)
     .map(({ rowIndex, text }) => ({ rowIndex, text: text.slice(0, MAX_SAMPLED_LIST_LENGTH) }));
   const byKey = chooseResolver(iterateKeyResolvers(table), (candidate) =>
-    measureResolvedShare(sample, candidate),
+    measureResolvedFraction(sample, candidate),
   );
   const hasExplicitKeys =
-    table.hasExportHeaders || (table.hasField('id') && byKey.resolvedShare > 0);
-  if (hasExplicitKeys || byKey.resolvedShare > 1 / 2) return byKey.createResolver;
+    table.hasExportHeaders || (table.hasField('id') && byKey.resolvedFraction > 0);
+  if (hasExplicitKeys || byKey.resolvedFraction > 1 / 2) return byKey.createResolver;
 
   const byPosition = createPositionResolver(table.rows.length, findFirstPosition(sample));
-  return measureResolvedShare(sample, byPosition) > byKey.resolvedShare
+  return measureResolvedFraction(sample, byPosition) > byKey.resolvedFraction
     ? byPosition
     : byKey.createResolver;
 }

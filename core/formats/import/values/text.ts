@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@/core/outline/searchText';
+import { normalizeSearchText } from '@/core/searchText';
 
 const TAB_WIDTH = 4;
 const MAX_INDENT_LENGTH = 1024;
@@ -17,7 +17,7 @@ function replaceRareMatches(text: string, pattern: RegExp, replacement: string):
 }
 
 /** Removes direction marks, zero-width spaces and surrounding whitespace. */
-export function cleanText(text: string): string {
+function cleanText(text: string): string {
   return replaceRareMatches(text, INVISIBLE_MARK_PATTERN, '').trim();
 }
 
@@ -30,10 +30,6 @@ export function cleanName(text: string): string {
 export function cleanValue(text: string): string {
   const value = cleanText(text);
   return PLACEHOLDER_PATTERN.test(value) ? '' : value;
-}
-
-export function normalizeNewlines(text: string): string {
-  return text.includes('\r') ? text.split('\r\n').join('\n').split('\r').join('\n') : text;
 }
 
 /** Returns the width of the leading whitespace of `text`, in spaces. */
@@ -52,7 +48,7 @@ export function toKeyword(text: string): string {
   return splitWords(text).join('');
 }
 
-/** Maps the keyword of each comma-separated term to its value. The first definition wins. */
+/** Maps the keyword of each comma-separated term to its value. The first definition takes precedence. */
 export function indexKeywords<Value>(
   entries: readonly (readonly [value: Value, terms: string])[],
 ): ReadonlyMap<string, Value> {

@@ -1,10 +1,10 @@
 import { formatIsoDate, toEpochDay } from '@/core/calendar/epochDay';
 import type { Job } from '@/core/progress';
+import { normalizeNewlines } from '@/core/text';
 
 import { ImportError } from '../importError';
 import { appendRow, MAX_COLUMN_COUNT, type TableRow } from '../table/table';
 import { SERIAL_EPOCH } from '../values/date';
-import { normalizeNewlines } from '../values/text';
 import {
   getAttribute,
   getChildText,

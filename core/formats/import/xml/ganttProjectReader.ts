@@ -2,6 +2,7 @@ import { computeEndDate, createWorkCalendar } from '@/core/calendar/workCalendar
 import { BAR_PALETTE, DEFAULT_PRIORITY } from '@/core/defaults';
 import { mapInBatches } from '@/core/formats/mapInBatches';
 import { scaleProgress, type Job } from '@/core/progress';
+import { normalizeNewlines } from '@/core/text';
 import type { LinkType, UnsupportedFeature } from '@/types/import.types';
 import type { DateRange } from '@/types/project.types';
 import type { WorkCalendar } from '@/types/schedule.types';
@@ -15,7 +16,7 @@ import { parseDate, parseSupportedDate } from '../values/date';
 import { parseDuration } from '../values/duration';
 import { parseInteger } from '../values/number';
 import { parsePercent } from '../values/percent';
-import { cleanName, normalizeNewlines } from '../values/text';
+import { cleanName } from '../values/text';
 import { readGanttProjectCalendar } from './ganttProjectCalendar';
 import {
   findElements,

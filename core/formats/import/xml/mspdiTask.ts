@@ -5,6 +5,7 @@ import {
   MSPDI_LAG_UNITS_PER_MINUTE,
   MSPDI_LINK_TYPES,
 } from '@/core/formats/mspdiCodes';
+import { normalizeNewlines } from '@/core/text';
 import type { UnsupportedFeature } from '@/types/import.types';
 
 import type { OptionalTaskFields } from '../importPlan';
@@ -14,7 +15,7 @@ import { roundUpDays } from '../values/duration';
 import { parseNumber } from '../values/number';
 import { parsePercent } from '../values/percent';
 import { parsePriority } from '../values/priority';
-import { cleanName, normalizeNewlines } from '../values/text';
+import { cleanName } from '../values/text';
 import { readFlag, readNumber } from './mspdiValues';
 import { findElements, getChildText, type XmlElement } from './xmlParser';
 import type { XmlLink, XmlTask } from './xmlPlan';
