@@ -29,7 +29,7 @@ interface TooltipContent {
   readonly isWarning?: boolean;
 }
 
-const FRAME_WIDTH = 232;
+const FRAME_WIDTH = 272;
 const FRAME_HEIGHT = 48;
 /** The space between the tooltip and the point under the finger. */
 const FINGER_CLEARANCE = 30;
