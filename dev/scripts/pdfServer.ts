@@ -3,7 +3,7 @@ import { createServer, type IncomingMessage, type Server, type ServerResponse } 
 import { json } from 'node:stream/consumers';
 import { z } from 'zod';
 
-import { PDF_SERVER_PORT } from '@/dev/ports';
+import { getPdfServerPort } from '@/dev/ports';
 import type { PdfRequest } from '@/types/export.types';
 
 import { launchChromium } from './chromium';
@@ -52,8 +52,8 @@ async function handleRequest(request: IncomingMessage, response: ServerResponse)
 }
 
 /** Starts the loopback endpoint that turns the preview's `PdfRequest` into a PDF file. */
-export async function startPdfServer(): Promise<Server> {
+export async function startPdfServer(previewPort: number): Promise<Server> {
   const server = createServer((request, response) => void handleRequest(request, response));
-  await once(server.listen(PDF_SERVER_PORT, '127.0.0.1'), 'listening');
+  await once(server.listen(getPdfServerPort(previewPort), '127.0.0.1'), 'listening');
   return server;
 }

@@ -29,7 +29,7 @@ async function startDevServers(): Promise<void> {
   }
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit());
 
-  await startPdfServer();
+  await startPdfServer(PREVIEW_SERVER_PORT);
   await Promise.all([PHONE_SERVER_PORT, PREVIEW_SERVER_PORT].map(waitForMetro));
   console.log(`\nBrowser preview:      ${PREVIEW_URL}`);
   console.log(`With sample projects: ${PREVIEW_URL}?sample\n`);

@@ -1,4 +1,4 @@
-import { PDF_SERVER_PORT } from '@/dev/ports';
+import { getPdfServerPort } from '@/dev/ports';
 import type { PrintingService } from '@/types/export.types';
 
 const PRINT_FRAME_ID = 'print-frame';
@@ -6,7 +6,7 @@ const PRINT_FRAME_ID = 'print-frame';
 /** A page cannot make a vector PDF itself, so `dev/scripts/pdfServer.ts` renders it. */
 export const browserPrinting: PrintingService = {
   renderPdf: async (request) => {
-    const response = await fetch(`http://127.0.0.1:${PDF_SERVER_PORT}/`, {
+    const response = await fetch(`http://127.0.0.1:${getPdfServerPort(Number(location.port))}/`, {
       method: 'POST',
       body: JSON.stringify(request),
     });
