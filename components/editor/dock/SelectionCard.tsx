@@ -47,6 +47,7 @@ interface TaskSummaryProps {
 function TaskSummary({ scheduledTask, dateFormat }: TaskSummaryProps): ReactNode {
   const { colors } = useTheme();
   const formatter = useFormatter(dateFormat);
+  const editCommand = useCommand('edit');
   const { task, isParent, durationDays, percentDone } = scheduledTask;
   const subtitle = joinDetails([
     formatter.formatShortDateRange(scheduledTask),
@@ -58,6 +59,7 @@ function TaskSummary({ scheduledTask, dateFormat }: TaskSummaryProps): ReactNode
       leading={<ColorMark color={isParent ? colors.brand : task.color} />}
       title={task.name}
       subtitle={subtitle}
+      onPress={editCommand.onPress}
     >
       <EditChip />
       <CommandIconButton commandId="clearSelection" color="foregroundSubtle" />

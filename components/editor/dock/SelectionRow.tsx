@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { MAX_COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { SIZES, SPACING } from '@/constants/theme';
@@ -9,16 +9,19 @@ interface SelectionRowProps {
   readonly leading: ReactNode;
   readonly title: string;
   readonly subtitle?: string;
+  /** A tap on the text, such as the second tap on a bar that the card has just covered. */
+  readonly onPress?: () => void;
   /** The controls at the end of the row. */
   readonly children: ReactNode;
 }
 
-export function SelectionRow({ leading, title, subtitle, children }: SelectionRowProps): ReactNode {
+export function SelectionRow(props: SelectionRowProps): ReactNode {
+  const { leading, title, subtitle, onPress, children } = props;
   useAnnouncement(title);
   return (
     <View testID="selection-card" style={styles.row}>
       {leading}
-      <View accessible style={styles.text}>
+      <Pressable onPress={onPress} style={styles.text}>
         <Text
           variant="rowTitle"
           numberOfLines={subtitle ? 1 : 2}
@@ -36,7 +39,7 @@ export function SelectionRow({ leading, title, subtitle, children }: SelectionRo
             {subtitle}
           </Text>
         ) : null}
-      </View>
+      </Pressable>
       {children}
     </View>
   );
@@ -50,5 +53,11 @@ const styles = StyleSheet.create({
     paddingLeft: SIZES.pageGutter,
     paddingRight: SPACING.xs,
   },
-  text: { flex: 1, paddingLeft: 10, paddingRight: SPACING.xs },
+  text: {
+    flex: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    paddingLeft: 10,
+    paddingRight: SPACING.xs,
+  },
 });

@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { openPlan, selectTasks, tapTask, readSavedProject } from '@/test/support/editorActions';
 import { TABLET_WINDOW } from '@/test/support/renderApp';
-import { enterText, pressButton } from '@/test/support/screenActions';
+import { enterText, pressButton, pressText } from '@/test/support/screenActions';
 
 import { FLAT_PLAN, GROUPED_PLAN } from './plans';
 
@@ -13,6 +13,15 @@ async function addCallout(text: string) {
 }
 
 describe('selection', () => {
+  test('opens the Task Editor on a tap on the text of the card', async () => {
+    await openPlan({ tasks: [{ id: 'A' }] });
+    await tapTask('A');
+
+    await pressText(/1 day · 0%/);
+
+    expect(screen.getByText('Edit task')).toBeOnTheScreen();
+  });
+
   test('shows the dates, duration and progress of the selected task', async () => {
     await openPlan({ tasks: [{ id: 'A', durationDays: 3, percentDone: 60 }] });
 
