@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '@/app/App';
 
 import { injectFault } from './faults';
+import { compositeScrollLayers } from './layerCompositing';
 import { FULL_WIDTH_PARAMETER, PhoneFrame } from './PhoneFrame';
 import { addSampleProjects } from './samples/sampleProjects';
 import { createBrowserServices } from './standIns/createBrowserServices';
@@ -19,6 +20,7 @@ async function startPreview(): Promise<void> {
     registerRootComponent(PhoneFrame);
     return;
   }
+  if (!parameters.has('uncomposited')) compositeScrollLayers();
   installWheelScrolling();
   discardRetargetedMouseEvents();
   const services = await createBrowserServices();

@@ -18,6 +18,9 @@ export interface PreviewOptions {
   files?: Record<string, string>;
   hasSampleProjects?: boolean;
   fault?: Fault;
+  /** Replaces the default start of the preview's clock. */
+  startTimestamp?: number;
+  isUncomposited?: boolean;
 }
 
 async function storeFiles(page: Page, files: [string, string][]) {
@@ -39,9 +42,10 @@ async function storeFiles(page: Page, files: [string, string][]) {
 
 /** Launches the preview with stored data, and with the editor's first-time hint dismissed. */
 export async function openPreview(page: Page, options: PreviewOptions = {}) {
+  const { startTimestamp = START_TIMESTAMP } = options;
   const storage = createFakeFileStorage();
   for (const project of options.projects ?? []) {
-    writeProjectDocument(storage, createProjectDocument(project, START_TIMESTAMP));
+    writeProjectDocument(storage, createProjectDocument(project, startTimestamp));
   }
   writeSettings(storage, { ...DEFAULT_SETTINGS, hasSeenEditorHint: true, ...options.settings });
   await storeFiles(page, [...storage.files, ...Object.entries(options.files ?? {})]);
@@ -49,11 +53,12 @@ export async function openPreview(page: Page, options: PreviewOptions = {}) {
   // page.clock would also replace the timers and animation frames.
   await page.addInitScript((offsetMs) => {
     Date.now = () => new Date().getTime() + offsetMs;
-  }, START_TIMESTAMP - Date.now());
+  }, startTimestamp - Date.now());
   // Keeps Fast Refresh from interrupting a run against the development server.
   await page.routeWebSocket(/\/(hot|message)/, () => {});
   const query = new URLSearchParams();
   if (options.hasSampleProjects) query.set('sample', '');
+  if (options.isUncomposited) query.set('uncomposited', '');
   if (options.fault) query.set('fault', options.fault);
   await page.goto(`/?${query}`);
   await page.getByRole('tablist').waitFor();

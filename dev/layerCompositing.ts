@@ -1,0 +1,12 @@
+const LAYER_TEST_IDS = ['row-layer', 'scroll-indicator'];
+
+/**
+ * A phone moves a transformed view without painting it again. The browser does so only for an
+ * element with `will-change`, which React Native's styles cannot express.
+ */
+export function compositeScrollLayers(): void {
+  const selector = LAYER_TEST_IDS.map((testId) => `[data-testid="${testId}"]`).join();
+  const style = document.createElement('style');
+  style.textContent = `${selector} { will-change: transform, opacity; }`;
+  document.head.append(style);
+}
