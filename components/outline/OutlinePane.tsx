@@ -7,9 +7,9 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
+import { BandList } from '@/components/timeline/BandList';
 import { RowLayer, TableLayer } from '@/components/timeline/ScrollLayers';
 import { ROW_HEIGHT } from '@/core/chart/metrics';
-import { listBandTops } from '@/core/viewport/tiles';
 import { useChartScenes } from '@/hooks/canvas/useChartScenes';
 import type { PressHandlers } from '@/hooks/canvas/usePressHandlers';
 import { useRowAccessibility } from '@/hooks/canvas/useRowAccessibility';
@@ -26,6 +26,7 @@ interface OutlinePaneProps {
   readonly viewport: Viewport;
   readonly layout: OutlineLayout;
   readonly window: Rect;
+  readonly visibleWindow: Rect;
   readonly selection: Selection;
   readonly pressedRow: SharedValue<HitTarget | null>;
   readonly pressHandlers: PressHandlers;
@@ -52,6 +53,7 @@ export function OutlinePane({
   viewport,
   layout,
   window,
+  visibleWindow,
   selection,
   pressedRow,
   pressHandlers,
@@ -59,7 +61,6 @@ export function OutlinePane({
   const { scene } = useChartScenes();
   const styles = useThemedStyles(createStyles);
   const accessibility = useRowAccessibility(scene.formatter, pressHandlers);
-  const bandTops = listBandTops({ y: window.y, height: window.height });
   const { width, tableWidth, scrollingColumns, maxTableOffset } = layout;
   if (width === 0) return null;
 
@@ -69,23 +70,23 @@ export function OutlinePane({
       <View style={styles.body}>
         <RowLayer viewport={viewport} height={scene.rows.items.length * ROW_HEIGHT}>
           <PressHighlight pressedRow={pressedRow} />
-          {bandTops.map((y, slotIndex) => (
-            <RowBand
-              key={slotIndex}
-              y={y}
-              layout={layout}
-              selection={selection}
-              accessibility={accessibility}
-            />
-          ))}
+          <BandList
+            window={window}
+            visibleWindow={visibleWindow}
+            renderBand={(y) => (
+              <RowBand y={y} layout={layout} selection={selection} accessibility={accessibility} />
+            )}
+          />
         </RowLayer>
         {tableWidth > 0 && (
           <View aria-hidden style={[styles.table, { width: tableWidth }]}>
             <RowLayer viewport={viewport}>
               <TableLayer viewport={viewport}>
-                {bandTops.map((y, slotIndex) => (
-                  <CellBand key={slotIndex} y={y} columns={scrollingColumns} />
-                ))}
+                <BandList
+                  window={window}
+                  visibleWindow={visibleWindow}
+                  renderBand={(y) => <CellBand y={y} columns={scrollingColumns} />}
+                />
               </TableLayer>
             </RowLayer>
           </View>

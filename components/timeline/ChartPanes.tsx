@@ -3,13 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { OutlinePane } from '@/components/outline/OutlinePane';
-import { getMountedWindow } from '@/core/viewport/tiles';
+import { expandToTiles, getMountedWindow, getVisibleWindow } from '@/core/viewport/tiles';
 import { useChartScenes } from '@/hooks/canvas/useChartScenes';
 import type { DragMotion } from '@/hooks/canvas/useDragTracker';
 import { useHitMap } from '@/hooks/canvas/useHitMap';
+import { useIsFirstFrame } from '@/hooks/canvas/useIsFirstFrame';
 import type { PressHandlers } from '@/hooks/canvas/usePressHandlers';
 import type { Viewport } from '@/hooks/canvas/useViewport';
 import { useVisibleRect } from '@/hooks/canvas/useVisibleRect';
+import { useStableValue } from '@/hooks/useStableValue';
 import type {
   DragPreview,
   HitTarget,
@@ -33,7 +35,10 @@ interface ChartPanesProps {
   readonly pressHandlers: PressHandlers;
 }
 
-/** The root of everything that renders again while the chart scrolls. */
+/**
+ * The root of everything that renders again while the chart scrolls. The first frame mounts only
+ * what is visible.
+ */
 export function ChartPanes({
   viewport,
   metrics,
@@ -46,9 +51,12 @@ export function ChartPanes({
 }: ChartPanesProps): ReactNode {
   const { scene } = useChartScenes();
   const visibleRect = useVisibleRect(viewport, scene, metrics);
-  // React Compiler memoizes the copy by value, so `window` keeps its identity until a tile enters.
-  const { x, y, width, height } = getMountedWindow(visibleRect);
-  const window = { x, y, width, height };
+  const isFirstFrame = useIsFirstFrame();
+  const window = useStableValue(
+    isFirstFrame ? expandToTiles(visibleRect) : getMountedWindow(visibleRect),
+  );
+  const visibleWindow = useStableValue(getVisibleWindow(visibleRect));
+  const headerSpan = isFirstFrame ? visibleRect : window;
   useHitMap(viewport, scene, window, outlineLayout, selection);
 
   return (
@@ -57,17 +65,19 @@ export function ChartPanes({
         viewport={viewport}
         layout={outlineLayout}
         window={window}
+        visibleWindow={visibleWindow}
         selection={selection}
         pressedRow={pressedRow}
         pressHandlers={pressHandlers}
       />
       {metrics.timelineWidth > 0 && (
         <View aria-hidden style={styles.timeline}>
-          <TimeHeader viewport={viewport} x={x} width={width} />
+          <TimeHeader viewport={viewport} x={headerSpan.x} width={headerSpan.width} />
           <TimelineBody
             viewport={viewport}
             height={metrics.bodyHeight}
             window={window}
+            visibleWindow={visibleWindow}
             visibleRect={visibleRect}
             selection={selection}
             preview={preview}
@@ -75,13 +85,15 @@ export function ChartPanes({
           />
         </View>
       )}
-      <ChartAccessibility
-        viewport={viewport}
-        contentHeight={metrics.contentHeight}
-        window={window}
-        visibleRect={visibleRect}
-        onOpenAnnotation={pressHandlers.onOpenAnnotation}
-      />
+      {!isFirstFrame && (
+        <ChartAccessibility
+          viewport={viewport}
+          contentHeight={metrics.contentHeight}
+          window={window}
+          visibleRect={visibleRect}
+          onOpenAnnotation={pressHandlers.onOpenAnnotation}
+        />
+      )}
     </>
   );
 }

@@ -49,7 +49,6 @@ const createStyles = defineStyles(({ colors }) => ({
   marker: {
     position: 'absolute',
     paddingHorizontal: 6,
-    overflow: 'hidden',
     borderWidth: 1,
     borderRadius: MARKER_HEIGHT / 2,
     borderColor: colors.gridLine,

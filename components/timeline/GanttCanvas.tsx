@@ -20,6 +20,8 @@ import { useScrollCommands } from '@/hooks/canvas/useScrollCommands';
 import { useTouchState } from '@/hooks/canvas/useTouchState';
 import { useUncoverSelection } from '@/hooks/canvas/useUncoverSelection';
 import { useViewport } from '@/hooks/canvas/useViewport';
+import { useStableCallback } from '@/hooks/useStableCallback';
+import { useStableValue } from '@/hooks/useStableValue';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import type { CanvasTouch, GanttCanvasHandle, ViewportMetrics } from '@/types/canvas.types';
 import type { VisibleRows } from '@/types/view.types';
@@ -52,7 +54,7 @@ export function GanttCanvas({
   const { scene, preview, selection, dragHandlers } = useChartDrag(committedScene);
 
   const { size, outlineLayout, handleLayout, resizeOutline } = useCanvasLayout(committedScene);
-  const metrics: ViewportMetrics = {
+  const metrics = useStableValue<ViewportMetrics>({
     originDay: scene.originDay,
     outlineWidth: outlineLayout.width,
     timelineWidth: Math.max(Math.round(size.width - outlineLayout.width), 0),
@@ -60,7 +62,7 @@ export function GanttCanvas({
     bottomInset,
     maxTableOffset: outlineLayout.maxTableOffset,
     ...measureContent(scene),
-  };
+  });
   const viewport = useViewport(committedScene, metrics);
   const scrollCommands = useScrollCommands(viewport, committedScene, metrics);
   useImperativeHandle(ref, () => scrollCommands);
@@ -72,11 +74,12 @@ export function GanttCanvas({
 
   const { outlineWidth, timelineWidth } = metrics;
   const { scrollToTask } = scrollCommands;
-  function handleTap(touch: CanvasTouch, isDoubleTap: boolean): void {
+  // A changed handler would rebuild every gesture and copy its worklets to the UI thread.
+  const handleTap = useStableCallback((touch: CanvasTouch, isDoubleTap: boolean) => {
     const taskId = findEdgeMarkerTaskId(committedScene, touch, { outlineWidth, timelineWidth });
     if (taskId === null) pressHandlers.onTap(touch.target, isDoubleTap);
     else scrollToTask(taskId);
-  }
+  });
 
   const gesture = Gesture.Race(
     createTapGesture(viewport, touchState, handleTap),

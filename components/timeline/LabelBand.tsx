@@ -6,26 +6,29 @@ import { computeRowLayout } from '@/core/chart/chartLayout';
 import { getOffScreenSide, type Side } from '@/core/viewport/edgeMarkers';
 import { BAND_HEIGHT, listRowIndices } from '@/core/viewport/tiles';
 import { useChartScenes } from '@/hooks/canvas/useChartScenes';
-import type { Point } from '@/types/chart.types';
+import type { HorizontalSpan } from '@/types/chart.types';
 
 import { ChartLabel } from './ChartLabel';
 
-interface LabelBandProps extends Point {
-  readonly width: number;
+interface LabelBandProps {
+  readonly y: number;
+  readonly span: HorizontalSpan;
+  readonly visibleSpan: HorizontalSpan;
   /** The task whose handles take the space of its labels. */
   readonly handleTaskId: string | null;
 }
 
 interface RowLabelsProps {
   readonly rowIndex: number;
+  readonly span: HorizontalSpan;
   readonly offScreenSide: Side | null;
 }
 
-function RowLabels({ rowIndex, offScreenSide }: RowLabelsProps): ReactNode {
+function RowLabels({ rowIndex, span, offScreenSide }: RowLabelsProps): ReactNode {
   const { scene } = useChartScenes();
   // An edge marker replaces the label that would reach in from an off-screen bar.
   const labels = computeBarLabels(scene, computeRowLayout(scene, rowIndex)).filter(
-    ({ alignment }) => alignment !== offScreenSide,
+    (label) => label.alignment !== offScreenSide && getOffScreenSide(label, span) === null,
   );
   return (
     <>
@@ -36,8 +39,8 @@ function RowLabels({ rowIndex, offScreenSide }: RowLabelsProps): ReactNode {
   );
 }
 
-/** The bar labels of one band of rows, for the visible span from `x` to `x + width`. */
-export function LabelBand({ x, y, width, handleTaskId }: LabelBandProps): ReactNode {
+/** The bar labels of one band of rows that reach into `span`. */
+export function LabelBand({ y, span, visibleSpan, handleTaskId }: LabelBandProps): ReactNode {
   const { scene } = useChartScenes();
   const { rows, schedule } = scene;
   const rowIndices = listRowIndices({ y, height: BAND_HEIGHT }, rows.items.length);
@@ -45,8 +48,8 @@ export function LabelBand({ x, y, width, handleTaskId }: LabelBandProps): ReactN
     <>
       {rowIndices.map((rowIndex, slotIndex) => {
         if (schedule.project.tasks[rows.items[rowIndex].taskIndex].id === handleTaskId) return null;
-        const side = getOffScreenSide(getBarRect(scene, rowIndex), { x, width });
-        return <RowLabels key={slotIndex} rowIndex={rowIndex} offScreenSide={side} />;
+        const side = getOffScreenSide(getBarRect(scene, rowIndex), visibleSpan);
+        return <RowLabels key={slotIndex} rowIndex={rowIndex} span={span} offScreenSide={side} />;
       })}
     </>
   );

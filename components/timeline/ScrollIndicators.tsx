@@ -18,6 +18,7 @@ import {
   getTopLimits,
   type ScrollThumb,
 } from '@/core/viewport/scrollLimits';
+import { useIsFirstFrame } from '@/hooks/canvas/useIsFirstFrame';
 import type { Viewport } from '@/hooks/canvas/useViewport';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import type { OutlineLayout, ViewportMetrics } from '@/types/canvas.types';
@@ -40,16 +41,22 @@ const THICKNESS = 3;
 const EDGE_DISTANCE = THICKNESS + 2;
 const VISIBLE_OPACITY = 0.55;
 const VISIBLE_DURATION_MS = 600;
+/** Scrolling restarts the fade-out at this interval instead of in every frame. */
+const RESTART_INTERVAL_MS = 150;
 
 function Indicator({ thumb, isVertical = false, left, top }: IndicatorProps): ReactNode {
   const styles = useThemedStyles(createStyles);
   const opacity = useSharedValue(0);
+  const restartTimestamp = useSharedValue(-Infinity);
   const length = useDerivedValue(() => thumb.get().length);
 
   useAnimatedReaction(
     () => Math.round(thumb.get().scrollOffset),
     (scrollOffset, previousOffset) => {
       if (previousOffset === null || scrollOffset === previousOffset) return;
+      const timestamp = performance.now();
+      if (timestamp - restartTimestamp.get() < RESTART_INTERVAL_MS) return;
+      restartTimestamp.set(timestamp);
       const fadeOut = withTiming(0, { duration: ANIMATION_DURATION_MS });
       opacity.set(VISIBLE_OPACITY);
       opacity.set(withDelay(VISIBLE_DURATION_MS, fadeOut, ReduceMotion.Never));
@@ -67,14 +74,15 @@ function Indicator({ thumb, isVertical = false, left, top }: IndicatorProps): Re
       transform: [isVertical ? { translateY: start } : { translateX: start }],
     };
   });
-  return <Animated.View style={[styles.thumb, { left, top }, sizeStyle, positionStyle]} />;
+  return (
+    <Animated.View
+      testID="scroll-indicator"
+      style={[styles.thumb, { left, top }, sizeStyle, positionStyle]}
+    />
+  );
 }
 
-export function ScrollIndicators({
-  viewport,
-  metrics,
-  outlineLayout,
-}: ScrollIndicatorsProps): ReactNode {
+function AxisIndicators({ viewport, metrics, outlineLayout }: ScrollIndicatorsProps): ReactNode {
   const { top, leftDay, dayWidth, tableOffset, metrics: sharedMetrics } = viewport;
   const { outlineWidth, timelineWidth, maxTableOffset } = metrics;
   const { tableWidth } = outlineLayout;
@@ -103,6 +111,11 @@ export function ScrollIndicators({
       )}
     </>
   );
+}
+
+/** The indicators are invisible until the chart scrolls, so the first frame omits them. */
+export function ScrollIndicators(props: ScrollIndicatorsProps): ReactNode {
+  return useIsFirstFrame() ? null : <AxisIndicators {...props} />;
 }
 
 const createStyles = defineStyles(({ colors }) => ({

@@ -5,9 +5,17 @@ import { computeChartLayout } from '@/core/chart/chartLayout';
 import { drawTodayLine } from '@/core/chart/grid';
 import { BAND_HEIGHT, listTileLefts, TILE_WIDTH } from '@/core/viewport/tiles';
 import { useChartScenes } from '@/hooks/canvas/useChartScenes';
-import type { Point } from '@/types/chart.types';
+import type { HorizontalSpan, Point } from '@/types/chart.types';
 
 import { PathSurface } from './PathSurface';
+import { SceneBoundary } from './SceneBoundary';
+
+interface TileBandProps {
+  readonly y: number;
+  readonly span: HorizontalSpan;
+  /** The whole tiles of `span` that can be on screen. */
+  readonly visibleSpan: HorizontalSpan;
+}
 
 function Tile({ x, y }: Point): ReactNode {
   const { scene } = useChartScenes();
@@ -17,12 +25,15 @@ function Tile({ x, y }: Point): ReactNode {
   return <PathSurface paths={paths} x={x} y={0} width={TILE_WIDTH} height={BAND_HEIGHT} />;
 }
 
-/** The bars, arrows and today line of one band of rows, from `x` to `x + width`. */
-export function TileBand({ x, y, width }: Point & { readonly width: number }): ReactNode {
+/** The bars, arrows and today line of one band of rows. */
+export function TileBand({ y, span, visibleSpan }: TileBandProps): ReactNode {
+  const visibleLefts = listTileLefts(visibleSpan);
   return (
     <View testID="tile-band" style={[styles.band, { top: y }]}>
-      {listTileLefts({ x, width }).map((tileX, slotIndex) => (
-        <Tile key={slotIndex} x={tileX} y={y} />
+      {listTileLefts(span).map((x, slotIndex) => (
+        <SceneBoundary key={slotIndex} isVisible={visibleLefts.includes(x)}>
+          <Tile x={x} y={y} />
+        </SceneBoundary>
       ))}
     </View>
   );

@@ -10,6 +10,7 @@ import { getDaysInSpan, getZoomLevel } from '@/core/chart/timeScale';
 import { clamp } from '@/core/math';
 import { useChartScenes } from '@/hooks/canvas/useChartScenes';
 import type { Viewport } from '@/hooks/canvas/useViewport';
+import { useStableValue } from '@/hooks/useStableValue';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import type { HeaderCell } from '@/types/chart.types';
 
@@ -76,7 +77,8 @@ export function TimeHeader({ viewport, x, width }: TimeHeaderProps): ReactNode {
   const { scene } = useChartScenes();
   const styles = useThemedStyles(createStyles);
   const { dayWidth } = scene;
-  const header = computeTimeHeader(scene, getDaysInSpan(scene, { x, width }));
+  const header = useStableValue(computeTimeHeader(scene, getDaysInSpan(scene, { x, width })));
+  const todayX = getTodayX(scene);
   const lowerCells = header.lowerCells.filter(
     ({ label, tone }) => label !== '' || tone === 'today',
   );
@@ -95,7 +97,7 @@ export function TimeHeader({ viewport, x, width }: TimeHeaderProps): ReactNode {
           <LowerCell key={cell.startDay} cell={cell} fontSize={header.lowerFontSize} />
         ))}
         {getZoomLevel(dayWidth) === 'month' && (
-          <View style={[styles.todayDot, { left: getTodayX(scene) - TODAY_DOT_SIZE / 2 }]} />
+          <View style={[styles.todayDot, { left: todayX - TODAY_DOT_SIZE / 2 }]} />
         )}
       </TimeLayer>
     </View>

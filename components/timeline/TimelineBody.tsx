@@ -7,10 +7,12 @@ import { listBandTops } from '@/core/viewport/tiles';
 import { useChartScenes } from '@/hooks/canvas/useChartScenes';
 import type { DragMotion } from '@/hooks/canvas/useDragTracker';
 import type { Viewport } from '@/hooks/canvas/useViewport';
+import { useStableValue } from '@/hooks/useStableValue';
 import type { DragPreview, Selection } from '@/types/canvas.types';
-import type { Rect } from '@/types/chart.types';
+import type { HorizontalSpan, Rect } from '@/types/chart.types';
 
 import { Annotations } from './Annotations';
+import { BandList } from './BandList';
 import { DragGhosts, LiftedBar } from './DateDragOverlay';
 import { EdgeMarkerBand } from './EdgeMarkerBand';
 import { LabelBand } from './LabelBand';
@@ -25,23 +27,32 @@ interface TimelineBodyProps {
   readonly viewport: Viewport;
   readonly height: number;
   readonly window: Rect;
+  readonly visibleWindow: Rect;
   readonly visibleRect: Rect;
   readonly selection: Selection;
   readonly preview: DragPreview | null;
   readonly dragMotion: SharedValue<DragMotion | null>;
 }
 
+/** Returns the horizontal part of a rectangle, which keeps its identity while the rows scroll. */
+function useStableSpan({ x, width }: Rect): HorizontalSpan {
+  return useStableValue({ x, width });
+}
+
 export function TimelineBody({
   viewport,
   height,
   window,
+  visibleWindow,
   visibleRect,
   selection,
   preview,
   dragMotion,
 }: TimelineBodyProps): ReactNode {
   const { scene } = useChartScenes();
-  const bandTops = listBandTops(window);
+  const mountedSpan = useStableSpan(window);
+  const visibleTileSpan = useStableSpan(visibleWindow);
+  const visibleSpan = useStableSpan(visibleRect);
   const handleTaskId = getHandleTaskId(selection);
   const isMovingBar = preview?.type === 'dates' && preview.isMove;
   return (
@@ -49,27 +60,34 @@ export function TimelineBody({
       <TimeGrid viewport={viewport} x={window.x} width={window.width} height={height} />
       <RowLayer viewport={viewport}>
         <RowTints window={window} selection={selection} preview={preview} />
-        {bandTops.map((y, slotIndex) => (
+        {listBandTops(window).map((y, slotIndex) => (
           <RowLineBand key={slotIndex} y={y} rowCount={scene.rows.items.length} />
         ))}
         <TimeLayer viewport={viewport}>
           {preview?.type === 'dates' && <DragGhosts window={window} />}
-          {bandTops.map((y, slotIndex) => (
-            <TileBand key={slotIndex} x={window.x} y={y} width={window.width} />
-          ))}
-          {bandTops.map((y, slotIndex) => (
-            <LabelBand
-              key={slotIndex}
-              x={visibleRect.x}
-              y={y}
-              width={visibleRect.width}
-              handleTaskId={handleTaskId}
-            />
-          ))}
+          <BandList
+            window={window}
+            visibleWindow={visibleWindow}
+            renderBand={(y) => <TileBand y={y} span={mountedSpan} visibleSpan={visibleTileSpan} />}
+          />
+          <BandList
+            window={window}
+            visibleWindow={visibleWindow}
+            renderBand={(y) => (
+              <LabelBand
+                y={y}
+                span={mountedSpan}
+                visibleSpan={visibleSpan}
+                handleTaskId={handleTaskId}
+              />
+            )}
+          />
         </TimeLayer>
-        {bandTops.map((y, slotIndex) => (
-          <EdgeMarkerBand key={slotIndex} x={visibleRect.x} y={y} width={visibleRect.width} />
-        ))}
+        <BandList
+          window={window}
+          visibleWindow={visibleWindow}
+          renderBand={(y) => <EdgeMarkerBand y={y} {...visibleSpan} />}
+        />
         <TimeLayer viewport={viewport}>
           <Annotations
             window={window}

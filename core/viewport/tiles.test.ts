@@ -1,7 +1,10 @@
 import fc from 'fast-check';
 
 import {
+  expandToTiles,
+  getFirstBandIndex,
   getMountedWindow,
+  getVisibleWindow,
   intersectRects,
   listRowIndices,
   listTileLefts,
@@ -19,6 +22,24 @@ test('the mounted window has a constant size and covers the viewport at every of
       expect(intersectRects(window, visibleRect)).toEqual(visibleRect);
     }),
   );
+});
+
+test('the visible window covers the viewport at every offset that causes no render', () => {
+  fc.assert(
+    fc.property(fc.nat(880_000), fc.integer({ min: -175, max: 175 }), (y, offset) => {
+      fc.pre(getFirstBandIndex(y + offset) === getFirstBandIndex(y));
+      const renderedRect = { x: 0, y, width: 250, height: 600 };
+      const scrolledRect = { ...renderedRect, x: 7, y: y + offset };
+
+      expect(intersectRects(getVisibleWindow(renderedRect), scrolledRect)).toEqual(scrolledRect);
+    }),
+  );
+});
+
+test('a rectangle expands to the tiles that it overlaps', () => {
+  const window = expandToTiles({ x: -100, y: 176, width: 250, height: 177 });
+
+  expect(window).toEqual({ x: -256, y: 176, width: 512, height: 352 });
 });
 
 test('an entering tile takes the slot of the tile that leaves', () => {

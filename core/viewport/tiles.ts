@@ -10,6 +10,9 @@ export const TILE_WIDTH = 256;
 const VERTICAL_OVERSCAN = 6 * ROW_HEIGHT;
 const HORIZONTAL_OVERSCAN = 120;
 
+/** The horizontal distance between two renders, which bounds the error of the edge markers. */
+export const HORIZONTAL_STEP = 8;
+
 /** Returns the index of the first mounted band before it is limited to 0. */
 export function getFirstBandIndex(top: number): number {
   'worklet';
@@ -29,6 +32,25 @@ export function getMountedWindow(visibleRect: Rect): Rect {
     width: getCoveringLength(visibleRect.width + 2 * HORIZONTAL_OVERSCAN, TILE_WIDTH),
     height: getCoveringLength(visibleRect.height + 2 * VERTICAL_OVERSCAN, BAND_HEIGHT),
   };
+}
+
+/** Returns the smallest rectangle of whole tiles that contains `rect`. */
+export function expandToTiles(rect: Rect): Rect {
+  const x = Math.floor(rect.x / TILE_WIDTH) * TILE_WIDTH;
+  const y = Math.floor(rect.y / BAND_HEIGHT) * BAND_HEIGHT;
+  const right = Math.ceil((rect.x + rect.width) / TILE_WIDTH) * TILE_WIDTH;
+  const bottom = Math.ceil((rect.y + rect.height) / BAND_HEIGHT) * BAND_HEIGHT;
+  return { x, y, width: right - x, height: bottom - y };
+}
+
+/** Returns the tiles that can be on screen until scrolling causes the next render. */
+export function getVisibleWindow(visibleRect: Rect): Rect {
+  return expandToTiles({
+    x: visibleRect.x - HORIZONTAL_STEP,
+    y: getFirstBandIndex(visibleRect.y) * BAND_HEIGHT + VERTICAL_OVERSCAN,
+    width: visibleRect.width + 2 * HORIZONTAL_STEP,
+    height: visibleRect.height + BAND_HEIGHT,
+  });
 }
 
 /**

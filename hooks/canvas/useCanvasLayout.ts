@@ -9,9 +9,11 @@ import {
   computeOutlineLayout,
   getWideOutlineWidth,
 } from '@/core/viewport/outlineLayout';
+import { useStableValue } from '@/hooks/useStableValue';
 import { useWindowClass } from '@/hooks/useWindowClass';
 import type { OutlineLayout } from '@/types/canvas.types';
 import type { ChartScene, Size } from '@/types/chart.types';
+import type { TaskField } from '@/types/project.types';
 
 interface CanvasLayout {
   readonly size: Size;
@@ -21,25 +23,38 @@ interface CanvasLayout {
   readonly resizeOutline: (width: number | null) => void;
 }
 
-export function useCanvasLayout({ schedule, formatter }: ChartScene): CanvasLayout {
+const MIN_HEADER_AND_TOOLBAR_HEIGHT = 100;
+
+function useColumnTitles(fields: readonly TaskField[]): string[] {
   const { t } = useTranslation();
+  return fields.map((field) => t(`fields.titles.${field}`));
+}
+
+export function useCanvasLayout({ schedule, formatter }: ChartScene): CanvasLayout {
   const { isWide } = useWindowClass();
   const windowSize = useWindowDimensions();
   const [measuredSize, setMeasuredSize] = useState<Size | null>(null);
   const [outlineRatio, setOutlineRatio] = useState<number | null>(null);
-  // The window is an upper bound of the canvas, so the first frame already shows the chart.
-  const size = measuredSize ?? windowSize;
+  // An upper bound of the size lets the first frame show the chart before it is measured.
+  const size = measuredSize ?? {
+    width: windowSize.width,
+    height: windowSize.height - MIN_HEADER_AND_TOOLBAR_HEIGHT,
+  };
 
-  const columns = schedule.project.visibleColumns.map((field) => ({
+  const { visibleColumns } = schedule.project;
+  const titles = useColumnTitles(visibleColumns);
+  const columns = visibleColumns.map((field, index) => ({
     field,
-    width: getColumnWidth(field, t(`fields.titles.${field}`), { schedule, formatter }),
+    width: getColumnWidth(field, titles[index], { schedule, formatter }),
   }));
   const defaultWidth = isWide ? getWideOutlineWidth(columns, size.width) : COMPACT_OUTLINE_WIDTH;
   const outlineWidth = outlineRatio === null ? defaultWidth : Math.round(outlineRatio * size.width);
 
+  const outlineLayout = useStableValue(computeOutlineLayout(columns, outlineWidth));
+
   return {
     size,
-    outlineLayout: computeOutlineLayout(columns, outlineWidth),
+    outlineLayout,
     handleLayout: ({ nativeEvent: { layout } }) => {
       // A screen that the navigator hides can report an empty size.
       if (layout.width > 0) setMeasuredSize({ width: layout.width, height: layout.height });

@@ -14,6 +14,7 @@ import { useOpenProject } from '@/hooks/useOpenProject';
 import { useOverlay } from '@/hooks/useOverlay';
 import { useProjectActions } from '@/hooks/useProjectActions';
 import { useServices } from '@/hooks/useServices';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import type { Drag, DragPreview, Selection } from '@/types/canvas.types';
 import type { ChartScene } from '@/types/chart.types';
 
@@ -64,7 +65,7 @@ function useDragHandlers(scene: ChartScene, setDrag: (drag: Drag | null) => void
       if (drag.type !== 'annotation') haptics.playSelection();
     },
     // One render removes the preview and shows the edit, so the old position never reappears.
-    onDrop: (drag) => {
+    onDrop: useStableCallback((drag) => {
       setDrag(null);
       if (isRefused(drag)) return;
       const { viewState } = getState();
@@ -73,7 +74,7 @@ function useDragHandlers(scene: ChartScene, setDrag: (drag: Drag | null) => void
       if (edit === null) return;
       const result = applyEdit(edit);
       if (!result.ok || result.warnings.length > 0) haptics.playWarning();
-    },
+    }),
     onDragCancel: () => setDrag(null),
   };
 }

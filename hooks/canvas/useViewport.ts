@@ -3,6 +3,7 @@ import { useSharedValue, withTiming, type SharedValue } from 'react-native-reani
 import { scheduleOnUI } from 'react-native-worklets';
 
 import { ANIMATION_DURATION_MS } from '@/constants/theme';
+import { clamp } from '@/core/math';
 import { clampPosition } from '@/core/viewport/scrollLimits';
 import { getInitialPosition } from '@/core/viewport/scrollTargets';
 import type { HitMap, ScrollPosition, ViewportMetrics } from '@/types/canvas.types';
@@ -49,9 +50,13 @@ export function offsetPosition(viewport: Viewport, offsetX: number, offsetY: num
 /** An axis that is already at its target is not written, so its momentum continues. */
 export function animatePosition(viewport: Viewport, position: ScrollPosition): void {
   'worklet';
-  const { leftDay, top } = clampPosition(position, viewport.metrics.get());
+  const metrics = viewport.metrics.get();
+  const { leftDay, top } = clampPosition(position, metrics);
   if (leftDay !== viewport.leftDay.get()) viewport.leftDay.set(withTiming(leftDay, SCROLL_TIMING));
-  if (top !== viewport.top.get()) viewport.top.set(withTiming(top, SCROLL_TIMING));
+  if (top === viewport.top.get()) return;
+  // Animating more than the last page would replace every mounted row in every frame.
+  viewport.top.set(clamp(viewport.top.get(), top - metrics.bodyHeight, top + metrics.bodyHeight));
+  viewport.top.set(withTiming(top, SCROLL_TIMING));
 }
 
 function applyMetrics(viewport: Viewport, metrics: ViewportMetrics): void {

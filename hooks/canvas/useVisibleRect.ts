@@ -3,15 +3,12 @@ import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { getVisibleRect } from '@/core/viewport/scrollLimits';
-import { getFirstBandIndex } from '@/core/viewport/tiles';
+import { getFirstBandIndex, HORIZONTAL_STEP } from '@/core/viewport/tiles';
 import { useProjectActions } from '@/hooks/useProjectActions';
 import type { ScrollPosition, ViewportMetrics } from '@/types/canvas.types';
 import type { ChartScene, Rect } from '@/types/chart.types';
 
 import type { Viewport } from './useViewport';
-
-/** The horizontal distance between two renders, which bounds the error of the edge markers. */
-const HORIZONTAL_STEP = 8;
 
 /** The zoom goes to the view state in the same render as the position that belongs to it. */
 function usePositionState(

@@ -1,0 +1,16 @@
+import isDeepEqual from 'fast-deep-equal';
+import { useState } from 'react';
+
+function createValueCache<Value>(initialValue: Value): (value: Value) => Value {
+  let cachedValue = initialValue;
+  return (value) => {
+    if (!isDeepEqual(cachedValue, value)) cachedValue = value;
+    return cachedValue;
+  };
+}
+
+/** Returns the previous result while `value` is deeply equal to it. `value` must be small. */
+export function useStableValue<Value>(value: Value): Value {
+  const [getCachedValue] = useState(() => createValueCache(value));
+  return getCachedValue(value);
+}
