@@ -16,7 +16,6 @@ import { useRowAccessibility } from '@/hooks/canvas/useRowAccessibility';
 import type { Viewport } from '@/hooks/canvas/useViewport';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import type { HitTarget, OutlineLayout, Selection } from '@/types/canvas.types';
-import type { Rect } from '@/types/chart.types';
 
 import { CellBand } from './CellBand';
 import { OutlineHeader } from './OutlineHeader';
@@ -25,8 +24,6 @@ import { RowBand } from './RowBand';
 interface OutlinePaneProps {
   readonly viewport: Viewport;
   readonly layout: OutlineLayout;
-  readonly window: Rect;
-  readonly visibleWindow: Rect;
   readonly selection: Selection;
   readonly pressedRow: SharedValue<HitTarget | null>;
   readonly pressHandlers: PressHandlers;
@@ -52,8 +49,6 @@ function PressHighlight({ pressedRow }: Pick<OutlinePaneProps, 'pressedRow'>): R
 export function OutlinePane({
   viewport,
   layout,
-  window,
-  visibleWindow,
   selection,
   pressedRow,
   pressHandlers,
@@ -71,8 +66,6 @@ export function OutlinePane({
         <RowLayer viewport={viewport} height={scene.rows.items.length * ROW_HEIGHT}>
           <PressHighlight pressedRow={pressedRow} />
           <BandList
-            window={window}
-            visibleWindow={visibleWindow}
             renderBand={(y) => (
               <RowBand y={y} layout={layout} selection={selection} accessibility={accessibility} />
             )}
@@ -82,11 +75,7 @@ export function OutlinePane({
           <View aria-hidden style={[styles.table, { width: tableWidth }]}>
             <RowLayer viewport={viewport}>
               <TableLayer viewport={viewport}>
-                <BandList
-                  window={window}
-                  visibleWindow={visibleWindow}
-                  renderBand={(y) => <CellBand y={y} columns={scrollingColumns} />}
-                />
+                <BandList renderBand={(y) => <CellBand y={y} columns={scrollingColumns} />} />
               </TableLayer>
             </RowLayer>
           </View>

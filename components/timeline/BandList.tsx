@@ -1,17 +1,15 @@
 import { memo, type ReactNode } from 'react';
 
 import { listBandTops } from '@/core/viewport/tiles';
-import type { VerticalSpan } from '@/types/chart.types';
+import { useChartWindow } from '@/hooks/canvas/useChartWindow';
 
 import { SceneBoundary } from './SceneBoundary';
 
 interface BandListProps {
-  readonly window: VerticalSpan;
-  readonly visibleWindow: VerticalSpan;
   readonly renderBand: (y: number) => ReactNode;
 }
 
-interface BandProps extends Pick<BandListProps, 'renderBand'> {
+interface BandProps extends BandListProps {
   readonly y: number;
   readonly isVisible: boolean;
 }
@@ -23,7 +21,8 @@ const Band = memo(function Band({ y, isVisible, renderBand }: BandProps): ReactN
 });
 
 /** Renders each band of `window`. An entering band recycles the views of the one that leaves. */
-export function BandList({ window, visibleWindow, renderBand }: BandListProps): ReactNode {
+export function BandList({ renderBand }: BandListProps): ReactNode {
+  const { window, visibleWindow } = useChartWindow();
   const visibleTops = listBandTops(visibleWindow);
   return listBandTops(window).map((y, slotIndex) => (
     <Band key={slotIndex} y={y} isVisible={visibleTops.includes(y)} renderBand={renderBand} />

@@ -7,29 +7,31 @@ import { listAnnotationLayouts } from '@/core/chart/annotationLayout';
 import { HEADER_HEIGHT, ROW_HEIGHT } from '@/core/chart/metrics';
 import { getDaysInSpan } from '@/core/chart/timeScale';
 import { useChartScenes } from '@/hooks/canvas/useChartScenes';
+import { useChartWindow } from '@/hooks/canvas/useChartWindow';
 import { offsetPosition, type Viewport } from '@/hooks/canvas/useViewport';
-import type { Rect } from '@/types/chart.types';
+import type { ViewportMetrics } from '@/types/canvas.types';
 import { getAdjustableProps, listStandardActions } from '@/utils/accessibilityActions';
 
 import { RowLayer } from './ScrollLayers';
 
 interface ScrollControlProps {
   readonly viewport: Viewport;
-  /** The chart coordinate at which the viewport starts. */
-  readonly offset: number;
-  readonly pageLength: number;
 }
 
 interface AnnotationButtonsProps {
   readonly viewport: Viewport;
   readonly contentHeight: number;
-  readonly window: Rect;
   readonly onOpenAnnotation: (annotationId: string) => void;
+}
+
+interface ChartAccessibilityProps extends Omit<AnnotationButtonsProps, 'contentHeight'> {
+  readonly metrics: ViewportMetrics;
 }
 
 const SCROLL_BAR_WIDTH = 24;
 
-function DateScrollControl({ viewport, offset, pageLength }: ScrollControlProps): ReactNode {
+function DateScrollControl({ viewport }: ScrollControlProps): ReactNode {
+  const { x: offset, width: pageLength } = useChartWindow().visibleRect;
   const { t } = useTranslation();
   const { scene } = useChartScenes();
   const dates = getDaysInSpan(scene, { x: offset, width: pageLength });
@@ -41,7 +43,8 @@ function DateScrollControl({ viewport, offset, pageLength }: ScrollControlProps)
   return <View {...adjustableProps} style={styles.header} />;
 }
 
-function RowScrollControl({ viewport, offset, pageLength }: ScrollControlProps): ReactNode {
+function RowScrollControl({ viewport }: ScrollControlProps): ReactNode {
+  const { y: offset, height: pageLength } = useChartWindow().visibleRect;
   const { t } = useTranslation();
   const total = useChartScenes().scene.rows.items.length;
   const row = Math.min(Math.floor(offset / ROW_HEIGHT) + 1, total);
@@ -57,10 +60,10 @@ function RowScrollControl({ viewport, offset, pageLength }: ScrollControlProps):
 function AnnotationButtons({
   viewport,
   contentHeight,
-  window,
   onOpenAnnotation,
 }: AnnotationButtonsProps): ReactNode {
   const { scene } = useChartScenes();
+  const { window } = useChartWindow();
   const layouts = listAnnotationLayouts(scene).filter(
     ({ box }) => box.y + box.height > window.y && box.y < window.y + window.height,
   );
@@ -86,22 +89,19 @@ function AnnotationButtons({
 /** Invisible elements for screen readers: two that scroll by a page, and one per annotation. */
 export function ChartAccessibility({
   viewport,
-  contentHeight,
-  window,
-  visibleRect: { x, y, width, height },
+  metrics: { contentHeight, timelineWidth: width },
   onOpenAnnotation,
-}: AnnotationButtonsProps & { readonly visibleRect: Rect }): ReactNode {
+}: ChartAccessibilityProps): ReactNode {
   return (
     <View style={[styles.overlay, { width: Math.max(width, SCROLL_BAR_WIDTH) }]}>
-      {width > 0 && <DateScrollControl viewport={viewport} offset={x} pageLength={width} />}
+      {width > 0 && <DateScrollControl viewport={viewport} />}
       <View style={styles.body}>
         <AnnotationButtons
           viewport={viewport}
           contentHeight={contentHeight}
-          window={window}
           onOpenAnnotation={onOpenAnnotation}
         />
-        <RowScrollControl viewport={viewport} offset={y} pageLength={height} />
+        <RowScrollControl viewport={viewport} />
       </View>
     </View>
   );

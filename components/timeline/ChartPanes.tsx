@@ -3,15 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { OutlinePane } from '@/components/outline/OutlinePane';
-import { expandToTiles, getMountedWindow, getVisibleWindow } from '@/core/viewport/tiles';
-import { useChartScenes } from '@/hooks/canvas/useChartScenes';
 import type { DragMotion } from '@/hooks/canvas/useDragTracker';
-import { useHitMap } from '@/hooks/canvas/useHitMap';
-import { useIsFirstFrame } from '@/hooks/canvas/useIsFirstFrame';
 import type { PressHandlers } from '@/hooks/canvas/usePressHandlers';
 import type { Viewport } from '@/hooks/canvas/useViewport';
-import { useVisibleRect } from '@/hooks/canvas/useVisibleRect';
-import { useStableValue } from '@/hooks/useStableValue';
 import type {
   DragPreview,
   HitTarget,
@@ -20,7 +14,9 @@ import type {
   ViewportMetrics,
 } from '@/types/canvas.types';
 
+import { AfterFirstFrame } from './AfterFirstFrame';
 import { ChartAccessibility } from './ChartAccessibility';
+import { ChartWindowProvider } from './ChartWindowProvider';
 import { TimeHeader } from './TimeHeader';
 import { TimelineBody } from './TimelineBody';
 
@@ -35,10 +31,6 @@ interface ChartPanesProps {
   readonly pressHandlers: PressHandlers;
 }
 
-/**
- * The root of everything that renders again while the chart scrolls. The first frame mounts only
- * what is visible.
- */
 export function ChartPanes({
   viewport,
   metrics,
@@ -49,52 +41,40 @@ export function ChartPanes({
   pressedRow,
   pressHandlers,
 }: ChartPanesProps): ReactNode {
-  const { scene } = useChartScenes();
-  const visibleRect = useVisibleRect(viewport, scene, metrics);
-  const isFirstFrame = useIsFirstFrame();
-  const window = useStableValue(
-    isFirstFrame ? expandToTiles(visibleRect) : getMountedWindow(visibleRect),
-  );
-  const visibleWindow = useStableValue(getVisibleWindow(visibleRect));
-  const headerSpan = isFirstFrame ? visibleRect : window;
-  useHitMap(viewport, scene, window, outlineLayout, selection);
-
   return (
-    <>
+    <ChartWindowProvider
+      viewport={viewport}
+      metrics={metrics}
+      outlineLayout={outlineLayout}
+      selection={selection}
+    >
       <OutlinePane
         viewport={viewport}
         layout={outlineLayout}
-        window={window}
-        visibleWindow={visibleWindow}
         selection={selection}
         pressedRow={pressedRow}
         pressHandlers={pressHandlers}
       />
       {metrics.timelineWidth > 0 && (
         <View aria-hidden style={styles.timeline}>
-          <TimeHeader viewport={viewport} x={headerSpan.x} width={headerSpan.width} />
+          <TimeHeader viewport={viewport} />
           <TimelineBody
             viewport={viewport}
             height={metrics.bodyHeight}
-            window={window}
-            visibleWindow={visibleWindow}
-            visibleRect={visibleRect}
             selection={selection}
             preview={preview}
             dragMotion={dragMotion}
           />
         </View>
       )}
-      {!isFirstFrame && (
+      <AfterFirstFrame>
         <ChartAccessibility
           viewport={viewport}
-          contentHeight={metrics.contentHeight}
-          window={window}
-          visibleRect={visibleRect}
+          metrics={metrics}
           onOpenAnnotation={pressHandlers.onOpenAnnotation}
         />
-      )}
-    </>
+      </AfterFirstFrame>
+    </ChartWindowProvider>
   );
 }
 

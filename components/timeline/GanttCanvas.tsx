@@ -26,6 +26,7 @@ import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import type { CanvasTouch, GanttCanvasHandle, ViewportMetrics } from '@/types/canvas.types';
 import type { VisibleRows } from '@/types/view.types';
 
+import { AfterFirstFrame } from './AfterFirstFrame';
 import { ChartPanes } from './ChartPanes';
 import { DragTooltip } from './DragTooltip';
 import { ScrollIndicators } from './ScrollIndicators';
@@ -108,7 +109,9 @@ export function GanttCanvas({
             />
           </View>
         </GestureDetector>
-        <ScrollIndicators viewport={viewport} metrics={metrics} outlineLayout={outlineLayout} />
+        <AfterFirstFrame>
+          <ScrollIndicators viewport={viewport} metrics={metrics} outlineLayout={outlineLayout} />
+        </AfterFirstFrame>
         <ColumnsButton layout={outlineLayout} onPress={onOpenColumns} />
         {rows.items.length > 0 && (
           <OutlineDivider

@@ -18,7 +18,6 @@ import {
   getTopLimits,
   type ScrollThumb,
 } from '@/core/viewport/scrollLimits';
-import { useIsFirstFrame } from '@/hooks/canvas/useIsFirstFrame';
 import type { Viewport } from '@/hooks/canvas/useViewport';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import type { OutlineLayout, ViewportMetrics } from '@/types/canvas.types';
@@ -82,7 +81,11 @@ function Indicator({ thumb, isVertical = false, left, top }: IndicatorProps): Re
   );
 }
 
-function AxisIndicators({ viewport, metrics, outlineLayout }: ScrollIndicatorsProps): ReactNode {
+export function ScrollIndicators({
+  viewport,
+  metrics,
+  outlineLayout,
+}: ScrollIndicatorsProps): ReactNode {
   const { top, leftDay, dayWidth, tableOffset, metrics: sharedMetrics } = viewport;
   const { outlineWidth, timelineWidth, maxTableOffset } = metrics;
   const { tableWidth } = outlineLayout;
@@ -111,11 +114,6 @@ function AxisIndicators({ viewport, metrics, outlineLayout }: ScrollIndicatorsPr
       )}
     </>
   );
-}
-
-/** The indicators are invisible until the chart scrolls, so the first frame omits them. */
-export function ScrollIndicators(props: ScrollIndicatorsProps): ReactNode {
-  return useIsFirstFrame() ? null : <AxisIndicators {...props} />;
 }
 
 const createStyles = defineStyles(({ colors }) => ({

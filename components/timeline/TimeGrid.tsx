@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { drawTimeGrid } from '@/core/chart/grid';
 import { listTileLefts, TILE_WIDTH } from '@/core/viewport/tiles';
 import { useChartScenes } from '@/hooks/canvas/useChartScenes';
+import { useChartWindow } from '@/hooks/canvas/useChartWindow';
 import type { Viewport } from '@/hooks/canvas/useViewport';
 
 import { PathSurface } from './PathSurface';
@@ -13,9 +14,8 @@ interface GridColumnProps {
   readonly x: number;
 }
 
-interface TimeGridProps extends GridColumnProps {
+interface TimeGridProps {
   readonly viewport: Viewport;
-  readonly width: number;
   readonly height: number;
 }
 
@@ -28,8 +28,9 @@ function GridColumn({ x }: GridColumnProps): ReactNode {
   return <PathSurface paths={drawTimeGrid(scene, strip)} {...strip} />;
 }
 
-/** The shading of non-working days and the period lines, from `x` to `x + width`. */
-export function TimeGrid({ viewport, x, width, height }: TimeGridProps): ReactNode {
+/** The shading of non-working days and the period lines. */
+export function TimeGrid({ viewport, height }: TimeGridProps): ReactNode {
+  const { x, width } = useChartWindow().window;
   return (
     <TimeLayer viewport={viewport}>
       <View style={[styles.strip, { transform: [{ scaleY: height / STRIP_HEIGHT }] }]}>

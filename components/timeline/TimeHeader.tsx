@@ -9,6 +9,8 @@ import { computeTimeHeader, measureUpperCell } from '@/core/chart/timeHeader';
 import { getDaysInSpan, getZoomLevel } from '@/core/chart/timeScale';
 import { clamp } from '@/core/math';
 import { useChartScenes } from '@/hooks/canvas/useChartScenes';
+import { useChartWindow } from '@/hooks/canvas/useChartWindow';
+import { useIsFirstFrame } from '@/hooks/canvas/useIsFirstFrame';
 import type { Viewport } from '@/hooks/canvas/useViewport';
 import { useStableValue } from '@/hooks/useStableValue';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
@@ -18,8 +20,6 @@ import { TimeLayer } from './ScrollLayers';
 
 interface TimeHeaderProps {
   readonly viewport: Viewport;
-  readonly x: number;
-  readonly width: number;
 }
 
 interface UpperCellProps {
@@ -72,10 +72,12 @@ function LowerCell({ cell: { x, width, label, tone }, fontSize }: LowerCellProps
   );
 }
 
-/** The two pinned tiers of dates, from `x` to `x + width`. */
-export function TimeHeader({ viewport, x, width }: TimeHeaderProps): ReactNode {
+/** The two pinned tiers of dates. */
+export function TimeHeader({ viewport }: TimeHeaderProps): ReactNode {
   const { scene } = useChartScenes();
   const styles = useThemedStyles(createStyles);
+  const { window, visibleRect } = useChartWindow();
+  const { x, width } = useIsFirstFrame() ? visibleRect : window;
   const { dayWidth } = scene;
   const header = useStableValue(computeTimeHeader(scene, getDaysInSpan(scene, { x, width })));
   const todayX = getTodayX(scene);

@@ -5,6 +5,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import { getHandleTaskId } from '@/core/gestures/selection';
 import { listBandTops } from '@/core/viewport/tiles';
 import { useChartScenes } from '@/hooks/canvas/useChartScenes';
+import { useChartWindow } from '@/hooks/canvas/useChartWindow';
 import type { DragMotion } from '@/hooks/canvas/useDragTracker';
 import type { Viewport } from '@/hooks/canvas/useViewport';
 import { useStableValue } from '@/hooks/useStableValue';
@@ -23,15 +24,18 @@ import { RowTints, SelectionRings } from './SelectionOverlay';
 import { TileBand } from './TileBand';
 import { TimeGrid } from './TimeGrid';
 
-interface TimelineBodyProps {
-  readonly viewport: Viewport;
-  readonly height: number;
-  readonly window: Rect;
-  readonly visibleWindow: Rect;
-  readonly visibleRect: Rect;
+interface ContentProps {
   readonly selection: Selection;
   readonly preview: DragPreview | null;
+}
+
+interface OverlaysProps extends ContentProps {
   readonly dragMotion: SharedValue<DragMotion | null>;
+}
+
+interface TimelineBodyProps extends OverlaysProps {
+  readonly viewport: Viewport;
+  readonly height: number;
 }
 
 /** Returns the horizontal part of a rectangle, which keeps its identity while the rows scroll. */
@@ -39,69 +43,83 @@ function useStableSpan({ x, width }: Rect): HorizontalSpan {
   return useStableValue({ x, width });
 }
 
+function RowBackgrounds({ selection, preview }: ContentProps): ReactNode {
+  const { window } = useChartWindow();
+  const rowCount = useChartScenes().scene.rows.items.length;
+  return (
+    <>
+      <RowTints window={window} selection={selection} preview={preview} />
+      {listBandTops(window).map((y, slotIndex) => (
+        <RowLineBand key={slotIndex} y={y} rowCount={rowCount} />
+      ))}
+    </>
+  );
+}
+
+function Bars({ selection, preview }: ContentProps): ReactNode {
+  const { window, visibleWindow, visibleRect } = useChartWindow();
+  const span = useStableSpan(window);
+  const visibleTileSpan = useStableSpan(visibleWindow);
+  const visibleSpan = useStableSpan(visibleRect);
+  const handleTaskId = getHandleTaskId(selection);
+  return (
+    <>
+      {preview?.type === 'dates' && <DragGhosts window={window} />}
+      <BandList renderBand={(y) => <TileBand y={y} span={span} visibleSpan={visibleTileSpan} />} />
+      <BandList
+        renderBand={(y) => (
+          <LabelBand y={y} span={span} visibleSpan={visibleSpan} handleTaskId={handleTaskId} />
+        )}
+      />
+    </>
+  );
+}
+
+function EdgeMarkers(): ReactNode {
+  const { x, width } = useChartWindow().visibleRect;
+  return <BandList renderBand={(y) => <EdgeMarkerBand x={x} y={y} width={width} />} />;
+}
+
+function Overlays({ selection, preview, dragMotion }: OverlaysProps): ReactNode {
+  const { window } = useChartWindow();
+  const isMovingBar = preview?.type === 'dates' && preview.isMove;
+  return (
+    <>
+      <Annotations
+        window={window}
+        selectedId={selection.selectedAnnotationId}
+        draggedAnnotation={preview?.type === 'annotation' ? preview.annotation : null}
+      />
+      {isMovingBar ? (
+        <LiftedBar window={window} rowIndex={preview.rowIndex} motion={dragMotion} />
+      ) : (
+        <SelectionRings window={window} selection={selection} preview={preview} />
+      )}
+      {preview?.type === 'link' && (
+        <LinkDragOverlay window={window} preview={preview} motion={dragMotion} />
+      )}
+    </>
+  );
+}
+
 export function TimelineBody({
   viewport,
   height,
-  window,
-  visibleWindow,
-  visibleRect,
   selection,
   preview,
   dragMotion,
 }: TimelineBodyProps): ReactNode {
-  const { scene } = useChartScenes();
-  const mountedSpan = useStableSpan(window);
-  const visibleTileSpan = useStableSpan(visibleWindow);
-  const visibleSpan = useStableSpan(visibleRect);
-  const handleTaskId = getHandleTaskId(selection);
-  const isMovingBar = preview?.type === 'dates' && preview.isMove;
   return (
     <View style={styles.body}>
-      <TimeGrid viewport={viewport} x={window.x} width={window.width} height={height} />
+      <TimeGrid viewport={viewport} height={height} />
       <RowLayer viewport={viewport}>
-        <RowTints window={window} selection={selection} preview={preview} />
-        {listBandTops(window).map((y, slotIndex) => (
-          <RowLineBand key={slotIndex} y={y} rowCount={scene.rows.items.length} />
-        ))}
+        <RowBackgrounds selection={selection} preview={preview} />
         <TimeLayer viewport={viewport}>
-          {preview?.type === 'dates' && <DragGhosts window={window} />}
-          <BandList
-            window={window}
-            visibleWindow={visibleWindow}
-            renderBand={(y) => <TileBand y={y} span={mountedSpan} visibleSpan={visibleTileSpan} />}
-          />
-          <BandList
-            window={window}
-            visibleWindow={visibleWindow}
-            renderBand={(y) => (
-              <LabelBand
-                y={y}
-                span={mountedSpan}
-                visibleSpan={visibleSpan}
-                handleTaskId={handleTaskId}
-              />
-            )}
-          />
+          <Bars selection={selection} preview={preview} />
         </TimeLayer>
-        <BandList
-          window={window}
-          visibleWindow={visibleWindow}
-          renderBand={(y) => <EdgeMarkerBand y={y} {...visibleSpan} />}
-        />
+        <EdgeMarkers />
         <TimeLayer viewport={viewport}>
-          <Annotations
-            window={window}
-            selectedId={selection.selectedAnnotationId}
-            draggedAnnotation={preview?.type === 'annotation' ? preview.annotation : null}
-          />
-          {isMovingBar ? (
-            <LiftedBar window={window} rowIndex={preview.rowIndex} motion={dragMotion} />
-          ) : (
-            <SelectionRings window={window} selection={selection} preview={preview} />
-          )}
-          {preview?.type === 'link' && (
-            <LinkDragOverlay window={window} preview={preview} motion={dragMotion} />
-          )}
+          <Overlays selection={selection} preview={preview} dragMotion={dragMotion} />
         </TimeLayer>
       </RowLayer>
     </View>
