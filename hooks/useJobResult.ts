@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { Job } from '@/core/progress';
+import type { Job } from '@/core/job';
 import { runJobAsync } from '@/utils/runJobAsync';
 
 interface JobResult<Value> {

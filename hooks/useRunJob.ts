@@ -1,4 +1,4 @@
-import type { Job } from '@/core/progress';
+import type { Job } from '@/core/job';
 import type { ProgressHandle } from '@/types/overlay.types';
 import { runJobAsync } from '@/utils/runJobAsync';
 

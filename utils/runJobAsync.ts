@@ -1,4 +1,4 @@
-import type { Job } from '@/core/progress';
+import type { Job } from '@/core/job';
 
 const TIME_SLICE_MS = 50;
 

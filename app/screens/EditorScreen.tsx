@@ -16,7 +16,7 @@ import { OverdueBanner } from '@/components/editor/header/OverdueBanner';
 import { useEditorExit } from '@/components/editor/useEditorExit';
 import { useRevealTasks } from '@/components/editor/useRevealTasks';
 import { KeyboardAvoider } from '@/components/layout/KeyboardAvoider';
-import { createSelection } from '@/core/gestures/selection';
+import { createSelection } from '@/core/view/selection';
 import { useProjectActions } from '@/hooks/useProjectActions';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import type { GanttCanvasHandle } from '@/types/canvas.types';

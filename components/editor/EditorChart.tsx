@@ -2,7 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GanttCanvas } from '@/components/timeline/GanttCanvas';
-import { selectAnnotation } from '@/core/gestures/selection';
+import { selectAnnotation } from '@/core/view/selection';
 import { useProjectActions } from '@/hooks/useProjectActions';
 import { useProjectSelector } from '@/hooks/useProjectSelector';
 import { useRootNavigation } from '@/hooks/useRootNavigation';

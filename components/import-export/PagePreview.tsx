@@ -8,7 +8,7 @@ import { LIGHT_COLORS, OPACITY, SHADOWS, SIZES, SPACING } from '@/constants/them
 import { cropImageLayout, getPixelSize } from '@/core/export/imageLayout';
 import { renderHtml } from '@/core/export/pageMarkup';
 import { getPaperDimensions } from '@/core/export/pdfLayout';
-import { runJob } from '@/core/progress';
+import { runJob } from '@/core/job';
 import { useServices } from '@/hooks/useServices';
 import type { Size } from '@/types/chart.types';
 import type { ExportLayout } from '@/types/export.types';

@@ -1,7 +1,7 @@
 import { getPixelSize, layOutImage } from '@/core/export/imageLayout';
 import { renderHtml, renderPageSvg } from '@/core/export/pageMarkup';
 import { getPaperDimensions, layOutPdf, MAX_PAGE_COUNT } from '@/core/export/pdfLayout';
-import { scaleProgress } from '@/core/progress';
+import { scaleProgress } from '@/core/job';
 import type {
   ExportSource,
   ImageEncoder,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatClipboardText, formatCsv } from '@/core/formats/export/delimitedText';
 import { formatMspdi } from '@/core/formats/export/mspdi';
 import { formatOutlineText } from '@/core/formats/export/outlineText';
-import type { Job } from '@/core/progress';
+import type { Job } from '@/core/job';
 import { createExportFileName } from '@/core/storage/exportFileName';
 import { useOverlay } from '@/hooks/useOverlay';
 import { useRunJob } from '@/hooks/useRunJob';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { isImageReadable, layOutImage } from '@/core/export/imageLayout';
 import { layOutPdf, MAX_PAGE_COUNT } from '@/core/export/pdfLayout';
-import type { Job } from '@/core/progress';
+import type { Job } from '@/core/job';
 import { useJobResult } from '@/hooks/useJobResult';
 import type { ExportFormat, ExportLayout, ExportSource, PageSetup } from '@/types/export.types';
 import type { VisibleRange } from '@/types/view.types';

@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { MAX_COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { RADIUS, SHADOWS, SPACING } from '@/constants/theme';
 import { HEADER_HEIGHT, ROW_HEIGHT } from '@/core/chart/metrics';
+import { getRowTask } from '@/core/outline/visibleRows';
 import { getRowIndent } from '@/core/viewport/outlineLayout';
 import { useChartScenes } from '@/hooks/canvas/useChartScenes';
 import type { DragMotion } from '@/hooks/canvas/useDragTracker';
@@ -35,7 +36,7 @@ export function ReorderOverlay({
 }: ReorderOverlayProps): ReactNode {
   const { scene } = useChartScenes();
   const styles = useThemedStyles(createStyles);
-  const { name } = scene.schedule.project.tasks[scene.rows.items[rowIndex].taskIndex];
+  const { name } = getRowTask(scene, rowIndex);
   const followStyle = useAnimatedStyle(() => {
     const pointerY = (motion.get()?.canvasPoint.y ?? 0) - HEADER_HEIGHT;
     return { transform: [{ translateY: Math.max(pointerY - CARD_HEIGHT / 2, 0) }] };

@@ -3,8 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { getBarKind, getBarRect } from '@/core/chart/barGeometry';
 import { BAR_RADIUS } from '@/core/chart/metrics';
-import { inflateRect } from '@/core/chart/rect';
-import { intersectRects } from '@/core/viewport/tiles';
+import { inflateRect, intersectRects } from '@/core/chart/rect';
 import { useChartScenes } from '@/hooks/canvas/useChartScenes';
 import type { Rect } from '@/types/chart.types';
 
@@ -27,7 +26,7 @@ export const RING_WIDTH = 2;
 
 const DIAMOND_RADIUS = 2;
 
-/** A view in the shape of the bar of a row, for rings and ghosts. */
+/** A view in the shape of the bar of a row, for selection rings and drag outlines. */
 export function BarOutline({
   rowIndex,
   window,

@@ -5,16 +5,16 @@ import { CHART_FONTS } from '@/constants/theme';
 import type { ChartText, TextAlignment } from '@/types/chart.types';
 
 /** Added to the estimated width, so that the measured text is never truncated. */
-const SPARE_WIDTH = 48;
-const LEADING_SPARE_RATIOS: Record<TextAlignment, number> = { left: 0, center: 0.5, right: 1 };
+const EXTRA_WIDTH = 48;
+const LEADING_EXTRA_RATIOS: Record<TextAlignment, number> = { left: 0, center: 0.5, right: 1 };
 
 export function ChartLabel({ label }: { readonly label: ChartText }): ReactNode {
   const { text, x, y, width, height, alignment, color, fontFamily, fontSize, isBold } = label;
   const textStyle = {
-    left: x - SPARE_WIDTH * LEADING_SPARE_RATIOS[alignment],
+    left: x - EXTRA_WIDTH * LEADING_EXTRA_RATIOS[alignment],
     top: y,
-    width: width + SPARE_WIDTH,
-    maxWidth: width + SPARE_WIDTH,
+    width: width + EXTRA_WIDTH,
+    maxWidth: width + EXTRA_WIDTH,
     lineHeight: height,
     textAlign: alignment,
     color,

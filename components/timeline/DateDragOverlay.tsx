@@ -11,9 +11,9 @@ import { getBarRect } from '@/core/chart/barGeometry';
 import { buildBarPaths } from '@/core/chart/barShapes';
 import { computeRowLayout } from '@/core/chart/chartLayout';
 import { mergePaths } from '@/core/chart/paths';
-import { inflateRect, toRelativeRect } from '@/core/chart/rect';
+import { inflateRect, intersectRects, toRelativeRect } from '@/core/chart/rect';
 import { hasChildren } from '@/core/outline/tree';
-import { intersectRects, listRowIndices } from '@/core/viewport/tiles';
+import { listRowIndices } from '@/core/viewport/tiles';
 import { useChartScenes } from '@/hooks/canvas/useChartScenes';
 import type { DragMotion } from '@/hooks/canvas/useDragTracker';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
@@ -22,7 +22,7 @@ import type { Rect } from '@/types/chart.types';
 import { BarOutline, RING_MARGIN, RING_WIDTH } from './BarOutline';
 import { PathSurface } from './PathSurface';
 
-interface LiftedBarProps {
+interface DraggedBarProps {
   readonly window: Rect;
   readonly rowIndex: number;
   readonly motion: SharedValue<DragMotion | null>;
@@ -31,7 +31,7 @@ interface LiftedBarProps {
 const SNAP_TIMING = { duration: 60 };
 
 /** Outlines the original position of each task that the drag has moved or pushed. */
-export function DragGhosts({ window }: { readonly window: Rect }): ReactNode {
+export function OriginalBarOutlines({ window }: { readonly window: Rect }): ReactNode {
   const { scene, committedScene } = useChartScenes();
   const styles = useThemedStyles(createStyles);
   const { outline, times } = scene.schedule;
@@ -44,12 +44,12 @@ export function DragGhosts({ window }: { readonly window: Rect }): ReactNode {
   return changedRows.map((rowIndex) => (
     <BarOutline
       key={rowIndex}
-      testID="drag-ghost"
+      testID="original-bar-outline"
       isCommitted
       rowIndex={rowIndex}
       window={window}
       margin={0}
-      style={styles.ghost}
+      style={styles.originalOutline}
     />
   ));
 }
@@ -58,7 +58,7 @@ export function DragGhosts({ window }: { readonly window: Rect }): ReactNode {
  * A copy of the dragged bar that follows the finger on the UI thread. The bar in the tiles shows,
  * faded, where a drop would put it, which differs over a day off or before a predecessor.
  */
-export function LiftedBar({ window, rowIndex, motion }: LiftedBarProps): ReactNode {
+export function DraggedBar({ window, rowIndex, motion }: DraggedBarProps): ReactNode {
   const { scene, committedScene } = useChartScenes();
   const styles = useThemedStyles(createStyles);
   const { dayWidth, colors } = scene;
@@ -74,7 +74,7 @@ export function LiftedBar({ window, rowIndex, motion }: LiftedBarProps): ReactNo
   const originalX = getBarRect(committedScene, rowIndex).x;
   // The copy is drawn at `bar` and moved back to its original position, where `offsetX` starts.
   const left = originalX - bar.x;
-  // A short bar is drawn whole, because a link may hold its landing position outside `window`.
+  // A short bar is drawn whole, because a link may keep its drop position outside `window`.
   const cropWindow = inflateRect(bar.width > window.width ? window : bar, RING_MARGIN);
   const surface = intersectRects(inflateRect(bar, RING_MARGIN), cropWindow);
   if (surface === null) return null;
@@ -96,7 +96,11 @@ export function LiftedBar({ window, rowIndex, motion }: LiftedBarProps): ReactNo
 }
 
 const createStyles = defineStyles(({ colors }) => ({
-  ghost: { borderWidth: 1.25, borderStyle: 'dashed', borderColor: colors.foregroundDisabled },
+  originalOutline: {
+    borderWidth: 1.25,
+    borderStyle: 'dashed',
+    borderColor: colors.foregroundDisabled,
+  },
   fade: { backgroundColor: colors.actionTint, opacity: 0.6 },
   copy: { position: 'absolute', top: 0 },
   ring: {

@@ -9,6 +9,7 @@ import { RADIUS, SHADOWS, SPACING, type ColorName } from '@/constants/theme';
 import type { ChartScenes } from '@/contexts/ChartSceneContext';
 import { diffWorkingDays } from '@/core/calendar/workCalendar';
 import { clamp } from '@/core/math';
+import { getRowTask } from '@/core/outline/visibleRows';
 import { getTaskRange } from '@/core/schedule/scheduledTask';
 import { useChartScenes } from '@/hooks/canvas/useChartScenes';
 import type { DragMotion } from '@/hooks/canvas/useDragTracker';
@@ -54,12 +55,12 @@ function describeDates(
 }
 
 function describeLink(
-  { rows, schedule }: ChartScene,
+  scene: ChartScene,
   { targetRowIndex, error }: PreviewOfType<'link'>,
   t: TFunction,
 ): TooltipContent {
   if (targetRowIndex === null) return { title: t('chart.linkHint') };
-  const { name } = schedule.project.tasks[rows.items[targetRowIndex].taskIndex];
+  const { name } = getRowTask(scene, targetRowIndex);
   if (error === null) return { title: t('chart.linkTo', { name }) };
   return { title: name, detail: describeEditError(error, t), isWarning: true };
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { getBarRect } from '@/core/chart/barGeometry';
 import { computeBarLabels } from '@/core/chart/barLabels';
 import { computeRowLayout } from '@/core/chart/chartLayout';
+import { getRowTask } from '@/core/outline/visibleRows';
 import { getOffScreenSide, type Side } from '@/core/viewport/edgeMarkers';
 import { BAND_HEIGHT, listRowIndices } from '@/core/viewport/tiles';
 import { useChartScenes } from '@/hooks/canvas/useChartScenes';
@@ -42,12 +43,11 @@ function RowLabels({ rowIndex, span, offScreenSide }: RowLabelsProps): ReactNode
 /** The bar labels of one band of rows that reach into `span`. */
 export function LabelBand({ y, span, visibleSpan, handleTaskId }: LabelBandProps): ReactNode {
   const { scene } = useChartScenes();
-  const { rows, schedule } = scene;
-  const rowIndices = listRowIndices({ y, height: BAND_HEIGHT }, rows.items.length);
+  const rowIndices = listRowIndices({ y, height: BAND_HEIGHT }, scene.rows.items.length);
   return (
     <>
       {rowIndices.map((rowIndex, slotIndex) => {
-        if (schedule.project.tasks[rows.items[rowIndex].taskIndex].id === handleTaskId) return null;
+        if (getRowTask(scene, rowIndex).id === handleTaskId) return null;
         const side = getOffScreenSide(getBarRect(scene, rowIndex), visibleSpan);
         return <RowLabels key={slotIndex} rowIndex={rowIndex} span={span} offScreenSide={side} />;
       })}

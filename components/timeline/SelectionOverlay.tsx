@@ -6,7 +6,8 @@ import { RADIUS } from '@/constants/theme';
 import { getBarKind, getBarRect } from '@/core/chart/barGeometry';
 import { ROW_HEIGHT } from '@/core/chart/metrics';
 import { getLinkHandleCenter } from '@/core/gestures/hitMap';
-import { getHandleTaskId } from '@/core/gestures/selection';
+import { getRowTask } from '@/core/outline/visibleRows';
+import { getHandleTaskId } from '@/core/view/selection';
 import { listRowIndices } from '@/core/viewport/tiles';
 import { useChartScenes } from '@/hooks/canvas/useChartScenes';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
@@ -30,13 +31,9 @@ const GRIP_WIDTH = 9;
 const GRIP_HEIGHT = 18;
 const LINK_HANDLE_SIZE = 22;
 
-function listSelectedRows(
-  { schedule, rows }: ChartScene,
-  window: Rect,
-  selection: Selection,
-): number[] {
-  return listRowIndices(window, rows.items.length).filter((rowIndex) =>
-    selection.selectedTaskIds.has(schedule.project.tasks[rows.items[rowIndex].taskIndex].id),
+function listSelectedRows(scene: ChartScene, window: Rect, selection: Selection): number[] {
+  return listRowIndices(window, scene.rows.items.length).filter((rowIndex) =>
+    selection.selectedTaskIds.has(getRowTask(scene, rowIndex).id),
   );
 }
 

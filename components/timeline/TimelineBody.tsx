@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
-import { getHandleTaskId } from '@/core/gestures/selection';
+import { getHandleTaskId } from '@/core/view/selection';
 import { listBandTops } from '@/core/viewport/tiles';
 import { useChartScenes } from '@/hooks/canvas/useChartScenes';
 import { useChartWindow } from '@/hooks/canvas/useChartWindow';
@@ -14,7 +14,7 @@ import type { HorizontalSpan, Rect } from '@/types/chart.types';
 
 import { Annotations } from './Annotations';
 import { BandList } from './BandList';
-import { DragGhosts, LiftedBar } from './DateDragOverlay';
+import { OriginalBarOutlines, DraggedBar } from './DateDragOverlay';
 import { EdgeMarkerBand } from './EdgeMarkerBand';
 import { LabelBand } from './LabelBand';
 import { LinkDragOverlay } from './LinkDragOverlay';
@@ -64,7 +64,7 @@ function Bars({ selection, preview }: ContentProps): ReactNode {
   const handleTaskId = getHandleTaskId(selection);
   return (
     <>
-      {preview?.type === 'dates' && <DragGhosts window={window} />}
+      {preview?.type === 'dates' && <OriginalBarOutlines window={window} />}
       <BandList renderBand={(y) => <TileBand y={y} span={span} visibleSpan={visibleTileSpan} />} />
       <BandList
         renderBand={(y) => (
@@ -91,7 +91,7 @@ function Overlays({ selection, preview, dragMotion }: OverlaysProps): ReactNode 
         draggedAnnotation={preview?.type === 'annotation' ? preview.annotation : null}
       />
       {isMovingBar ? (
-        <LiftedBar window={window} rowIndex={preview.rowIndex} motion={dragMotion} />
+        <DraggedBar window={window} rowIndex={preview.rowIndex} motion={dragMotion} />
       ) : (
         <SelectionRings window={window} selection={selection} preview={preview} />
       )}

@@ -10,7 +10,7 @@ import {
 } from '@/test/support/storageFixtures';
 
 const PROJECT = buildProject({
-  tasks: [{ id: 'a', people: ['Ana'] }, { id: 'b' }],
+  tasks: [{ id: 'a', resourceNames: ['Ana'] }, { id: 'b' }],
   links: [['a', 'b']],
 });
 const PROJECT_PATH = 'projects/project.json';

@@ -1,5 +1,5 @@
 import { MILLISECONDS_PER_DAY } from '@/core/calendar/epochDay';
-import { runJob } from '@/core/progress';
+import { runJob } from '@/core/job';
 import { FULL_DISK_FAULT } from '@/test/fakes/createFakeFileStorage';
 import {
   createFakeStorageServices,

@@ -68,7 +68,7 @@ export function layOutBarLabel(
 }
 
 /** Moves a right label clear of the arrows that leave its bar and of its deadline marker. */
-function avoidObstacles(scene: ChartScene, row: RowLayout, label: ChartText): ChartText {
+function resolveLabelCollisions(scene: ChartScene, row: RowLayout, label: ChartText): ChartText {
   // Only the leading above the glyphs may leave the row, so the header never clips a large font.
   const maxRise = (ROW_HEIGHT + label.height - label.fontSize) / 2;
   let { x, y } = label;
@@ -95,7 +95,7 @@ export function computeBarLabels(scene: ChartScene, row: RowLayout): BarLabel[] 
   }
   if (rightText !== '') {
     const label = layOutBarLabel(row, 'right', rightText, scene.colors);
-    labels.push({ id: `${id}:right`, ...avoidObstacles(scene, row, label) });
+    labels.push({ id: `${id}:right`, ...resolveLabelCollisions(scene, row, label) });
   }
   return labels;
 }

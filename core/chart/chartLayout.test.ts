@@ -143,7 +143,7 @@ describe('labels', () => {
 
   test('use the font of their task', () => {
     const { texts } = layOutChart({
-      tasks: [{ id: 'A', people: ['Ana'], fontFamily: 'serif', fontSize: 24 }],
+      tasks: [{ id: 'A', resourceNames: ['Ana'], fontFamily: 'serif', fontSize: 24 }],
     });
 
     expect(texts).toMatchObject([{ fontFamily: 'serif', fontSize: 24, y: 6, height: 32 }]);
@@ -184,7 +184,7 @@ describe('labels', () => {
   test('start past the bend of an arrow', () => {
     const { texts } = layOutChart({
       tasks: [
-        { id: 'A', people: ['Ana'] },
+        { id: 'A', resourceNames: ['Ana'] },
         { id: 'B', start: '2027-03-05' },
       ],
       links: [['A', 'B']],
@@ -196,7 +196,7 @@ describe('labels', () => {
   test('sit above an arrow whose bend is far away', () => {
     const { texts } = layOutChart({
       tasks: [
-        { id: 'A', people: ['Ana'] },
+        { id: 'A', resourceNames: ['Ana'] },
         { id: 'B', start: '2027-03-29' },
       ],
       links: [['A', 'B']],
@@ -207,7 +207,7 @@ describe('labels', () => {
 
   test('start past a deadline marker', () => {
     const { texts } = layOutChart({
-      tasks: [{ id: 'A', people: ['Ana'], deadline: '2027-03-03' }],
+      tasks: [{ id: 'A', resourceNames: ['Ana'], deadline: '2027-03-03' }],
     });
 
     expect(texts).toMatchObject([{ x: 39 }]);

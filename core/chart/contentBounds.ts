@@ -1,5 +1,5 @@
+import type { Job } from '@/core/job';
 import { memoizeLatest } from '@/core/memoize';
-import type { Job } from '@/core/progress';
 import type { ChartScene, HorizontalSpan, Rect, VerticalSpan } from '@/types/chart.types';
 import type { DateRange } from '@/types/project.types';
 import type { Schedule } from '@/types/schedule.types';

@@ -32,3 +32,11 @@ export function doRectsOverlap(first: Rect, second: Rect): boolean {
     second.y < first.y + first.height
   );
 }
+
+export function intersectRects(first: Rect, second: Rect): Rect | null {
+  const x = Math.max(first.x, second.x);
+  const y = Math.max(first.y, second.y);
+  const width = Math.min(first.x + first.width, second.x + second.width) - x;
+  const height = Math.min(first.y + first.height, second.y + second.height) - y;
+  return width > 0 && height > 0 ? { x, y, width, height } : null;
+}

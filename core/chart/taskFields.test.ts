@@ -23,7 +23,7 @@ test.each([
     id: 'A',
     durationDays: 3,
     percentDone: 40,
-    people: ['Ana', 'Chen'],
+    resourceNames: ['Ana', 'Chen'],
     customFloat: 1234.5,
     baselineStart: '2027-03-01',
     baselineEnd: '2027-03-02',

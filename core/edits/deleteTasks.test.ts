@@ -11,8 +11,8 @@ import { countDeletedTasks, deleteTasks } from './deleteTasks';
 
 const plan = buildProject({
   tasks: [
-    { id: 'P', children: [{ id: 'A', people: ['Ana'] }, { id: 'B' }] },
-    { id: 'X', people: ['Ana'] },
+    { id: 'P', children: [{ id: 'A', resourceNames: ['Ana'] }, { id: 'B' }] },
+    { id: 'X', resourceNames: ['Ana'] },
     { id: 'Y' },
   ],
   links: [

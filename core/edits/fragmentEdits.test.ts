@@ -15,8 +15,8 @@ const source = buildProject({
     {
       id: 'P',
       children: [
-        { id: 'A', people: ['Ana'] },
-        { id: 'B', people: ['Chen'] },
+        { id: 'A', resourceNames: ['Ana'] },
+        { id: 'B', resourceNames: ['Chen'] },
       ],
     },
     { id: 'X' },

@@ -11,8 +11,8 @@ import {
 const createId = createIdSequence();
 const plan = buildProject({
   tasks: [
-    { id: 'A', people: ['Ana', 'Chen'] },
-    { id: 'B', people: ['Ana'] },
+    { id: 'A', resourceNames: ['Ana', 'Chen'] },
+    { id: 'B', resourceNames: ['Ana'] },
   ],
 });
 

@@ -20,7 +20,10 @@ const plan = buildProject({
   tasks: [
     {
       id: 'P',
-      children: [{ id: 'A', start: '2027-03-03', color: '#112233', people: ['Ana'] }, { id: 'B' }],
+      children: [
+        { id: 'A', start: '2027-03-03', color: '#112233', resourceNames: ['Ana'] },
+        { id: 'B' },
+      ],
     },
     { id: 'X', start: '2027-03-10', durationDays: 3 },
   ],

@@ -1,8 +1,8 @@
 import { getRowHeight } from '@/core/chart/barGeometry';
 import { getContentHeight, measureContentSpan } from '@/core/chart/contentBounds';
 import { convertDayToX } from '@/core/chart/timeScale';
+import type { Job } from '@/core/job';
 import { clamp } from '@/core/math';
-import type { Job } from '@/core/progress';
 import type { ChartScene, HorizontalSpan, VerticalSpan } from '@/types/chart.types';
 import type { VisibleRange } from '@/types/view.types';
 

@@ -1,4 +1,4 @@
-import { runJob } from '@/core/progress';
+import { runJob } from '@/core/job';
 import { buildExportSource } from '@/test/support/chartScene';
 import { generatePlan } from '@/test/support/generatePlan';
 

@@ -1,7 +1,7 @@
 import { getRowHeight, getRowsInWindow } from '@/core/chart/barGeometry';
 import { HEADER_HEIGHT } from '@/core/chart/metrics';
+import type { Job } from '@/core/job';
 import { clamp } from '@/core/math';
-import type { Job } from '@/core/progress';
 import type { Size } from '@/types/chart.types';
 import type { ExportLayout, ExportSource } from '@/types/export.types';
 

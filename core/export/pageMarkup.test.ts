@@ -1,6 +1,6 @@
 import { decode, Parser } from 'saxen';
 
-import { runJob } from '@/core/progress';
+import { runJob } from '@/core/job';
 import { buildExportSource, type SceneOptions } from '@/test/support/chartScene';
 import { generatePlan } from '@/test/support/generatePlan';
 import { buildAnnotation, buildProject } from '@/test/support/projectBuilders';
@@ -72,7 +72,9 @@ test('explains only the markers that the chart uses', () => {
 });
 
 test.each([9, 12])('prints no text below 7 points with a task font size of %d', (fontSize) => {
-  const layout = paginateProject(buildProject({ tasks: [{ id: 'A', people: ['Ana'], fontSize }] }));
+  const layout = paginateProject(
+    buildProject({ tasks: [{ id: 'A', resourceNames: ['Ana'], fontSize }] }),
+  );
   const scale = getPaperDimensions(PAGE_SETUP).width / layout.pageSize.width;
 
   const matches = runJob(renderHtml(layout)).matchAll(/font-size="([\d.]+)"/g);
@@ -86,7 +88,7 @@ test.each([MARKUP_NAME, '=SUM(A1)', 'Plan [v2] / ก่อสร้าง', 'R&D
   (text) => {
     const project = buildProject({
       title: text,
-      tasks: [{ id: text, people: [text] }],
+      tasks: [{ id: text, resourceNames: [text] }],
       annotations: [buildAnnotation({ text })],
     });
 

@@ -5,7 +5,7 @@ import { computeChartLayout } from '@/core/chart/chartLayout';
 import { drawRowLines, drawTimeGrid, drawTodayLine } from '@/core/chart/grid';
 import { HEADER_HEIGHT } from '@/core/chart/metrics';
 import { traceLine, traceRect } from '@/core/chart/paths';
-import { scaleProgress, type Job } from '@/core/progress';
+import { scaleProgress, type Job } from '@/core/job';
 import type { ChartPath, ChartScene, Rect } from '@/types/chart.types';
 import type { ExportLayout, ExportPage } from '@/types/export.types';
 

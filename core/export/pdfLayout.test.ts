@@ -1,7 +1,7 @@
 import { listAnnotationLayouts } from '@/core/chart/annotationLayout';
 import { computeChartLayout } from '@/core/chart/chartLayout';
 import { getDaysInSpan } from '@/core/chart/timeScale';
-import { runJob } from '@/core/progress';
+import { runJob } from '@/core/job';
 import { buildExportSource, type SceneOptions } from '@/test/support/chartScene';
 import { generatePlan, PLAN_SHAPES } from '@/test/support/generatePlan';
 import { buildAnnotation, buildProject } from '@/test/support/projectBuilders';
@@ -49,7 +49,7 @@ test.each(PLAN_SHAPES)('puts each row of a fitted %s plan on exactly one page', 
 test('fits the outermost labels inside the page', () => {
   const project = buildProject({
     leftLabelField: 'name',
-    tasks: [{ id: 'Order the windows', durationDays: 400, people: ['Alexandra Fernández'] }],
+    tasks: [{ id: 'Order the windows', durationDays: 400, resourceNames: ['Alexandra Fernández'] }],
   });
 
   const { scene, pages } = paginateProject(project);

@@ -1,8 +1,8 @@
 import { listAnnotationLayouts } from '@/core/chart/annotationLayout';
 import { getRowHeight, getRowsInWindow } from '@/core/chart/barGeometry';
 import { COMPACT_FONT_SIZE, HEADER_HEIGHT, ROW_HEIGHT } from '@/core/chart/metrics';
+import type { Job } from '@/core/job';
 import { clamp } from '@/core/math';
-import type { Job } from '@/core/progress';
 import type { ChartScene, HorizontalSpan, Size, VerticalSpan } from '@/types/chart.types';
 import type {
   ExportLayout,

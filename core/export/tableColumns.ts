@@ -1,7 +1,7 @@
 import { CELL_PADDING, formatTaskField } from '@/core/chart/taskFields';
 import { estimateTextWidth } from '@/core/chart/text';
+import type { Job } from '@/core/job';
 import { clamp } from '@/core/math';
-import type { Job } from '@/core/progress';
 import { getScheduledTask } from '@/core/schedule/scheduledTask';
 import type { ExportSource, TableColumn } from '@/types/export.types';
 import type { TaskField } from '@/types/project.types';

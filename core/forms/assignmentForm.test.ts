@@ -9,9 +9,9 @@ import {
 
 const project = buildProject({
   tasks: [
-    { id: 'A', people: ['Ana', 'Chen'] },
-    { id: 'B', people: ['Ana'] },
-    { id: 'C', people: ['Omar'] },
+    { id: 'A', resourceNames: ['Ana', 'Chen'] },
+    { id: 'B', resourceNames: ['Ana'] },
+    { id: 'C', resourceNames: ['Omar'] },
   ],
 });
 const { resources } = project;

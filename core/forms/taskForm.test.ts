@@ -12,7 +12,7 @@ const project = buildProject({
     { id: 'first', durationDays: 5 },
     {
       id: 'parent',
-      children: [{ id: 'leaf', customInt: -4, customFloat: 1e-7, people: ['Chen', 'Ana'] }],
+      children: [{ id: 'leaf', customInt: -4, customFloat: 1e-7, resourceNames: ['Chen', 'Ana'] }],
     },
     { id: 'milestone', durationDays: 0 },
   ],

@@ -1,10 +1,10 @@
 import { parseIsoDate } from '@/core/calendar/epochDay';
+import { EMPTY_SELECTION } from '@/core/view/selection';
 import { buildScene } from '@/test/support/chartScene';
 import { buildAnnotation, buildProject } from '@/test/support/projectBuilders';
 import type { Drag } from '@/types/canvas.types';
 
 import { computeDragPreview, computePreviewScene } from './dragEdits';
-import { EMPTY_SELECTION } from './selection';
 
 const scene = buildScene(
   buildProject({

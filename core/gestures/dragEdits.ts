@@ -9,13 +9,13 @@ import { reorderTasks } from '@/core/edits/outlineEdits';
 import { clamp } from '@/core/math';
 import { computeSchedule } from '@/core/schedule/computeSchedule';
 import { findScheduledTask } from '@/core/schedule/scheduledTask';
+import { selectAnnotation, selectTask } from '@/core/view/selection';
 import type { Drag, DragOfType, DragPreview, Selection } from '@/types/canvas.types';
 import type { ChartScene, Size } from '@/types/chart.types';
 import type { Edit, EditResult } from '@/types/edit.types';
 import type { Annotation, IdGenerator, Project } from '@/types/project.types';
 
 import { findDropTarget, findLinkTargetId, findRowIndex } from './dropTargets';
-import { selectAnnotation, selectTask } from './selection';
 
 const MIN_ANNOTATION_SIZE: Size = { width: 64, height: 32 };
 const MAX_ANNOTATION_SIZE: Size = { width: 480, height: 480 };

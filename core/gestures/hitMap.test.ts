@@ -1,10 +1,15 @@
+import {
+  EMPTY_SELECTION,
+  extendSelection,
+  selectAnnotation,
+  selectTask,
+} from '@/core/view/selection';
 import { computeOutlineLayout } from '@/core/viewport/outlineLayout';
 import { buildScene } from '@/test/support/chartScene';
 import { buildAnnotation, buildProject } from '@/test/support/projectBuilders';
 import type { Selection } from '@/types/canvas.types';
 
 import { buildHitMap } from './hitMap';
-import { EMPTY_SELECTION, extendSelection, selectAnnotation, selectTask } from './selection';
 import { findHitTarget } from './touches';
 
 const WINDOW = { x: -256, y: 0, width: 768, height: 880 };

@@ -3,12 +3,11 @@ import { getBarKind, getBarRect } from '@/core/chart/barGeometry';
 import { ROW_HEIGHT } from '@/core/chart/metrics';
 import { getCenter } from '@/core/chart/rect';
 import { hasChildren } from '@/core/outline/tree';
+import { getHandleTaskId } from '@/core/view/selection';
 import { getRowIndent } from '@/core/viewport/outlineLayout';
 import { listRowIndices } from '@/core/viewport/tiles';
 import type { HitMap, HitTarget, OutlineLayout, Selection } from '@/types/canvas.types';
 import type { AnnotationLayout, ChartScene, Point, Rect } from '@/types/chart.types';
-
-import { getHandleTaskId } from './selection';
 
 const TARGET_SIZE = 44;
 /** The part of a bar, at each end, that resizes it. */
@@ -22,7 +21,7 @@ export function getLinkHandleCenter(bar: Rect): Point {
   return { x: bar.x + bar.width + LINK_HANDLE_DISTANCE, y: getCenter(bar).y };
 }
 
-function growToTargetSize(rect: Rect): Rect {
+function expandRectToTargetSize(rect: Rect): Rect {
   const center = getCenter(rect);
   const width = Math.max(rect.width, TARGET_SIZE);
   const height = Math.max(rect.height, TARGET_SIZE);
@@ -31,7 +30,7 @@ function growToTargetSize(rect: Rect): Rect {
 
 /** The targets extend outward, so that the middle of a one-day bar still moves it. */
 function listEdgeTargets(id: string, bar: Rect, width: number): HitTarget[] {
-  const { y, height } = growToTargetSize(bar);
+  const { y, height } = expandRectToTargetSize(bar);
   const inset = Math.min(EDGE_INSET, bar.width / 4);
   return [
     { kind: 'startHandle', id, x: bar.x + inset - width, y, width, height },
@@ -45,7 +44,7 @@ function listBarTargets(scene: ChartScene, rowIndex: number, selection: Selectio
   const { id } = scene.schedule.project.tasks[taskIndex];
   const barKind = getBarKind(scene.schedule, taskIndex);
   const bar = getBarRect(scene, rowIndex);
-  const body = growToTargetSize(bar);
+  const body = expandRectToTargetSize(bar);
   const hasHandles = id === getHandleTaskId(selection);
 
   const targets: HitTarget[] = [];
@@ -63,7 +62,7 @@ function listBarTargets(scene: ChartScene, rowIndex: number, selection: Selectio
 function listAnnotationTargets(layout: AnnotationLayout, selection: Selection): HitTarget[] {
   const { id } = layout.annotation;
   const { box } = layout;
-  const body: HitTarget = { kind: 'annotation', id, ...growToTargetSize(box) };
+  const body: HitTarget = { kind: 'annotation', id, ...expandRectToTargetSize(box) };
   if (id !== selection.selectedAnnotationId) return [body];
   const x = box.x + box.width - EDGE_INSET;
   const y = box.y + box.height - EDGE_INSET;

@@ -1,4 +1,10 @@
-import { EMPTY_SELECTION, extendSelection, selectAnnotation, selectTask } from './selection';
+import {
+  EMPTY_SELECTION,
+  extendSelection,
+  selectAnnotation,
+  selectTask,
+} from '@/core/view/selection';
+
 import { resolveLongPress, resolveTap } from './tapActions';
 
 const BAR_A = { kind: 'bar', id: 'A' } as const;

@@ -1,15 +1,15 @@
 import { ROW_HEIGHT } from '@/core/chart/metrics';
-import { isOnEdgeMarker } from '@/core/viewport/edgeMarkers';
-import type { CanvasTouch, HitTarget, Selection, ViewportMetrics } from '@/types/canvas.types';
-import type { ChartScene } from '@/types/chart.types';
-
+import { getRowTask } from '@/core/outline/visibleRows';
 import {
   EMPTY_SELECTION,
   extendSelection,
   selectAnnotation,
   selectTask,
   toggleTaskSelection,
-} from './selection';
+} from '@/core/view/selection';
+import { isOnEdgeMarker } from '@/core/viewport/edgeMarkers';
+import type { CanvasTouch, HitTarget, Selection, ViewportMetrics } from '@/types/canvas.types';
+import type { ChartScene } from '@/types/chart.types';
 
 export type TapTarget = Pick<HitTarget, 'kind' | 'id'>;
 
@@ -74,5 +74,5 @@ export function findEdgeMarkerTaskId(
   if (target !== null || isInOutline || rowIndex >= scene.rows.items.length) return null;
   const visibleSpan = { x: chartPoint.x - (canvasPoint.x - outlineWidth), width: timelineWidth };
   if (!isOnEdgeMarker(scene, rowIndex, visibleSpan, chartPoint.x)) return null;
-  return scene.schedule.project.tasks[scene.rows.items[rowIndex].taskIndex].id;
+  return getRowTask(scene, rowIndex).id;
 }

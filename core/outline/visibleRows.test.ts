@@ -14,7 +14,7 @@ const house = buildProject({
       id: 'Shell',
       children: [
         { id: 'Walls', start: '2027-03-03', durationDays: 2, priority: 4, percentDone: 40 },
-        { id: 'Roof', start: '2027-03-02', durationDays: 9, priority: 5, people: ['Ana'] },
+        { id: 'Roof', start: '2027-03-02', durationDays: 9, priority: 5, resourceNames: ['Ana'] },
       ],
     },
     { id: 'Survey', priority: 1, percentDone: 100 },

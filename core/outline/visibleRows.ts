@@ -1,4 +1,4 @@
-import type { EpochDay } from '@/types/project.types';
+import type { EpochDay, Task } from '@/types/project.types';
 import type { Outline, Schedule } from '@/types/schedule.types';
 import type { SortKey, TaskFilter, VisibleRow, VisibleRows } from '@/types/view.types';
 
@@ -97,4 +97,11 @@ export function buildVisibleRows(schedule: Schedule, options: VisibleRowOptions)
   const rows = collectRows(schedule, options);
   outlineRowsCache.set(schedule.outline, { collapsedTaskIds, rows });
   return rows;
+}
+
+export function getRowTask(
+  { schedule, rows }: { schedule: Schedule; rows: VisibleRows },
+  rowIndex: number,
+): Task {
+  return schedule.project.tasks[rows.items[rowIndex].taskIndex];
 }

@@ -3,10 +3,10 @@ import { buildProject, type TaskSpec } from '@/test/support/projectBuilders';
 import { computeSchedule } from './computeSchedule';
 import { computeWorkloads, type Workload } from './workload';
 
-const people = ['Ana'];
+const resourceNames = ['Ana'];
 const overlappingTasks = [
-  { id: 'Later', start: '2027-03-05', durationDays: 3, people },
-  { id: 'Earlier', start: '2027-03-03', durationDays: 4, people },
+  { id: 'Later', start: '2027-03-05', durationDays: 3, resourceNames },
+  { id: 'Earlier', start: '2027-03-03', durationDays: 4, resourceNames },
   { id: 'Unassigned', durationDays: 8 },
 ];
 
@@ -37,17 +37,17 @@ test('shows the peak load when a cell covers several days', () => {
 test('does not overbook consecutive tasks', () => {
   expect(
     getWorkload([
-      { id: 'A', people },
-      { id: 'B', start: '2027-03-02', people },
+      { id: 'A', resourceNames },
+      { id: 'B', start: '2027-03-02', resourceNames },
     ]).strip,
   ).toEqual([1, 1]);
 });
 
 test('adds no load for a parent or a milestone', () => {
   const children = [
-    { id: 'A', people },
-    { id: 'M', durationDays: 0, people },
+    { id: 'A', resourceNames },
+    { id: 'M', durationDays: 0, resourceNames },
   ];
 
-  expect(getWorkload([{ id: 'P', people, children }]).strip).toEqual([1]);
+  expect(getWorkload([{ id: 'P', resourceNames, children }]).strip).toEqual([1]);
 });

@@ -1,7 +1,7 @@
 import { parseProjectArchive } from '@/core/formats/backupFile';
 import { encodeProjectFile } from '@/core/formats/projectFileEncoder';
+import { runJob } from '@/core/job';
 import { LIMITS } from '@/core/limits';
-import { runJob } from '@/core/progress';
 import {
   createFakeStorageServices,
   type FakeStorageServices,

@@ -1,7 +1,7 @@
 import { serializeBackupFile } from '@/core/formats/backupFile';
 import { decodeProjectFile, serializeProjectFile } from '@/core/formats/projectFile';
+import type { Job } from '@/core/job';
 import { LIMITS } from '@/core/limits';
-import type { Job } from '@/core/progress';
 import type { ImportedProject, ReadResult } from '@/types/library.types';
 import type { ProjectDocument } from '@/types/project.types';
 

@@ -1,4 +1,3 @@
-import { EMPTY_SELECTION } from '@/core/gestures/selection';
 import { createTaskMatcher, EMPTY_FILTER, isFilterActive } from '@/core/outline/filter';
 import { getTaskIndices } from '@/core/outline/selection';
 import { NO_INDEX } from '@/core/outline/tree';
@@ -6,6 +5,8 @@ import type { OpenProjectState } from '@/types/openProject.types';
 import type { EpochDay } from '@/types/project.types';
 import type { Schedule } from '@/types/schedule.types';
 import type { TaskFilter, ViewState } from '@/types/view.types';
+
+import { EMPTY_SELECTION } from './selection';
 
 type ChartState = Pick<OpenProjectState, 'schedule' | 'viewState'>;
 

@@ -8,7 +8,7 @@ import { createViewState, pruneViewState } from './viewState';
 
 const SCHEDULE = computeSchedule(
   buildProject({
-    tasks: [{ id: 'a', people: ['Ana'] }],
+    tasks: [{ id: 'a', resourceNames: ['Ana'] }],
     annotations: [buildAnnotation({ id: 'note' })],
   }),
 );

@@ -1,7 +1,7 @@
 import { getBarRect } from '@/core/chart/barGeometry';
 import { convertXToDay } from '@/core/chart/timeScale';
 import { getTaskRange } from '@/core/schedule/scheduledTask';
-import type { ChartScene, Rect } from '@/types/chart.types';
+import type { ChartScene, HorizontalSpan } from '@/types/chart.types';
 import type { EpochDay } from '@/types/project.types';
 
 export type Side = 'left' | 'right';
@@ -14,13 +14,11 @@ interface EdgeMarker {
   readonly isDistant: boolean;
 }
 
-type Span = Pick<Rect, 'x' | 'width'>;
-
 const EDGE_MARKER_WIDTH = 96;
 const MIN_DISTANT_DAY_COUNT = 270;
 
 /** Returns the side of `visibleSpan` beyond which `bar` lies, or null if any of it is visible. */
-export function getOffScreenSide(bar: Span, visibleSpan: Span): Side | null {
+export function getOffScreenSide(bar: HorizontalSpan, visibleSpan: HorizontalSpan): Side | null {
   if (bar.x + bar.width <= visibleSpan.x) return 'left';
   return bar.x >= visibleSpan.x + visibleSpan.width ? 'right' : null;
 }
@@ -28,7 +26,7 @@ export function getOffScreenSide(bar: Span, visibleSpan: Span): Side | null {
 export function findEdgeMarker(
   scene: ChartScene,
   rowIndex: number,
-  visibleSpan: Span,
+  visibleSpan: HorizontalSpan,
 ): EdgeMarker | null {
   const side = getOffScreenSide(getBarRect(scene, rowIndex), visibleSpan);
   if (side === null) return null;
@@ -42,7 +40,7 @@ export function findEdgeMarker(
 export function isOnEdgeMarker(
   scene: ChartScene,
   rowIndex: number,
-  visibleSpan: Span,
+  visibleSpan: HorizontalSpan,
   x: number,
 ): boolean {
   const marker = findEdgeMarker(scene, rowIndex, visibleSpan);

@@ -6,7 +6,7 @@ const WIDE_NAME_WIDTH = 168;
 const MAX_DEFAULT_WIDTH_RATIO = 0.45;
 /** The name takes at least this fraction of the outline, so a wider outline shows more of it. */
 const MIN_NAME_RATIO = 0.36;
-/** The name gives up this much if that saves the table from scrolling. */
+/** The name narrows by up to this width if the table then needs no scrolling. */
 const MAX_NAME_SHRINKAGE = 20;
 /** The space before the first and after the last column. */
 export const TABLE_PADDING = 6;

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 
+import { intersectRects } from '@/core/chart/rect';
+
 import {
   expandToTiles,
   getFirstBandIndex,
   getMountedWindow,
   getVisibleWindow,
-  intersectRects,
   listRowIndices,
   listTileLefts,
   splitIntoTiles,

@@ -1,5 +1,6 @@
 import { ROW_HEIGHT } from '@/core/chart/metrics';
-import type { Rect } from '@/types/chart.types';
+import { intersectRects } from '@/core/chart/rect';
+import type { HorizontalSpan, Rect, VerticalSpan } from '@/types/chart.types';
 
 /** A band is the group of rows that is rendered as a unit. A tile is one column of a band. */
 const BAND_ROW_COUNT = 4;
@@ -67,28 +68,20 @@ function listSlotOffsets(start: number, length: number, step: number): number[] 
 }
 
 /** Use the array index as the React key, so that scrolling recycles the views of a band. */
-export function listBandTops({ y, height }: Pick<Rect, 'y' | 'height'>): number[] {
+export function listBandTops({ y, height }: VerticalSpan): number[] {
   return listSlotOffsets(y, height, BAND_HEIGHT);
 }
 
 /** Use the array index as the React key, so that scrolling recycles the views of a tile. */
-export function listTileLefts({ x, width }: Pick<Rect, 'x' | 'width'>): number[] {
+export function listTileLefts({ x, width }: HorizontalSpan): number[] {
   return listSlotOffsets(x, width, TILE_WIDTH);
 }
 
 /** Returns the indices of the rows in `span`, whose edges lie on row boundaries. */
-export function listRowIndices(span: Pick<Rect, 'y' | 'height'>, rowCount: number): number[] {
+export function listRowIndices(span: VerticalSpan, rowCount: number): number[] {
   const firstRowIndex = span.y / ROW_HEIGHT;
   const length = Math.min(span.height / ROW_HEIGHT, rowCount - firstRowIndex);
   return Array.from({ length }, (_, offset) => firstRowIndex + offset);
-}
-
-export function intersectRects(first: Rect, second: Rect): Rect | null {
-  const x = Math.max(first.x, second.x);
-  const y = Math.max(first.y, second.y);
-  const width = Math.min(first.x + first.width, second.x + second.width) - x;
-  const height = Math.min(first.y + first.height, second.y + second.height) - y;
-  return width > 0 && height > 0 ? { x, y, width, height } : null;
 }
 
 /** Returns `rect` if it is no larger than a tile, otherwise its part in each tile of `window`. */

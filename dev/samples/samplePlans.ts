@@ -5,7 +5,7 @@ import { buildAnnotation, type ProjectSpec, type TaskSpec } from '@/test/support
 type SampleTask = [
   name: string,
   durationDays: number,
-  person: string | null,
+  resourceName: string | null,
   ...predecessors: string[],
 ];
 
@@ -22,8 +22,8 @@ function createSpec(title: string, tasksByGroup: Record<string, SampleTask[]>): 
     return {
       id: groupName,
       color,
-      children: children.map(([id, durationDays, person]) => {
-        return { id, durationDays, color, people: person ? [person] : [] };
+      children: children.map(([id, durationDays, resourceName]) => {
+        return { id, durationDays, color, resourceNames: resourceName ? [resourceName] : [] };
       }),
     };
   });

@@ -1,6 +1,6 @@
 import { linkTasks } from '@/core/edits/linkEdits';
-import { selectTask, toggleId } from '@/core/gestures/selection';
 import { resolveLongPress, resolveTap, type TapTarget } from '@/core/gestures/tapActions';
+import { selectTask, toggleId } from '@/core/view/selection';
 import { useApplyEdit } from '@/hooks/useApplyEdit';
 import { useProjectActions } from '@/hooks/useProjectActions';
 import { useServices } from '@/hooks/useServices';

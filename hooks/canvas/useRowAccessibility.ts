@@ -4,8 +4,8 @@ import { AccessibilityInfo, type AccessibilityActionInfo } from 'react-native';
 import { addWorkingDays } from '@/core/calendar/workCalendar';
 import { resizeTask, shiftTasks } from '@/core/edits/dateEdits';
 import { ROW_ACTION_NAMES, type RowActionName } from '@/core/gestures/rowActions';
-import { selectTask, toggleTaskSelection } from '@/core/gestures/selection';
 import { findScheduledTask, getTaskRange } from '@/core/schedule/scheduledTask';
+import { selectTask, toggleTaskSelection } from '@/core/view/selection';
 import { useApplyEdit } from '@/hooks/useApplyEdit';
 import { useProjectActions } from '@/hooks/useProjectActions';
 import type { Edit } from '@/types/edit.types';
@@ -43,11 +43,11 @@ function usePerformAction(
     AccessibilityInfo.announceForAccessibility(formatter.formatDateRange(dates));
   }
 
-  function moveByDays({ task, taskIndex }: ScheduledTask, dayCount: number): void {
+  function moveTaskByDays({ task, taskIndex }: ScheduledTask, dayCount: number): void {
     editDates(taskIndex, (project) => shiftTasks(project, { taskIds: [task.id], dayCount }));
   }
 
-  function resizeByDays({ task, taskIndex, end }: ScheduledTask, dayCount: number): void {
+  function resizeTaskByDays({ task, taskIndex, end }: ScheduledTask, dayCount: number): void {
     const date = addWorkingDays(getState().schedule.calendar, end, dayCount);
     editDates(taskIndex, (project) => resizeTask(project, { taskId: task.id, edge: 'end', date }));
   }
@@ -69,13 +69,13 @@ function usePerformAction(
       case 'expand':
         return onTap({ kind: 'chevron', id }, false);
       case 'moveEarlier':
-        return moveByDays(scheduledTask, -1);
+        return moveTaskByDays(scheduledTask, -1);
       case 'moveLater':
-        return moveByDays(scheduledTask, 1);
+        return moveTaskByDays(scheduledTask, 1);
       case 'shorten':
-        return resizeByDays(scheduledTask, -1);
+        return resizeTaskByDays(scheduledTask, -1);
       case 'lengthen':
-        return resizeByDays(scheduledTask, 1);
+        return resizeTaskByDays(scheduledTask, 1);
     }
   };
 }

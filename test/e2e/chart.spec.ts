@@ -46,7 +46,7 @@ test('a drag previews the dates, the project end and the pushed successor', asyn
 
   await expect(page.getByText('Wed 3 Mar – Thu 4 Mar')).toBeVisible();
   await expect(page.getByText('Project ends 2 days later')).toBeVisible();
-  await expect(page.getByTestId('drag-ghost')).toHaveCount(2);
+  await expect(page.getByTestId('original-bar-outline')).toHaveCount(2);
 });
 
 test('a drop commits the preview without showing other dates in between', async ({ page }) => {

@@ -105,7 +105,7 @@ const EDITS: Record<string, (project: Project, inputs: EditInputs) => EditResult
 
 const INITIAL_PROJECT = buildProject({
   tasks: [
-    { id: 'X', durationDays: 3, people: ['Ana'] },
+    { id: 'X', durationDays: 3, resourceNames: ['Ana'] },
     {
       id: 'P',
       children: [

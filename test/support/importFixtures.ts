@@ -6,7 +6,7 @@ import { strToU8 } from 'fflate';
 import { formatIsoDate, parseIsoDate } from '@/core/calendar/epochDay';
 import { DEFAULT_DATE_FORMAT } from '@/core/defaults';
 import { createImportJob } from '@/core/formats/import/importJob';
-import { runJob } from '@/core/progress';
+import { runJob } from '@/core/job';
 import { getTaskResources } from '@/core/schedule/assignments';
 import { computeSchedule } from '@/core/schedule/computeSchedule';
 import { listScheduledTasks } from '@/core/schedule/scheduledTask';

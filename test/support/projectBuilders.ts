@@ -14,7 +14,7 @@ export interface TaskSpec
   extends Partial<Omit<Task, DateField | 'parentId'>>, Partial<Record<DateField, string>> {
   readonly id: string;
   /** Names of resources, which are also their ids. */
-  readonly people?: readonly string[];
+  readonly resourceNames?: readonly string[];
   readonly children?: readonly TaskSpec[];
 }
 
@@ -55,8 +55,8 @@ function flattenTaskSpecs(
   specs: readonly TaskSpec[],
   parentId: string | null,
   defaultStart: string,
-): { task: Task; people: readonly string[] }[] {
-  return specs.flatMap(({ children = [], people = [], ...fields }) => {
+): { task: Task; resourceNames: readonly string[] }[] {
+  return specs.flatMap(({ children = [], resourceNames = [], ...fields }) => {
     const isMilestone = fields.type === 'milestone' || fields.durationDays === 0;
     const task = createTask({
       name: fields.id,
@@ -68,7 +68,7 @@ function flattenTaskSpecs(
       baselineStart: parseOptionalDate(fields.baselineStart),
       baselineEnd: parseOptionalDate(fields.baselineEnd),
     });
-    return [{ task, people }, ...flattenTaskSpecs(children, task.id, defaultStart)];
+    return [{ task, resourceNames }, ...flattenTaskSpecs(children, task.id, defaultStart)];
   });
 }
 
@@ -82,7 +82,7 @@ export function buildLinks(specs: readonly LinkSpec[]): Link[] {
 export function buildProject(spec: ProjectSpec = {}): Project {
   const { startDate = DEFAULT_START, tasks = [], links = [], holidays = [], ...fields } = spec;
   const entries = flattenTaskSpecs(tasks, null, startDate);
-  const names = [...new Set(entries.flatMap((entry) => entry.people))];
+  const names = [...new Set(entries.flatMap((entry) => entry.resourceNames))];
   const emptyProject = createProject({
     id: 'project',
     title: 'Test plan',
@@ -97,8 +97,8 @@ export function buildProject(spec: ProjectSpec = {}): Project {
     resources: names.map((name, index) => {
       return { id: name, name, color: BAR_PALETTE[index % BAR_PALETTE.length] };
     }),
-    assignments: entries.flatMap(({ task, people }) =>
-      people.map((resourceId) => ({ taskId: task.id, resourceId })),
+    assignments: entries.flatMap(({ task, resourceNames }) =>
+      resourceNames.map((resourceId) => ({ taskId: task.id, resourceId })),
     ),
     ...fields,
     extraWorkingDates: (fields.extraWorkingDates ?? []).map(parseIsoDate),

@@ -5,7 +5,7 @@ import { createLibraryActions } from '@/contexts/stores/libraryActions';
 import { createLibraryStore } from '@/contexts/stores/libraryStore';
 import { createOpenProjectStore } from '@/contexts/stores/openProjectStore';
 import { DEFAULT_STORED_VIEW_STATE } from '@/core/defaults';
-import { runJob } from '@/core/progress';
+import { runJob } from '@/core/job';
 import { readProjectDocument, writeProjectDocument } from '@/core/storage/projectStorage';
 import { getI18n } from '@/locales/i18n';
 import {

@@ -2,7 +2,7 @@ import { AnnotationSheet } from '@/components/annotation/AnnotationSheet';
 import { addAnnotation, deleteAnnotation, updateAnnotation } from '@/core/edits/annotationEdits';
 import { createAnnotation } from '@/core/forms/annotationForm';
 import { computeAnnotationPlacement } from '@/core/forms/annotationPlacement';
-import { selectAnnotation } from '@/core/gestures/selection';
+import { selectAnnotation } from '@/core/view/selection';
 import type { Edit } from '@/types/edit.types';
 import type { Annotation } from '@/types/project.types';
 

@@ -1,8 +1,8 @@
 import { copyTasks, pasteTasks } from '@/core/edits/fragmentEdits';
 import { formatClipboardText } from '@/core/formats/export/delimitedText';
-import { createSelection } from '@/core/gestures/selection';
-import { runJob } from '@/core/progress';
+import { runJob } from '@/core/job';
 import { normalizeNewlines } from '@/core/text';
+import { createSelection } from '@/core/view/selection';
 import type { TaskFragment } from '@/types/edit.types';
 
 import { duplicateAnnotation } from './annotationActions';

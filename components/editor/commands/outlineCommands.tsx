@@ -9,8 +9,8 @@ import {
   outdentTasks,
   type MoveDirection,
 } from '@/core/edits/outlineEdits';
-import { createSelection } from '@/core/gestures/selection';
 import { NO_INDEX } from '@/core/outline/tree';
+import { createSelection } from '@/core/view/selection';
 import type { EditResult, TaskIds } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
 

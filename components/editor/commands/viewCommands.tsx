@@ -1,8 +1,8 @@
 import { ColumnsSheet } from '@/components/editor/sheets/ColumnsSheet';
 import { FilterSheet } from '@/components/editor/sheets/FilterSheet';
-import { createSelection, EMPTY_SELECTION } from '@/core/gestures/selection';
 import { EMPTY_FILTER, isFilterActive } from '@/core/outline/filter';
 import { getParentIds } from '@/core/outline/tree';
+import { createSelection, EMPTY_SELECTION } from '@/core/view/selection';
 import { computeFilterPatch, getSelectableTaskIds } from '@/core/view/viewChanges';
 import type { SortKey, TaskFilter } from '@/types/view.types';
 

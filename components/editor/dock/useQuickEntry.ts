@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 
 import { addTask } from '@/core/edits/saveTask';
-import { EMPTY_SELECTION } from '@/core/gestures/selection';
 import { getRootIndices } from '@/core/outline/selection';
+import { EMPTY_SELECTION } from '@/core/view/selection';
 import { useApplyEdit } from '@/hooks/useApplyEdit';
 import { useProjectActions } from '@/hooks/useProjectActions';
 import { useRootNavigation } from '@/hooks/useRootNavigation';

@@ -1,9 +1,9 @@
 import Papa from 'papaparse';
 
 import { formatIsoDate } from '@/core/calendar/epochDay';
+import type { Job } from '@/core/job';
 import { getSubtreeIndices } from '@/core/outline/selection';
 import { getWbs } from '@/core/outline/tree';
-import type { Job } from '@/core/progress';
 import { getTaskResources } from '@/core/schedule/assignments';
 import { computeSchedule } from '@/core/schedule/computeSchedule';
 import { getPredecessors } from '@/core/schedule/predecessors';

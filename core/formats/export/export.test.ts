@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { parseIsoDate } from '@/core/calendar/epochDay';
-import { runJob } from '@/core/progress';
+import { runJob } from '@/core/job';
 import { computeSchedule } from '@/core/schedule/computeSchedule';
 import { listScheduledTasks } from '@/core/schedule/scheduledTask';
 import { generatePlan, PLAN_SHAPES } from '@/test/support/generatePlan';
@@ -24,7 +24,10 @@ const SPECIAL_NAMES = ['</svg><script>', '=SUM(A1)', 'Plan [v2] / ก่อส�
 
 const project = buildProject({
   tasks: [
-    { id: 'P', children: [{ id: 'A', durationDays: 2, people: ['Ann', 'Ben'], customInt: -4 }] },
+    {
+      id: 'P',
+      children: [{ id: 'A', durationDays: 2, resourceNames: ['Ann', 'Ben'], customInt: -4 }],
+    },
     { id: 'M', durationDays: 0, notes: 'Call, then sign' },
   ],
   links: [['A', 'M', 3]],
@@ -172,7 +175,7 @@ describe('MSPDI', () => {
 
   test('gives an assignment the completed and remaining work of its task', () => {
     const plan = buildProject({
-      tasks: [{ id: 'A', durationDays: 5, percentDone: 40, people: ['Ann'] }],
+      tasks: [{ id: 'A', durationDays: 5, percentDone: 40, resourceNames: ['Ann'] }],
     });
 
     const xml = runJob(formatMspdi(plan));

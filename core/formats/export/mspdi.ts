@@ -1,11 +1,10 @@
-import { scaleProgress, type Job } from '@/core/progress';
+import { mapInBatches, scaleProgress, type Job } from '@/core/job';
 import { getTaskResources } from '@/core/schedule/assignments';
 import { computeSchedule } from '@/core/schedule/computeSchedule';
 import { getScheduledTask } from '@/core/schedule/scheduledTask';
 import type { Project, Resource } from '@/types/project.types';
 import type { Schedule } from '@/types/schedule.types';
 
-import { mapInBatches } from '../mapInBatches';
 import { MSPDI_CUSTOM_FIELDS, MSPDI_MINUTES_PER_DAY } from '../mspdiCodes';
 import { CALENDAR_UID, renderCalendar, WORKDAY_END, WORKDAY_START } from './mspdiCalendar';
 import { buildAssignmentFields, renderTask } from './mspdiTask';

@@ -1,4 +1,4 @@
-import { scaleProgress, type Job } from '@/core/progress';
+import { scaleProgress, type Job } from '@/core/job';
 import type { ImportOptions, ImportResult, ImportSource } from '@/types/import.types';
 
 import { parseProjectArchive } from '../backupFile';

@@ -1,5 +1,4 @@
-import { mapInBatches } from '@/core/formats/mapInBatches';
-import type { Job } from '@/core/progress';
+import { mapInBatches, type Job } from '@/core/job';
 
 import { assertWithinLimit } from './importError';
 import { findParentsByLevel, type ImportPlan, type ImportRow } from './importPlan';

@@ -20,7 +20,7 @@ const MIXED_PLAN: ProjectSpec = {
   tasks: [
     { id: 'Paint', start: '2027-03-22', priority: 5 },
     { id: 'İZİN', start: '2027-02-22', priority: 2, percentDone: 40 },
-    { id: 'Wire', start: '2027-03-02', priority: 4, people: ['Ana'] },
+    { id: 'Wire', start: '2027-03-02', priority: 4, resourceNames: ['Ana'] },
     { id: 'Tile', start: '2027-03-09', percentDone: 100 },
   ],
 };

@@ -13,5 +13,5 @@ export const LINKED_PLAN: ProjectSpec = {
 
 export const GROUPED_PLAN: ProjectSpec = {
   ...LINKED_PLAN,
-  tasks: [{ id: 'P', children: [{ id: 'A', people: ['Ana'] }, { id: 'B' }] }, { id: 'C' }],
+  tasks: [{ id: 'P', children: [{ id: 'A', resourceNames: ['Ana'] }, { id: 'B' }] }, { id: 'C' }],
 };

@@ -10,9 +10,9 @@ import { readSavedDocument } from '@/test/support/storageFixtures';
 
 const PLAN: ProjectSpec = {
   tasks: [
-    { id: 'Plaster', durationDays: 5, people: ['Ana'] },
-    { id: 'Tile', start: '2027-03-04', durationDays: 2, people: ['Ana'] },
-    { id: 'Paint', start: '2027-03-08', people: ['Ana', 'Chen'] },
+    { id: 'Plaster', durationDays: 5, resourceNames: ['Ana'] },
+    { id: 'Tile', start: '2027-03-04', durationDays: 2, resourceNames: ['Ana'] },
+    { id: 'Paint', start: '2027-03-08', resourceNames: ['Ana', 'Chen'] },
   ],
 };
 const EMPTY_PROJECT = buildProject({ id: 'garden', title: 'Garden' });

@@ -9,7 +9,7 @@ import { enterText, pressButton, pressControl } from '@/test/support/screenActio
 
 const PLAN: ProjectSpec = {
   tasks: [
-    { id: 'Plaster', color: '#DC2626', people: ['Ana'] },
+    { id: 'Plaster', color: '#DC2626', resourceNames: ['Ana'] },
     { id: 'Paint', color: '#0284C7' },
     { id: 'Floor', children: [{ id: 'Tile' }] },
   ],

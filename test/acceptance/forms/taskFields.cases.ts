@@ -6,7 +6,7 @@ import { openPlanWithReader, openTaskEditor } from '@/test/support/formActions';
 import { buildProject, type ProjectSpec } from '@/test/support/projectBuilders';
 import { enterText, pressButton, pressControl } from '@/test/support/screenActions';
 
-const PLAN: ProjectSpec = { tasks: [{ id: 'Paint' }, { id: 'Plaster', people: ['Ana'] }] };
+const PLAN: ProjectSpec = { tasks: [{ id: 'Paint' }, { id: 'Plaster', resourceNames: ['Ana'] }] };
 
 describe('Task Editor fields', () => {
   test('saves the text, progress, priority and custom fields', async () => {

@@ -151,7 +151,7 @@ describe('links', () => {
 
 describe('appending', () => {
   const openProject = buildProject({
-    tasks: [{ id: 'Old', start: '2027-03-10', people: ['Ann'] }],
+    tasks: [{ id: 'Old', start: '2027-03-10', resourceNames: ['Ann'] }],
   });
 
   test('treats WBS codes as local to the file', async () => {

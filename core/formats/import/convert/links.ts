@@ -1,6 +1,6 @@
+import type { Job } from '@/core/job';
 import { LIMITS } from '@/core/limits';
 import { clamp } from '@/core/math';
-import type { Job } from '@/core/progress';
 import { computeSchedule } from '@/core/schedule/computeSchedule';
 import { dropLoopingLinks } from '@/core/schedule/loops';
 import type { ImportWarning } from '@/types/import.types';

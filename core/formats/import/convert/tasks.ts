@@ -1,9 +1,8 @@
 import { addWorkingDays, countWorkingDays, snapBackward } from '@/core/calendar/workCalendar';
 import { createTask } from '@/core/defaults';
-import { mapInBatches } from '@/core/formats/mapInBatches';
+import { mapInBatches, type Job } from '@/core/job';
 import { LIMITS } from '@/core/limits';
 import { clamp } from '@/core/math';
-import type { Job } from '@/core/progress';
 import { getTaskRange } from '@/core/schedule/scheduledTask';
 import { truncateText } from '@/core/text';
 import type { ImportWarning } from '@/types/import.types';

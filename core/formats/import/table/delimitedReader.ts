@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import type { Job } from '@/core/progress';
+import type { Job } from '@/core/job';
 
 import { ImportError } from '../importError';
 import { countHeaderFields, type HeaderMatcher } from './headerMatcher';

@@ -1,5 +1,4 @@
-import { mapInBatches } from '@/core/formats/mapInBatches';
-import type { Job } from '@/core/progress';
+import { mapInBatches, type Job } from '@/core/job';
 import type { ImportWarning } from '@/types/import.types';
 
 import { assertWithinLimit } from '../importError';

@@ -1,8 +1,7 @@
 import { BAR_PALETTE, DEFAULT_PRIORITY } from '@/core/defaults';
 import { LIST_SEPARATOR, splitList } from '@/core/formats/csvConventions';
-import { mapInBatches } from '@/core/formats/mapInBatches';
+import { mapInBatches, type Job } from '@/core/job';
 import { memoize } from '@/core/memoize';
-import type { Job } from '@/core/progress';
 import type { DateOrder, ImportField, ImportWarning } from '@/types/import.types';
 
 import type { ImportRow, OptionalTaskFields } from '../importPlan';

@@ -1,4 +1,4 @@
-import { runJob } from '@/core/progress';
+import { runJob } from '@/core/job';
 
 import { decideDateOrder } from './dateOrder';
 

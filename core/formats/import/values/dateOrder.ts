@@ -1,6 +1,5 @@
 import { getWeekday } from '@/core/calendar/epochDay';
-import { mapInBatches } from '@/core/formats/mapInBatches';
-import type { Job } from '@/core/progress';
+import { mapInBatches, type Job } from '@/core/job';
 import { DATE_ORDERS, type DateOrder, type DateOrderDecision } from '@/types/import.types';
 import type { DateFormat, EpochDay } from '@/types/project.types';
 

@@ -1,5 +1,5 @@
+import type { Job } from '@/core/job';
 import { clamp } from '@/core/math';
-import type { Job } from '@/core/progress';
 
 import { findElements, getAttribute, listElementNames, parseXml } from '../xml/xmlParser';
 

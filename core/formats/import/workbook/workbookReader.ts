@@ -1,4 +1,4 @@
-import { scaleProgress, type Job } from '@/core/progress';
+import { scaleProgress, type Job } from '@/core/job';
 
 import { ImportError } from '../importError';
 import type { Table } from '../table/table';

@@ -1,5 +1,5 @@
 import { formatIsoDate, toEpochDay } from '@/core/calendar/epochDay';
-import type { Job } from '@/core/progress';
+import type { Job } from '@/core/job';
 import { normalizeNewlines } from '@/core/text';
 
 import { ImportError } from '../importError';

@@ -1,6 +1,6 @@
 import { Unzip, UnzipInflate, type UnzipFile } from 'fflate';
 
-import type { Job } from '@/core/progress';
+import type { Job } from '@/core/job';
 
 import { decodeText } from '../encodings';
 import { assertWithinLimit, ImportError } from '../importError';

@@ -1,7 +1,6 @@
 import { computeEndDate, createWorkCalendar } from '@/core/calendar/workCalendar';
 import { BAR_PALETTE, DEFAULT_PRIORITY } from '@/core/defaults';
-import { mapInBatches } from '@/core/formats/mapInBatches';
-import { scaleProgress, type Job } from '@/core/progress';
+import { mapInBatches, scaleProgress, type Job } from '@/core/job';
 import { normalizeNewlines } from '@/core/text';
 import type { LinkType, UnsupportedFeature } from '@/types/import.types';
 import type { DateRange } from '@/types/project.types';

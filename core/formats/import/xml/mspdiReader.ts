@@ -1,5 +1,5 @@
 import { MSPDI_MINUTES_PER_DAY } from '@/core/formats/mspdiCodes';
-import type { Job } from '@/core/progress';
+import type { Job } from '@/core/job';
 import type { UnsupportedFeature } from '@/types/import.types';
 
 import { assertWithinLimit, ImportError } from '../importError';

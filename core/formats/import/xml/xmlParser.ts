@@ -1,6 +1,6 @@
 import { decode, Parser } from 'saxen';
 
-import type { Job } from '@/core/progress';
+import type { Job } from '@/core/job';
 
 import { ImportError } from '../importError';
 

@@ -1,4 +1,4 @@
-import { runJob, scaleProgress } from './progress';
+import { runJob, scaleProgress } from './job';
 
 function* createJob() {
   yield 0;
