@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { PDF_SERVER_PORT } from '@/dev/ports';
+import { getPdfServerPort } from '@/dev/ports';
 import { tapButton } from '@/test/e2e/support/preview';
 
 import { type AppDriver, test } from './sceneTest';
@@ -37,8 +37,9 @@ test('import and export', async ({ app, page }) => {
   await app.tapButtons('editor.commands.menu', 'common.export', 'exporting.paper');
   await app.captureScreen('export-paper');
   await app.tapLabel('common.done');
+  const pdfServerPort = getPdfServerPort(Number(new URL(page.url()).port));
   // An unanswered request keeps the progress sheet open.
-  await page.route(`http://127.0.0.1:${PDF_SERVER_PORT}/`, () => {});
+  await page.route(`http://127.0.0.1:${pdfServerPort}/`, () => {});
   await tapButton(page, app.t('exporting.shareFormat', { formatName: 'PDF' }));
   await app.captureScreen('export-progress');
   await app.tapLabel('common.cancel');
