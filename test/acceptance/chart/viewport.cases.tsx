@@ -11,6 +11,7 @@ import {
   getRowPoint,
   getScrollOffset,
   INCLUDE_HIDDEN,
+  performAccessibilityAction,
   pinchChart,
   queryRow,
   tapPoint,
@@ -50,6 +51,15 @@ describe('scrolling and zooming', () => {
     expect(queryRow('Step 1')).toBeNull();
     expect(getRow('Step 101')).toBeOnTheScreen();
     expect(queryRow('Step 200')).toBeNull();
+  });
+
+  test('an edit updates a mounted row below the viewport', async () => {
+    await renderChart({ ...MANY_TASKS, links: [['Step 1', 'Step 24']] });
+    await resizeCanvas(488);
+
+    await performAccessibilityAction(getRow('Step 1'), 'moveLater');
+
+    expect(getRow('Step 24')).toHaveAccessibleName(/3 Mar 2027/);
   });
 
   test('a pinch keeps the date between the fingers in place', async () => {
