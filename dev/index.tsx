@@ -10,7 +10,6 @@ import { FULL_WIDTH_PARAMETER, PhoneFrame } from './PhoneFrame';
 import { addSampleProjects } from './samples/sampleProjects';
 import { createBrowserServices } from './standIns/createBrowserServices';
 import { discardRetargetedMouseEvents } from './touchEvents';
-import { installWheelScrolling } from './wheelEvents';
 
 const DESKTOP_MEDIA_QUERY = '(pointer: fine) and (min-width: 700px)';
 
@@ -21,7 +20,6 @@ async function startPreview(): Promise<void> {
     return;
   }
   if (!parameters.has('uncomposited')) compositeScrollLayers();
-  installWheelScrolling();
   discardRetargetedMouseEvents();
   const services = await createBrowserServices();
   if (parameters.has('sample')) addSampleProjects(services);

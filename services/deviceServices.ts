@@ -14,6 +14,7 @@ import { printingService } from './printing.service';
 import { createSharingService } from './sharing.service';
 import { ShortcutListener } from './shortcutListener.service';
 import { systemUiService } from './systemUi.service';
+import { WheelListener } from './wheelListener.service';
 
 export const deviceServices: Services = {
   fileStorage: fileStorageService,
@@ -30,4 +31,5 @@ export const deviceServices: Services = {
   createId: randomUUID,
   HtmlPreview,
   ShortcutListener,
+  WheelListener,
 };

@@ -61,6 +61,17 @@ export interface ShortcutListenerProps {
   readonly onShortcut: (event: ShortcutEvent) => void;
 }
 
+/** In points. `x` is relative to the parent view; a positive delta scrolls right or down. */
+export interface WheelScrollEvent {
+  readonly x: number;
+  readonly deltaX: number;
+  readonly deltaY: number;
+}
+
+export interface WheelListenerProps {
+  readonly onWheelScroll: (event: WheelScrollEvent) => void;
+}
+
 export interface HapticsService {
   readonly playSelection: () => void;
   readonly playImpact: () => void;
@@ -105,4 +116,6 @@ export interface Services {
   readonly createId: IdGenerator;
   readonly HtmlPreview: ComponentType<HtmlPreviewProps>;
   readonly ShortcutListener: ComponentType<ShortcutListenerProps>;
+  /** Reports the mouse wheel over its parent view. */
+  readonly WheelListener: ComponentType<WheelListenerProps>;
 }

@@ -30,6 +30,7 @@ import { AfterFirstFrame } from './AfterFirstFrame';
 import { ChartPanes } from './ChartPanes';
 import { DragTooltip } from './DragTooltip';
 import { ScrollIndicators } from './ScrollIndicators';
+import { WheelScroller } from './WheelScroller';
 
 interface GanttCanvasProps {
   readonly ref?: Ref<GanttCanvasHandle>;
@@ -95,6 +96,7 @@ export function GanttCanvas({
   return (
     <ChartSceneContext value={{ scene, committedScene }}>
       <View testID="gantt-canvas" style={styles.canvas} onLayout={handleLayout}>
+        <WheelScroller viewport={viewport} />
         <GestureDetector gesture={gesture}>
           <View collapsable={false} style={styles.panes}>
             <ChartPanes

@@ -13,6 +13,7 @@ import { browserImageEncoder } from './browserImageEncoder';
 import { browserPrinting } from './browserPrinting';
 import { browserExportCache, browserSharing } from './browserSharing';
 import { BrowserShortcutListener } from './BrowserShortcutListener';
+import { BrowserWheelListener } from './BrowserWheelListener';
 import { createBrowserFileStorage } from './createBrowserFileStorage';
 
 const browserHaptics: HapticsService = {
@@ -55,5 +56,6 @@ export async function createBrowserServices(): Promise<Services> {
     createId: () => crypto.randomUUID(),
     HtmlPreview: BrowserHtmlPreview,
     ShortcutListener: BrowserShortcutListener,
+    WheelListener: BrowserWheelListener,
   };
 }

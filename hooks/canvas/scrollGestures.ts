@@ -29,7 +29,7 @@ import { getPosition, offsetPosition, setPosition, type Viewport } from './useVi
 /** A pinch stretches the rendered chart by up to this ratio before React renders it again. */
 const MAX_STRETCH_RATIO = 1.08;
 
-function scrollWithPointer(viewport: Viewport, mode: PanMode, change: Point): void {
+export function scrollWithPointer(viewport: Viewport, mode: PanMode, change: Point): void {
   'worklet';
   const { tableOffset, metrics } = viewport;
   offsetPosition(viewport, mode === 'timeline' ? -change.x : 0, -change.y);

@@ -16,6 +16,7 @@ import {
 } from './createFakeSharing';
 import { createFakeStorageServices } from './createFakeStorageServices';
 import { FakeHtmlPreview } from './FakeHtmlPreview';
+import { FakeWheelListener } from './FakeWheelListener';
 
 export interface FakeServices extends Services {
   readonly fileStorage: FakeFileStorage;
@@ -49,6 +50,7 @@ export function createFakeServices(): FakeServices {
     systemUi: { hideSplashScreen: jest.fn(), applyTheme: jest.fn() },
     HtmlPreview: FakeHtmlPreview,
     ShortcutListener: keyboard.ShortcutListener,
+    WheelListener: FakeWheelListener,
     keyboard,
   };
 }

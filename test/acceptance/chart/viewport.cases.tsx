@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Path } from 'react-native-svg';
 
 import { PathSurface } from '@/components/timeline/PathSurface';
@@ -41,6 +41,19 @@ describe('scrolling and zooming', () => {
     await dragPoint(EMPTY_POINT, { ...EMPTY_POINT, y: 400 }, { velocityY: -2000 });
 
     expect(getScrollOffset().y).toBeGreaterThan(400);
+  });
+
+  test('the mouse wheel scrolls by its delta', async () => {
+    await renderChart(MANY_TASKS);
+
+    fireEvent(screen.getByTestId('wheel-listener'), 'wheelScroll', {
+      x: 300,
+      deltaX: 0,
+      deltaY: 128,
+    });
+    await advanceTime();
+
+    expect(getScrollOffset().y).toBe(128);
   });
 
   test('mounts only the rows near the viewport', async () => {
