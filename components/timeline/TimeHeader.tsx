@@ -39,14 +39,20 @@ const LOWER_TIER_TOP = 24;
 const MIN_LABEL_WIDTH = 15;
 const MAX_PILL_WIDTH = 24;
 const TODAY_DOT_SIZE = 7;
+const LABEL_FADE_DISTANCE = HEADER_LABEL_PADDING;
 
-/** The label slides within its period, so that it stays in view until the next one pushes it out. */
+/** The label slides within its period, and fades out before the edge of the timeline clips it. */
 function UpperCell({ cell, dayWidth, leftDay }: UpperCellProps): ReactNode {
   const styles = useThemedStyles(createStyles);
   const { startDay, x, width, label, detail } = cell;
   const maxOffset = Math.max(width - measureUpperCell(cell) - 2 * HEADER_LABEL_PADDING, 0);
-  const offset = useDerivedValue(() => clamp((leftDay.get() - startDay) * dayWidth, 0, maxOffset));
-  const stickyStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const offset = useDerivedValue(() =>
+    clamp((leftDay.get() - startDay) * dayWidth, 0, maxOffset + LABEL_FADE_DISTANCE),
+  );
+  const stickyStyle = useAnimatedStyle(() => ({
+    opacity: 1 - Math.max(offset.get() - maxOffset, 0) / LABEL_FADE_DISTANCE,
+    transform: [{ translateX: Math.min(offset.get(), maxOffset) }],
+  }));
   return (
     <>
       <View style={[styles.periodLine, { left: x }]} />
