@@ -19,7 +19,7 @@ async function startPreview(): Promise<void> {
     registerRootComponent(PhoneFrame);
     return;
   }
-  if (!parameters.has('uncomposited')) compositeScrollLayers();
+  if (parameters.has('composited')) compositeScrollLayers();
   discardRetargetedMouseEvents();
   const services = await createBrowserServices();
   if (parameters.has('sample')) addSampleProjects(services);
