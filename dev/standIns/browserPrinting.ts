@@ -1,8 +1,6 @@
 import { getPdfServerPort } from '@/dev/ports';
 import type { PrintingService } from '@/types/export.types';
 
-const PRINT_FRAME_ID = 'print-frame';
-
 /** A page cannot make a vector PDF itself, so `dev/scripts/pdfServer.ts` renders it. */
 export const browserPrinting: PrintingService = {
   renderPdf: async (request) => {
@@ -13,14 +11,9 @@ export const browserPrinting: PrintingService = {
     if (!response.ok) throw new Error(`The PDF server responded with status ${response.status}.`);
     return new Uint8Array(await response.arrayBuffer());
   },
-  printPdf: (uri) => {
-    document.getElementById(PRINT_FRAME_ID)?.remove();
-    const frame = document.createElement('iframe');
-    frame.id = PRINT_FRAME_ID;
-    frame.hidden = true;
-    frame.src = uri;
-    frame.onload = () => frame.contentWindow?.print();
-    document.body.append(frame);
-    return Promise.resolve();
-  },
+  // Opens the browser's PDF viewer: `print()` on a PDF iframe crashes the tab in headless Chromium.
+  printPdf: (uri) =>
+    window.open(uri)
+      ? Promise.resolve()
+      : Promise.reject(new Error(`The browser blocked window.open for ${uri}.`)),
 };

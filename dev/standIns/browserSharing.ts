@@ -6,7 +6,7 @@ const fileNameByUrl = new Map<string, string>();
 export const browserExportCache: ExportCache = {
   writeFile: (fileName, content) => {
     const blobPart = typeof content === 'string' ? content : new Uint8Array(content);
-    // The print frame shows a blob as a PDF only if it has that type.
+    // The browser shows a blob as a PDF only if it has that type.
     const type = fileName.endsWith('.pdf') ? 'application/pdf' : '';
     const url = URL.createObjectURL(new Blob([blobPart], { type }));
     fileNameByUrl.set(url, fileName);

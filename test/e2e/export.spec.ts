@@ -90,3 +90,12 @@ test('keeps names as text in the PDF and in its file name', async ({ page }) => 
   for (const name of names) expect(text).toContain(name);
   expect(fileName).toMatch(/^Plan[^[]+v2[^/]+ก่อสร้าง 2027-03-01\.pdf$/);
 });
+
+test('opens the printout in a new tab of the preview', async ({ page }) => {
+  await openEditor(page, buildProject({ tasks: [{ id: 'A' }] }));
+  await tapButton(page, 'Export');
+
+  const [popup] = await Promise.all([page.waitForEvent('popup'), tapButton(page, 'Print')]);
+
+  await expect.poll(() => popup.url()).toMatch(/^blob:/);
+});
