@@ -14,12 +14,17 @@ const FIT_TOLERANCE = 8;
 /** The fraction of the width that the days keep when labels and annotations are very wide. */
 const MIN_TIMELINE_FRACTION = 0.25;
 
-/** Returns the exported rows. The whole chart includes empty rows for annotations below the last. */
+/** Returns the exported rows. Empty rows for annotations below the last task are exported with it. */
 export function getExportedRows(scene: ChartScene, range: VisibleRange | null): VerticalSpan {
   const rowHeight = getRowHeight(scene);
   const rowCount = Math.ceil(getContentHeight(scene) / rowHeight);
   const firstRowIndex = clamp(range?.firstRowIndex ?? 0, 0, rowCount - 1);
-  const lastRowIndex = clamp(range?.lastRowIndex ?? rowCount, firstRowIndex, rowCount - 1);
+  const includesLastTask = range === null || range.lastRowIndex >= scene.rows.items.length - 1;
+  const lastRowIndex = clamp(
+    includesLastTask ? rowCount : range.lastRowIndex,
+    firstRowIndex,
+    rowCount - 1,
+  );
   return { y: firstRowIndex * rowHeight, height: (lastRowIndex - firstRowIndex + 1) * rowHeight };
 }
 
