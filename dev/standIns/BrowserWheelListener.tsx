@@ -6,17 +6,19 @@ export function BrowserWheelListener({ onWheelScroll }: WheelListenerProps): Rea
   const markerRef = useRef<HTMLDivElement>(null);
 
   useEffect(() => {
-    function handleWheel(this: HTMLElement, event: WheelEvent): void {
+    const parent = markerRef.current?.parentElement;
+    if (!parent) return;
+
+    const handleWheel = (event: WheelEvent): void => {
       event.preventDefault();
       // Gesture Handler's web version would also turn a trackpad event into a pan.
       event.stopPropagation();
       const { clientX, deltaX, deltaY } = event;
-      onWheelScroll({ x: clientX - this.getBoundingClientRect().left, deltaX, deltaY });
-    }
+      onWheelScroll({ x: clientX - parent.getBoundingClientRect().left, deltaX, deltaY });
+    };
 
-    const parent = markerRef.current?.parentElement;
-    parent?.addEventListener('wheel', handleWheel, { capture: true, passive: false });
-    return () => parent?.removeEventListener('wheel', handleWheel, { capture: true });
+    parent.addEventListener('wheel', handleWheel, { capture: true, passive: false });
+    return () => parent.removeEventListener('wheel', handleWheel, { capture: true });
   }, [onWheelScroll]);
 
   return <div ref={markerRef} hidden />;
