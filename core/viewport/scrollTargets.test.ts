@@ -30,6 +30,15 @@ describe('getInitialPosition', () => {
     expect(getPosition(ORIGIN_DAY + 100).top).toBe(19 * 44);
   });
 
+  test('leaves space for a left label before the start', () => {
+    const scene = buildScene(
+      { ...project, leftLabelField: 'start' },
+      { today: ORIGIN_DAY - 30, dayWidth: 10 },
+    );
+
+    expect(getInitialPosition(scene, PHONE_METRICS).leftDay).toBe(ORIGIN_DAY - 7.2);
+  });
+
   test.each([-30, 2, 400])('shows the start if today is %i days from it', (dayOffset) => {
     expect(getPosition(ORIGIN_DAY + dayOffset)).toMatchObject({
       leftDay: ORIGIN_DAY - 1.6,

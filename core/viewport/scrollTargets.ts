@@ -10,6 +10,7 @@ import { getTaskRange } from '@/core/schedule/scheduledTask';
 import type { ScrollPosition, ViewportMetrics } from '@/types/canvas.types';
 import type { AnnotationLayout, ChartScene, Rect } from '@/types/chart.types';
 import type { DateRange, EpochDay } from '@/types/project.types';
+import type { Schedule } from '@/types/schedule.types';
 import type { VisibleRange, VisibleRow } from '@/types/view.types';
 
 import { clampPosition, getVisibleRect, zoomPosition } from './scrollLimits';
@@ -17,8 +18,8 @@ import { clampPosition, getVisibleRect, zoomPosition } from './scrollLimits';
 /** The fraction of the timeline that lies before today. */
 const TODAY_POSITION_RATIO = 0.4;
 const START_MARGIN = 16;
-/** Space for a short label after the last bar. */
-const END_MARGIN = 56;
+/** Space for a short label beside the first or the last bar. */
+const LABEL_MARGIN = 56;
 const MIN_FIT_WIDTH = 60;
 /** Space for the resize handle of an annotation and for the bar at the tip of its pointer. */
 const ANNOTATION_MARGIN = 24;
@@ -71,11 +72,17 @@ export function getTodayPosition(
   return moveToOccupiedRows(scene, { leftDay, top, dayWidth }, metrics);
 }
 
+/** Returns the `leftDay` that shows the earliest bar with its left label. */
+function getStartLeftDay({ project, range }: Schedule, dayWidth: number): number {
+  const labelMargin = project.leftLabelField === 'none' ? 0 : LABEL_MARGIN;
+  return range.start - (START_MARGIN + labelMargin) / dayWidth;
+}
+
 /** A project opens at today, or at its start if today lies outside it or near its start. */
 export function getInitialPosition(scene: ChartScene, metrics: ViewportMetrics): ScrollPosition {
   const { today, dayWidth } = scene;
   const { start, end } = scene.schedule.range;
-  const startPosition = { leftDay: start - START_MARGIN / dayWidth, top: 0, dayWidth };
+  const startPosition = { leftDay: getStartLeftDay(scene.schedule, dayWidth), top: 0, dayWidth };
   const isFullyVisible = (end + 1 - startPosition.leftDay) * dayWidth <= metrics.timelineWidth;
   if (today < start || today > end || isFullyVisible) return startPosition;
   const todayPosition = getTodayPosition(scene, 0, metrics);
@@ -83,7 +90,7 @@ export function getInitialPosition(scene: ChartScene, metrics: ViewportMetrics):
 }
 
 export function getFitPosition(dates: DateRange, timelineWidth: number): ScrollPosition {
-  const availableWidth = Math.max(timelineWidth - START_MARGIN - END_MARGIN, MIN_FIT_WIDTH);
+  const availableWidth = Math.max(timelineWidth - START_MARGIN - LABEL_MARGIN, MIN_FIT_WIDTH);
   const dayCount = dates.end - dates.start + 1;
   const dayWidth = clamp(availableWidth / dayCount, MIN_DAY_WIDTH, MAX_DAY_WIDTH);
   return { leftDay: dates.start - START_MARGIN / dayWidth, top: 0, dayWidth };
@@ -99,7 +106,7 @@ export function getPresetZoomPosition(
   const todayX = (today + 0.5 - position.leftDay) * position.dayWidth;
   const isTodayVisible = todayX >= 0 && todayX <= timelineWidth;
   const zoomed = zoomPosition(position, dayWidth, isTodayVisible ? todayX : 0);
-  const startLeftDay = schedule.range.start - START_MARGIN / zoomed.dayWidth;
+  const startLeftDay = getStartLeftDay(schedule, zoomed.dayWidth);
   return { ...zoomed, leftDay: Math.max(zoomed.leftDay, startLeftDay) };
 }
 
