@@ -124,7 +124,7 @@ export function getRevealPosition(
   const top = clamp(position.top, rowTop + ROW_HEIGHT + rowMargin - height, rowTop - rowMargin);
 
   const startX = (start - leftDay) * dayWidth;
-  const isStartVisible = startX >= 0 && startX <= width - END_MARGIN;
+  const isStartVisible = startX >= 0 && startX <= width - LABEL_MARGIN;
   // A bar just past the right edge stops in the middle, so the bars before it stay in view.
   const isNearRightEdge = startX > 0 && startX < 2 * width;
   const revealedX = isNearRightEdge ? width / 2 : 2 * START_MARGIN;
