@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const SOURCE_PATTERN = '\\.[jt]sx?$';
 
 // Packages that publish ES modules or untranspiled source, by name prefix.
@@ -44,4 +46,6 @@ function createPlatformProject(platform) {
 module.exports = {
   projects: [unitProject, createPlatformProject('ios'), createPlatformProject('android')],
   testTimeout: 120_000,
+  // The default leaves one core idle, and a screen suite needs over 1 GB per worker.
+  maxWorkers: Math.min(availableParallelism(), 4),
 };
