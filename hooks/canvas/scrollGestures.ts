@@ -1,9 +1,4 @@
-import {
-  Gesture,
-  PointerType,
-  type PanGesture,
-  type PinchGesture,
-} from 'react-native-gesture-handler';
+import { Gesture, type PanGesture, type PinchGesture } from 'react-native-gesture-handler';
 import {
   cancelAnimation,
   Easing,
@@ -103,7 +98,7 @@ export function createPanGesture(
       const mode = choosePanMode({
         touch,
         movement: { x: event.x - touch.canvasPoint.x, y: event.y - touch.canvasPoint.y },
-        isSinglePointer: event.numberOfPointers === 1 && event.pointerType !== PointerType.OTHER,
+        isSinglePointer: event.numberOfPointers === 1,
         isAfterLongPress: state.isAfterLongPress.get(),
         canScrollTable: viewport.metrics.get().maxTableOffset > 0,
       });
@@ -120,11 +115,9 @@ export function createPanGesture(
       if (mode === 'drag') moveDrag(event);
       else scrollWithPointer(viewport, mode, { x: event.changeX, y: event.changeY });
     })
-    .onEnd(({ velocityX, velocityY, pointerType }, isCompleted) => {
-      // A mouse wheel reports the pointer type `OTHER` and has no momentum.
-      const hasMomentum = isCompleted && pointerType !== PointerType.OTHER;
+    .onEnd(({ velocityX, velocityY }, isCompleted) => {
       if (state.panMode.get() === 'drag') endDrag(isCompleted);
-      else if (hasMomentum) startFling(viewport, state, { x: velocityX, y: velocityY });
+      else if (isCompleted) startFling(viewport, state, { x: velocityX, y: velocityY });
     })
     .onFinalize(() => state.isAfterLongPress.set(false));
 }
