@@ -1,10 +1,11 @@
-import isDeepEqual from 'fast-deep-equal';
 import { useState } from 'react';
+
+import { reuseIfEqual } from '@/core/edits/equality';
 
 function createValueCache<Value>(initialValue: Value): (value: Value) => Value {
   let cachedValue = initialValue;
   return (value) => {
-    if (!isDeepEqual(cachedValue, value)) cachedValue = value;
+    cachedValue = reuseIfEqual(cachedValue, value);
     return cachedValue;
   };
 }
