@@ -6,7 +6,7 @@ import { useRootNavigation } from './useRootNavigation';
 /** Returns a function that shows a project in the editor, from where Back leads to the tabs. */
 export function useOpenEditor(): (projectId: string) => void {
   const navigation = useRootNavigation();
-  const { openProject, closeProject } = useProjectActions();
+  const { closeProject } = useProjectActions();
 
   return (projectId) => {
     const { type, index } = navigation.getState();
@@ -15,6 +15,6 @@ export function useOpenEditor(): (projectId: string) => void {
     if (isAboveTabs) navigation.dispatch(StackActions.popToTop());
     // The Resources tab may have left this project open, with an undo history.
     closeProject();
-    if (openProject(projectId)) navigation.navigate('Editor');
+    navigation.navigate('Editor', { projectId });
   };
 }

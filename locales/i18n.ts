@@ -26,5 +26,8 @@ export const getI18n = memoize((language: LanguageCode): i18n => {
     // React renders strings as text, and the markup writers escape their own input.
     interpolation: { escapeValue: false },
   });
+  // The built-in format creates and retains an `Intl.NumberFormat` for each distinct value.
+  const numberFormat = new Intl.NumberFormat(language);
+  instance.services.formatter?.add('number', (value: number) => numberFormat.format(value));
   return instance;
 });

@@ -15,7 +15,8 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  Editor: { focusTaskId?: string } | undefined;
+  /** Without `projectId`, the editor shows the project that is already open. */
+  Editor: { projectId?: string; focusTaskId?: string };
   TaskEditor:
     | { taskId: string }
     | {

@@ -1,19 +1,21 @@
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ChartSkeleton } from '@/components/editor/ChartSkeleton';
 import { CommandContext } from '@/components/editor/commands/CommandContext';
 import { EditorShortcuts } from '@/components/editor/commands/EditorShortcuts';
 import { useCommandExecutor } from '@/components/editor/commands/useCommandExecutor';
 import { GestureHint } from '@/components/editor/dock/GestureHint';
 import { QuickEntry } from '@/components/editor/dock/QuickEntry';
-import { ToolDock } from '@/components/editor/dock/ToolDock';
+import { ToolDock, ToolDockSkeleton } from '@/components/editor/dock/ToolDock';
 import { useQuickEntry } from '@/components/editor/dock/useQuickEntry';
 import { EditorBackHandler } from '@/components/editor/EditorBackHandler';
 import { EditorChart } from '@/components/editor/EditorChart';
 import { EditorHeader } from '@/components/editor/header/EditorHeader';
 import { OverdueBanner } from '@/components/editor/header/OverdueBanner';
 import { useEditorExit } from '@/components/editor/useEditorExit';
+import { useProjectLoader } from '@/components/editor/useProjectLoader';
 import { useRevealTasks } from '@/components/editor/useRevealTasks';
 import { KeyboardAvoider } from '@/components/layout/KeyboardAvoider';
 import { createSelection } from '@/core/view/selection';
@@ -34,7 +36,10 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>): Reac
     revealTasks,
     openQuickEntry: quickEntry.openEntry,
   });
-  const focusTaskId = route.params?.focusTaskId;
+  const { projectId, focusTaskId } = route.params;
+  const isLoaded = useProjectLoader(projectId);
+  // The controls follow in a background render, so that they do not delay the chart.
+  const hasControls = useDeferredValue(isLoaded, false);
   const isTyping = quickEntry.isOpen;
   const sideInsets = { paddingLeft: left, paddingRight: right };
 
@@ -55,18 +60,31 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>): Reac
       <KeyboardAvoider style={styles.screen}>
         <View style={[styles.header, sideInsets, { paddingTop: top }]}>
           <EditorHeader
+            hasControls={hasControls}
             isTyping={isTyping}
             onZoom={(dayWidth) => canvasRef.current?.zoomTo(dayWidth)}
           />
         </View>
         <View style={[styles.body, sideInsets]}>
-          <OverdueBanner isHidden={isTyping} />
-          <EditorChart canvasRef={canvasRef} isTyping={isTyping} />
-          <GestureHint isHidden={isTyping} />
+          {isLoaded ? (
+            <>
+              <OverdueBanner isHidden={isTyping} />
+              <EditorChart canvasRef={canvasRef} isTyping={isTyping} />
+              <GestureHint isHidden={isTyping} />
+            </>
+          ) : (
+            <ChartSkeleton />
+          )}
         </View>
-        {isTyping ? <QuickEntry controller={quickEntry} /> : <ToolDock />}
-        <EditorShortcuts isTyping={isTyping} />
-        <EditorBackHandler quickEntry={quickEntry} />
+        {hasControls ? (
+          <>
+            {isTyping ? <QuickEntry controller={quickEntry} /> : <ToolDock />}
+            <EditorShortcuts isTyping={isTyping} />
+            <EditorBackHandler quickEntry={quickEntry} />
+          </>
+        ) : (
+          <ToolDockSkeleton />
+        )}
       </KeyboardAvoider>
     </CommandContext>
   );

@@ -68,7 +68,7 @@ export function LibraryScreen(): ReactNode {
     <TabScreen
       title={t('library.title')}
       subtitle={
-        isLoading ? t('library.loading') : t('library.projectCount', { count: entries.length })
+        isLoading ? t('common.loading') : t('library.projectCount', { count: entries.length })
       }
       isFullWidth
       action={

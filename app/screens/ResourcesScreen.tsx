@@ -11,8 +11,8 @@ import { WorkloadList } from '@/components/resources/WorkloadList';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Skeleton } from '@/components/ui/Skeleton';
-import { RADIUS } from '@/constants/theme';
+import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import { RADIUS, SPACING } from '@/constants/theme';
 import { useOpenProject } from '@/hooks/useOpenProject';
 import { useProjectActions } from '@/hooks/useProjectActions';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
@@ -36,11 +36,13 @@ export function ResourcesScreen(): ReactNode {
     <TabScreen title={t('common.tabs.resources')}>
       <ScrollBody>
         {picker}
-        {status === 'loading' &&
-          isFocused &&
-          Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
-            <Skeleton key={index} style={styles.skeletonCard} />
-          ))}
+        {status === 'loading' && isFocused && (
+          <Skeleton style={styles.skeleton}>
+            {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
+              <SkeletonBlock key={index} style={styles.skeletonCard} />
+            ))}
+          </Skeleton>
+        )}
         {status === 'noProject' && (
           <Card>
             <EmptyState
@@ -75,4 +77,7 @@ function OpenProjectResources({ picker }: { readonly picker: ReactNode }): React
   );
 }
 
-const styles = StyleSheet.create({ skeletonCard: { height: 84, borderRadius: RADIUS.card } });
+const styles = StyleSheet.create({
+  skeleton: { gap: SPACING.lg },
+  skeletonCard: { height: 84, borderRadius: RADIUS.card },
+});

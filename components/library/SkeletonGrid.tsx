@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import { SPACING } from '@/constants/theme';
 
 import { THUMBNAIL_ASPECT_RATIO } from './ChartBackdrop';
@@ -15,9 +14,8 @@ interface SkeletonGridProps {
 }
 
 export function SkeletonGrid({ rowCount, columnCount }: SkeletonGridProps): ReactNode {
-  const { t } = useTranslation();
   return (
-    <View accessible aria-busy aria-label={t('library.loading')} style={styles.grid}>
+    <Skeleton style={styles.grid}>
       {Array.from({ length: rowCount }, (_row, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {Array.from({ length: columnCount }, (_column, columnIndex) => (
@@ -25,19 +23,19 @@ export function SkeletonGrid({ rowCount, columnCount }: SkeletonGridProps): Reac
           ))}
         </View>
       ))}
-    </View>
+    </Skeleton>
   );
 }
 
 function SkeletonCard(): ReactNode {
   return (
     <Card style={styles.card}>
-      <Skeleton style={styles.preview} />
+      <SkeletonBlock style={styles.preview} />
       <View style={styles.details}>
-        <Skeleton style={styles.title} />
-        <Skeleton style={styles.caption} />
-        <Skeleton style={styles.progress} />
-        <Skeleton style={styles.caption} />
+        <SkeletonBlock style={styles.title} />
+        <SkeletonBlock style={styles.caption} />
+        <SkeletonBlock style={styles.progress} />
+        <SkeletonBlock style={styles.caption} />
       </View>
     </Card>
   );

@@ -7,6 +7,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
+import { AfterFirstFrame } from '@/components/timeline/AfterFirstFrame';
 import { BandList } from '@/components/timeline/BandList';
 import { RowLayer, TableLayer } from '@/components/timeline/ScrollLayers';
 import { ROW_HEIGHT } from '@/core/chart/metrics';
@@ -56,7 +57,7 @@ export function OutlinePane({
   const { scene } = useChartScenes();
   const styles = useThemedStyles(createStyles);
   const accessibility = useRowAccessibility(scene.formatter, pressHandlers);
-  const { width, tableWidth, scrollingColumns, maxTableOffset } = layout;
+  const { width, leadingColumns, tableWidth, scrollingColumns, maxTableOffset } = layout;
   if (width === 0) return null;
 
   return (
@@ -64,8 +65,11 @@ export function OutlinePane({
       <OutlineHeader viewport={viewport} layout={layout} />
       <View style={styles.body}>
         <RowLayer viewport={viewport} height={scene.rows.items.length * ROW_HEIGHT}>
-          <PressHighlight pressedRow={pressedRow} />
+          <AfterFirstFrame>
+            <PressHighlight pressedRow={pressedRow} />
+          </AfterFirstFrame>
           <BandList
+            showsDates={leadingColumns.length > 0}
             renderBand={(y) => (
               <RowBand y={y} layout={layout} selection={selection} accessibility={accessibility} />
             )}

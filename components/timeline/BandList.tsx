@@ -5,26 +5,31 @@ import { useChartWindow } from '@/hooks/canvas/useChartWindow';
 
 import { SceneBoundary } from './SceneBoundary';
 
+type BandRenderer = (y: number) => ReactNode;
+
 interface BandListProps {
-  readonly renderBand: (y: number) => ReactNode;
+  /** If false, a date edit updates even the visible bands in the background. */
+  readonly showsDates?: boolean;
+  readonly renderBand: BandRenderer;
 }
 
-interface BandProps extends BandListProps {
+interface BandProps {
   readonly y: number;
-  readonly isVisible: boolean;
+  readonly isUrgent: boolean;
+  readonly renderBand: BandRenderer;
 }
 
 /** React Compiler does not memoize the items of a list, so scrolling would render every band. */
-const Band = memo(function Band({ y, isVisible, renderBand }: BandProps): ReactNode {
+const Band = memo(function Band({ y, isUrgent, renderBand }: BandProps): ReactNode {
   const content = renderBand(y);
-  return <SceneBoundary isVisible={isVisible}>{content}</SceneBoundary>;
+  return <SceneBoundary isUrgent={isUrgent}>{content}</SceneBoundary>;
 });
 
 /** Renders each band of `window`. An entering band recycles the views of the one that leaves. */
-export function BandList({ renderBand }: BandListProps): ReactNode {
+export function BandList({ showsDates = true, renderBand }: BandListProps): ReactNode {
   const { window, visibleWindow } = useChartWindow();
-  const visibleTops = listBandTops(visibleWindow);
+  const urgentTops = showsDates ? listBandTops(visibleWindow) : [];
   return listBandTops(window).map((y, slotIndex) => (
-    <Band key={slotIndex} y={y} isVisible={visibleTops.includes(y)} renderBand={renderBand} />
+    <Band key={slotIndex} y={y} isUrgent={urgentTops.includes(y)} renderBand={renderBand} />
   ));
 }

@@ -17,6 +17,8 @@ import type {
 import { AfterFirstFrame } from './AfterFirstFrame';
 import { ChartAccessibility } from './ChartAccessibility';
 import { ChartWindowProvider } from './ChartWindowProvider';
+import { HitMapUpdater } from './HitMapUpdater';
+import { SceneBoundary } from './SceneBoundary';
 import { TimeHeader } from './TimeHeader';
 import { TimelineBody } from './TimelineBody';
 
@@ -42,12 +44,7 @@ export function ChartPanes({
   pressHandlers,
 }: ChartPanesProps): ReactNode {
   return (
-    <ChartWindowProvider
-      viewport={viewport}
-      metrics={metrics}
-      outlineLayout={outlineLayout}
-      selection={selection}
-    >
+    <ChartWindowProvider viewport={viewport} metrics={metrics}>
       <OutlinePane
         viewport={viewport}
         layout={outlineLayout}
@@ -57,7 +54,9 @@ export function ChartPanes({
       />
       {metrics.timelineWidth > 0 && (
         <View aria-hidden style={styles.timeline}>
-          <TimeHeader viewport={viewport} />
+          <SceneBoundary isUrgent={false}>
+            <TimeHeader viewport={viewport} />
+          </SceneBoundary>
           <TimelineBody
             viewport={viewport}
             height={metrics.bodyHeight}
@@ -68,11 +67,14 @@ export function ChartPanes({
         </View>
       )}
       <AfterFirstFrame>
-        <ChartAccessibility
-          viewport={viewport}
-          metrics={metrics}
-          onOpenAnnotation={pressHandlers.onOpenAnnotation}
-        />
+        <HitMapUpdater viewport={viewport} outlineLayout={outlineLayout} selection={selection} />
+        <SceneBoundary isUrgent={false}>
+          <ChartAccessibility
+            viewport={viewport}
+            metrics={metrics}
+            onOpenAnnotation={pressHandlers.onOpenAnnotation}
+          />
+        </SceneBoundary>
       </AfterFirstFrame>
     </ChartWindowProvider>
   );

@@ -3,18 +3,15 @@ import type { ReactNode } from 'react';
 import { ChartWindowContext } from '@/contexts/ChartWindowContext';
 import { expandToTiles, getMountedWindow, getVisibleWindow } from '@/core/viewport/tiles';
 import { useChartScenes } from '@/hooks/canvas/useChartScenes';
-import { useHitMap } from '@/hooks/canvas/useHitMap';
 import { useIsFirstFrame } from '@/hooks/canvas/useIsFirstFrame';
 import type { Viewport } from '@/hooks/canvas/useViewport';
 import { useVisibleRect } from '@/hooks/canvas/useVisibleRect';
 import { useStableValue } from '@/hooks/useStableValue';
-import type { OutlineLayout, Selection, ViewportMetrics } from '@/types/canvas.types';
+import type { ViewportMetrics } from '@/types/canvas.types';
 
 interface ChartWindowProviderProps {
   readonly viewport: Viewport;
   readonly metrics: ViewportMetrics;
-  readonly outlineLayout: OutlineLayout;
-  readonly selection: Selection;
   readonly children: ReactNode;
 }
 
@@ -22,8 +19,6 @@ interface ChartWindowProviderProps {
 export function ChartWindowProvider({
   viewport,
   metrics,
-  outlineLayout,
-  selection,
   children,
 }: ChartWindowProviderProps): ReactNode {
   const { scene } = useChartScenes();
@@ -33,7 +28,6 @@ export function ChartWindowProvider({
   const window = useStableValue(
     isFirstFrame ? expandToTiles(visibleRect) : getMountedWindow(visibleRect),
   );
-  useHitMap(viewport, scene, window, outlineLayout, selection);
   return (
     <ChartWindowContext value={{ window, visibleWindow, visibleRect }}>
       {children}

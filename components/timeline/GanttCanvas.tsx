@@ -1,6 +1,5 @@
 import { useImperativeHandle, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { ColumnsButton } from '@/components/outline/ColumnsButton';
 import { OutlineDivider } from '@/components/outline/OutlineDivider';
@@ -9,8 +8,6 @@ import { ChartSceneContext } from '@/contexts/ChartSceneContext';
 import { HEADER_HEIGHT } from '@/core/chart/metrics';
 import { findEdgeMarkerTaskId } from '@/core/gestures/tapActions';
 import { measureContent } from '@/core/viewport/scrollTargets';
-import { createLongPressGesture, createTapGesture } from '@/hooks/canvas/pressGestures';
-import { createPanGesture, createPinchGesture } from '@/hooks/canvas/scrollGestures';
 import { useCanvasLayout } from '@/hooks/canvas/useCanvasLayout';
 import { useChartDrag } from '@/hooks/canvas/useChartDrag';
 import { useCommittedScene } from '@/hooks/canvas/useCommittedScene';
@@ -27,6 +24,7 @@ import type { CanvasTouch, GanttCanvasHandle, ViewportMetrics } from '@/types/ca
 import type { VisibleRows } from '@/types/view.types';
 
 import { AfterFirstFrame } from './AfterFirstFrame';
+import { ChartGestureDetector } from './ChartGestureDetector';
 import { ChartPanes } from './ChartPanes';
 import { DragTooltip } from './DragTooltip';
 import { ScrollIndicators } from './ScrollIndicators';
@@ -83,45 +81,40 @@ export function GanttCanvas({
     else scrollToTask(taskId);
   });
 
-  const gesture = Gesture.Race(
-    createTapGesture(viewport, touchState, handleTap),
-    Gesture.Simultaneous(
-      createPanGesture(viewport, touchState, dragTracker),
-      createPinchGesture(viewport, touchState),
-      createLongPressGesture(viewport, touchState, pressHandlers.onLongPress),
-    ),
-  );
-
   // The controls are outside the detector, because its tap would cancel their touches.
   return (
     <ChartSceneContext value={{ scene, committedScene }}>
       <View testID="gantt-canvas" style={styles.canvas} onLayout={handleLayout}>
         <WheelScroller viewport={viewport} />
-        <GestureDetector gesture={gesture}>
-          <View collapsable={false} style={styles.panes}>
-            <ChartPanes
-              viewport={viewport}
-              metrics={metrics}
-              outlineLayout={outlineLayout}
-              selection={selection}
-              preview={preview}
-              dragMotion={dragTracker.motion}
-              pressedRow={touchState.pressedRow}
-              pressHandlers={pressHandlers}
-            />
-          </View>
-        </GestureDetector>
+        <ChartGestureDetector
+          viewport={viewport}
+          touchState={touchState}
+          dragTracker={dragTracker}
+          onTap={handleTap}
+          onLongPress={pressHandlers.onLongPress}
+        >
+          <ChartPanes
+            viewport={viewport}
+            metrics={metrics}
+            outlineLayout={outlineLayout}
+            selection={selection}
+            preview={preview}
+            dragMotion={dragTracker.motion}
+            pressedRow={touchState.pressedRow}
+            pressHandlers={pressHandlers}
+          />
+        </ChartGestureDetector>
         <AfterFirstFrame>
           <ScrollIndicators viewport={viewport} metrics={metrics} outlineLayout={outlineLayout} />
+          <ColumnsButton layout={outlineLayout} onPress={onOpenColumns} />
+          {rows.items.length > 0 && (
+            <OutlineDivider
+              outlineWidth={outlineWidth}
+              canvasWidth={size.width}
+              onResize={resizeOutline}
+            />
+          )}
         </AfterFirstFrame>
-        <ColumnsButton layout={outlineLayout} onPress={onOpenColumns} />
-        {rows.items.length > 0 && (
-          <OutlineDivider
-            outlineWidth={outlineWidth}
-            canvasWidth={size.width}
-            onResize={resizeOutline}
-          />
-        )}
         {preview?.type === 'reorder' && (
           <ReorderOverlay
             viewport={viewport}
@@ -140,5 +133,4 @@ export function GanttCanvas({
 
 const createStyles = defineStyles(({ colors }) => ({
   canvas: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
-  panes: { flex: 1, flexDirection: 'row' },
 }));

@@ -5,24 +5,26 @@ import { useChartScenes } from '@/hooks/canvas/useChartScenes';
 import type { ChartScene } from '@/types/chart.types';
 
 interface SceneBoundaryProps {
-  readonly isVisible: boolean;
+  /** False for children that are off screen, or whose appearance does not depend on task dates. */
+  readonly isUrgent: boolean;
   readonly children: ReactNode;
 }
 
-/** Scenes that differ in these fields would not line up, and could not share cached lookups. */
+/** Scenes that differ in these fields would not match on screen, and could not share cached lookups. */
 function haveSameStructure(first: ChartScene, second: ChartScene): boolean {
   return (
     first.dayWidth === second.dayWidth &&
+    first.colors === second.colors &&
     first.rows === second.rows &&
     first.schedule.graph === second.schedule.graph
   );
 }
 
-/** Passes changed dates to visible children at once, and to others in a background render. */
-export function SceneBoundary({ isVisible, children }: SceneBoundaryProps): ReactNode {
+/** Passes changed dates to urgent children at once, and to others in a background render. */
+export function SceneBoundary({ isUrgent, children }: SceneBoundaryProps): ReactNode {
   const scenes = useChartScenes();
   const deferredScenes = useDeferredValue(scenes);
-  const canDefer = !isVisible && haveSameStructure(scenes.scene, deferredScenes.scene);
+  const canDefer = !isUrgent && haveSameStructure(scenes.scene, deferredScenes.scene);
   return (
     <ChartSceneContext value={canDefer ? deferredScenes : scenes}>{children}</ChartSceneContext>
   );

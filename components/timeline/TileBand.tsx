@@ -31,7 +31,7 @@ export function TileBand({ y, span, visibleSpan }: TileBandProps): ReactNode {
   return (
     <View testID="tile-band" style={[styles.band, { top: y }]}>
       {listTileLefts(span).map((x, slotIndex) => (
-        <SceneBoundary key={slotIndex} isVisible={visibleLefts.includes(x)}>
+        <SceneBoundary key={slotIndex} isUrgent={visibleLefts.includes(x)}>
           <Tile x={x} y={y} />
         </SceneBoundary>
       ))}

@@ -19,6 +19,7 @@ import { EdgeMarkerBand } from './EdgeMarkerBand';
 import { LabelBand } from './LabelBand';
 import { LinkDragOverlay } from './LinkDragOverlay';
 import { RowLineBand } from './RowLineBand';
+import { SceneBoundary } from './SceneBoundary';
 import { RowLayer, TimeLayer } from './ScrollLayers';
 import { RowTints, SelectionRings } from './SelectionOverlay';
 import { TileBand } from './TileBand';
@@ -111,7 +112,9 @@ export function TimelineBody({
 }: TimelineBodyProps): ReactNode {
   return (
     <View style={styles.body}>
-      <TimeGrid viewport={viewport} height={height} />
+      <SceneBoundary isUrgent={false}>
+        <TimeGrid viewport={viewport} height={height} />
+      </SceneBoundary>
       <RowLayer viewport={viewport}>
         <RowBackgrounds selection={selection} preview={preview} />
         <TimeLayer viewport={viewport}>

@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -9,12 +10,27 @@ import Animated, {
 
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 
+interface SkeletonBlockProps {
+  readonly style: StyleProp<ViewStyle>;
+}
+
+interface SkeletonProps extends SkeletonBlockProps {
+  readonly children: ReactNode;
+}
+
 const PULSE_DURATION_MS = 800;
 const PULSE_OPACITY = 0.5;
 const REPEAT_FOREVER = -1;
 
-export function Skeleton({ style }: { readonly style: StyleProp<ViewStyle> }): ReactNode {
+/** Takes the space of a text or a control that is loading. */
+export function SkeletonBlock({ style }: SkeletonBlockProps): ReactNode {
   const styles = useThemedStyles(createStyles);
+  return <View style={[styles.block, style]} />;
+}
+
+/** Pulses its blocks on the UI thread, and announces them as loading. */
+export function Skeleton({ style, children }: SkeletonProps): ReactNode {
+  const { t } = useTranslation();
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
@@ -23,7 +39,16 @@ export function Skeleton({ style }: { readonly style: StyleProp<ViewStyle> }): R
     opacity.set(withRepeat(pulse, REPEAT_FOREVER, true));
   }, [opacity]);
 
-  return <Animated.View aria-hidden style={[styles.block, style, pulseStyle]} />;
+  return (
+    <Animated.View
+      accessible
+      aria-busy
+      aria-label={t('common.loading')}
+      style={[style, pulseStyle]}
+    >
+      {children}
+    </Animated.View>
+  );
 }
 
 const createStyles = defineStyles(({ colors }) => ({

@@ -11,12 +11,28 @@ import { useToastInset } from '@/hooks/useToastInset';
 import { useWindowClass } from '@/hooks/useWindowClass';
 
 import { SelectionCard } from './SelectionCard';
-import { Toolbar } from './Toolbar';
+import { Toolbar, ToolbarSkeleton } from './Toolbar';
 
 export const SELECTION_CARD_HEIGHT = 58;
 const WIDE_CARD_WIDTH = 440;
 /** The toolbar's part of a row that it shares with the selection card. */
 const SHARED_TOOLBAR_RATIO = 0.54;
+
+function DockBar({ children }: { readonly children: ReactNode }): ReactNode {
+  const styles = useThemedStyles(createStyles);
+  const { bottom, left, right } = useSafeAreaInsets();
+  const { isShort } = useWindowClass();
+  const insets = { paddingBottom: bottom, paddingLeft: left, paddingRight: right };
+  return <View style={[styles.bar, isShort && styles.shortBar, insets]}>{children}</View>;
+}
+
+export function ToolDockSkeleton(): ReactNode {
+  return (
+    <DockBar>
+      <ToolbarSkeleton />
+    </DockBar>
+  );
+}
 
 /**
  * The toolbar and the selection card. The card overlaps the chart, so that a selection does not
@@ -24,7 +40,7 @@ const SHARED_TOOLBAR_RATIO = 0.54;
  */
 export function ToolDock(): ReactNode {
   const styles = useThemedStyles(createStyles);
-  const { bottom, left, right } = useSafeAreaInsets();
+  const { left, right } = useSafeAreaInsets();
   const { isWide, isShort } = useWindowClass();
   const hasCard = useProjectSelector(isSelecting);
   const hasFloatingCard = hasCard && !isShort;
@@ -37,16 +53,10 @@ export function ToolDock(): ReactNode {
           <SelectionCard />
         </View>
       )}
-      <View
-        style={[
-          styles.bar,
-          isShort && styles.shortBar,
-          { paddingBottom: bottom, paddingLeft: left, paddingRight: right },
-        ]}
-      >
+      <DockBar>
         {hasCard && isShort && <SelectionCard />}
         <Toolbar width={hasCard && isShort ? barWidth * SHARED_TOOLBAR_RATIO : barWidth} />
-      </View>
+      </DockBar>
     </View>
   );
 }

@@ -11,6 +11,7 @@ import { MoreSheet } from '@/components/editor/sheets/MoreSheet';
 import { CaptionedIconButton } from '@/components/ui/CaptionedIconButton';
 import { estimateLabelWidth } from '@/components/ui/estimateLabelWidth';
 import { Icon } from '@/components/ui/Icon';
+import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { MAX_COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SIZES, SPACING } from '@/constants/theme';
@@ -25,7 +26,7 @@ import { computeToolbarLayout, type ToolbarKind, type ToolbarLayout } from './to
 const TOOLBAR_PADDING = 6;
 const TOOL_PADDING = 2;
 const MIN_TOOL_SPACINGS: Record<ToolbarKind, number> = { idle: 6, selection: 0, full: 12 };
-const ADD_BUTTON = { margin: 10, padding: 13, iconSize: 22, labelPadding: 6 };
+const ADD_BUTTON = { margin: 10, padding: 13, radius: 14, iconSize: 22, labelPadding: 6 };
 
 function getPhoneToolbarKind(state: OpenProjectState): ToolbarKind {
   return isSelecting(state) && state.viewState.selectedAnnotationId === null ? 'selection' : 'idle';
@@ -83,6 +84,16 @@ export function Toolbar({ width }: { readonly width: number }): ReactNode {
   );
 }
 
+export function ToolbarSkeleton(): ReactNode {
+  const styles = useThemedStyles(createStyles);
+  const { isShort } = useWindowClass();
+  return (
+    <View style={[styles.toolbar, isShort && styles.shortToolbar]}>
+      <SkeletonBlock style={styles.addButtonSkeleton} />
+    </View>
+  );
+}
+
 function AddTaskButton({ hasLabel }: { readonly hasLabel: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
@@ -118,8 +129,14 @@ const createStyles = defineStyles(({ colors }) => ({
     alignItems: 'center',
     marginLeft: ADD_BUTTON.margin,
     paddingHorizontal: ADD_BUTTON.padding,
-    borderRadius: 14,
+    borderRadius: ADD_BUTTON.radius,
     backgroundColor: colors.action,
+  },
+  addButtonSkeleton: {
+    width: 92,
+    height: SIZES.touchTarget,
+    marginLeft: ADD_BUTTON.margin,
+    borderRadius: ADD_BUTTON.radius,
   },
   addLabel: { paddingHorizontal: ADD_BUTTON.labelPadding },
   // Widths follow the labels, so a long translation takes space from the short ones.

@@ -7,7 +7,8 @@ import { useExecuteCommand } from '@/components/editor/commands/CommandContext';
 import { CommandIconButton } from '@/components/editor/commands/CommandIconButton';
 import { MenuSheet } from '@/components/editor/sheets/MenuSheet';
 import { IconButton } from '@/components/ui/IconButton';
-import { SPACING } from '@/constants/theme';
+import { SkeletonBlock } from '@/components/ui/Skeleton';
+import { RADIUS, SIZES, SPACING } from '@/constants/theme';
 import { clamp } from '@/core/math';
 import { useOverlay } from '@/hooks/useOverlay';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
@@ -22,19 +23,49 @@ const MIN_CONTROLS_WIDTH = 290;
 const MAX_CONTROLS_WIDTH = 396;
 
 interface EditorHeaderProps {
+  /** While false, the header has its final height but shows only Back and reads no project. */
+  readonly hasControls: boolean;
   /** Drops the second row, to leave space for the chart above the keyboard. */
   readonly isTyping: boolean;
   readonly onZoom: (dayWidth: number) => void;
 }
 
-export function EditorHeader({ isTyping, onZoom }: EditorHeaderProps): ReactNode {
+function useRowWidth(): number {
+  const { left, right } = useSafeAreaInsets();
+  return useWindowDimensions().width - left - right - 2 * SPACING.xs;
+}
+
+function TitleControls({ onZoom }: Pick<EditorHeaderProps, 'onZoom'>): ReactNode {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
   const { showSheet } = useOverlay();
   const executeCommand = useExecuteCommand();
+  const { isSingleRow } = useWindowClass();
+  const availableWidth = useRowWidth() - TITLE_AND_BUTTONS_WIDTH;
+  return (
+    <>
+      <ProjectTitle />
+      {isSingleRow && (
+        <ViewControls
+          onZoom={onZoom}
+          width={clamp(availableWidth, MIN_CONTROLS_WIDTH, MAX_CONTROLS_WIDTH)}
+        />
+      )}
+      <CommandIconButton commandId="undo" />
+      <CommandIconButton commandId="redo" />
+      <IconButton
+        icon="more-vert"
+        label={t('editor.commands.menu')}
+        onPress={() => showSheet(<MenuSheet executeCommand={executeCommand} />)}
+      />
+    </>
+  );
+}
+
+export function EditorHeader({ hasControls, isTyping, onZoom }: EditorHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
   const { isShort, isSingleRow } = useWindowClass();
-  const { left, right } = useSafeAreaInsets();
-  const rowWidth = useWindowDimensions().width - left - right - 2 * SPACING.xs;
+  const rowWidth = useRowWidth();
   return (
     <View style={[styles.header, isShort && styles.shortHeader]}>
       <View style={styles.row}>
@@ -44,26 +75,19 @@ export function EditorHeader({ isTyping, onZoom }: EditorHeaderProps): ReactNode
           label={t('common.back')}
           onPress={() => navigation.goBack()}
         />
-        <ProjectTitle />
-        {isSingleRow && (
-          <ViewControls
-            onZoom={onZoom}
-            width={clamp(
-              rowWidth - TITLE_AND_BUTTONS_WIDTH,
-              MIN_CONTROLS_WIDTH,
-              MAX_CONTROLS_WIDTH,
-            )}
-          />
+        {hasControls ? (
+          <TitleControls onZoom={onZoom} />
+        ) : (
+          <SkeletonBlock style={styles.titleSkeleton} />
         )}
-        <CommandIconButton commandId="undo" />
-        <CommandIconButton commandId="redo" />
-        <IconButton
-          icon="more-vert"
-          label={t('editor.commands.menu')}
-          onPress={() => showSheet(<MenuSheet executeCommand={executeCommand} />)}
-        />
       </View>
-      {!isSingleRow && !isTyping && <ViewControls onZoom={onZoom} width={rowWidth - SPACING.md} />}
+      {!isSingleRow &&
+        !isTyping &&
+        (hasControls ? (
+          <ViewControls onZoom={onZoom} width={rowWidth - SPACING.md} />
+        ) : (
+          <SkeletonBlock style={styles.controlsSkeleton} />
+        ))}
     </View>
   );
 }
@@ -72,4 +96,11 @@ const styles = StyleSheet.create({
   header: { gap: SPACING.xs, paddingHorizontal: SPACING.xs, paddingVertical: 6 },
   shortHeader: { paddingVertical: 3 },
   row: { flexDirection: 'row', alignItems: 'center' },
+  titleSkeleton: { width: 160, height: 18 },
+  controlsSkeleton: {
+    width: 190,
+    height: SIZES.touchTarget,
+    marginLeft: SPACING.md,
+    borderRadius: RADIUS.field,
+  },
 });
