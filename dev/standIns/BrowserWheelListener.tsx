@@ -14,7 +14,8 @@ export function BrowserWheelListener({ onWheelScroll }: WheelListenerProps): Rea
       // Gesture Handler's web version would also turn a trackpad event into a pan.
       event.stopPropagation();
       const { clientX, deltaX, deltaY } = event;
-      onWheelScroll({ x: clientX - parent.getBoundingClientRect().left, deltaX, deltaY });
+      // The preview has no safe area, so `parent` starts at the left edge of the window.
+      onWheelScroll({ x: clientX, deltaX, deltaY });
     };
 
     parent.addEventListener('wheel', handleWheel, { capture: true, passive: false });

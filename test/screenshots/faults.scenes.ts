@@ -1,8 +1,17 @@
-import { test } from './sceneTest';
+import { SAMPLE_TITLE, test } from './sceneTest';
 
 test('read fault', async ({ app }) => {
   await app.launchApp({ fault: 'read' });
   await app.captureScreen('library-loading');
+});
+
+test('slow read', async ({ app, page }) => {
+  await app.launchApp();
+  await page.getByText(SAMPLE_TITLE, { exact: true }).waitFor();
+  // The editor reads the project from a timer.
+  await page.evaluate(() => void Object.assign(window, { setTimeout: () => 0 }));
+  await app.tapText(SAMPLE_TITLE);
+  await app.captureScreen('editor-loading');
 });
 
 test('write fault', async ({ app, page }) => {
