@@ -25,6 +25,15 @@ function loadEntries(services: FakeStorageServices) {
 }
 
 describe('loading', () => {
+  test('keeps the entries when a document is read that matches its entry', () => {
+    const { library } = launchStores(createServicesWithProjects(PROJECT, OTHER_PROJECT));
+    const { entries } = library.getState();
+
+    library.readDocument('project');
+
+    expect(library.getState().entries).toBe(entries);
+  });
+
   test('adds the entries one by one', () => {
     const library = createLibraryStore(createServicesWithProjects(PROJECT, OTHER_PROJECT));
     const job = library.loadEntries();

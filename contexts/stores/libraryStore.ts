@@ -1,3 +1,5 @@
+import isDeepEqual from 'fast-deep-equal';
+
 import type { Job } from '@/core/job';
 import {
   createProjectEntry,
@@ -58,6 +60,7 @@ export function createLibraryStore({
   }
 
   function setEntry(projectId: string, entry: LibraryEntry | null): void {
+    if (entry && isDeepEqual(entry, findEntry(projectId))) return;
     const otherEntries = getState().entries.filter((other) => other.id !== projectId);
     setState({ ...getState(), entries: entry ? [...otherEntries, entry] : otherEntries });
   }

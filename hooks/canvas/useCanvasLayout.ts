@@ -41,7 +41,8 @@ export function useCanvasLayout({ schedule, formatter }: ChartScene): CanvasLayo
     height: windowSize.height - MIN_HEADER_AND_TOOLBAR_HEIGHT,
   };
 
-  const { visibleColumns } = schedule.project;
+  // The default outline of a narrow window has space for the names only.
+  const visibleColumns = isWide || outlineRatio !== null ? schedule.project.visibleColumns : [];
   const titles = useColumnTitles(visibleColumns);
   const columns = visibleColumns.map((field, index) => ({
     field,
