@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,7 +15,7 @@ import { EditorChart } from '@/components/editor/EditorChart';
 import { EditorHeader } from '@/components/editor/header/EditorHeader';
 import { OverdueBanner } from '@/components/editor/header/OverdueBanner';
 import { useEditorExit } from '@/components/editor/useEditorExit';
-import { useProjectLoader } from '@/components/editor/useProjectLoader';
+import { useOpeningStage } from '@/components/editor/useOpeningStage';
 import { useRevealTasks } from '@/components/editor/useRevealTasks';
 import { KeyboardAvoider } from '@/components/layout/KeyboardAvoider';
 import { createSelection } from '@/core/view/selection';
@@ -37,9 +37,8 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>): Reac
     openQuickEntry: quickEntry.openEntry,
   });
   const { projectId, focusTaskId } = route.params;
-  const isLoaded = useProjectLoader(projectId);
-  // The controls follow in a background render, so that they do not delay the chart.
-  const hasControls = useDeferredValue(isLoaded, false);
+  const stage = useOpeningStage(projectId);
+  const hasControls = stage === 'controls';
   const isTyping = quickEntry.isOpen;
   const sideInsets = { paddingLeft: left, paddingRight: right };
 
@@ -66,14 +65,14 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>): Reac
           />
         </View>
         <View style={[styles.body, sideInsets]}>
-          {isLoaded ? (
+          {stage === 'skeleton' ? (
+            <ChartSkeleton />
+          ) : (
             <>
               <OverdueBanner isHidden={isTyping} />
-              <EditorChart canvasRef={canvasRef} isTyping={isTyping} />
+              <EditorChart canvasRef={canvasRef} hasControls={hasControls} isTyping={isTyping} />
               <GestureHint isHidden={isTyping} />
             </>
-          ) : (
-            <ChartSkeleton />
           )}
         </View>
         {hasControls ? (

@@ -18,10 +18,11 @@ import { FilterBar } from './header/FilterBar';
 
 interface EditorChartProps {
   readonly canvasRef: Ref<GanttCanvasHandle>;
+  readonly hasControls: boolean;
   readonly isTyping: boolean;
 }
 
-export function EditorChart({ canvasRef, isTyping }: EditorChartProps): ReactNode {
+export function EditorChart({ canvasRef, hasControls, isTyping }: EditorChartProps): ReactNode {
   const navigation = useRootNavigation();
   const { updateViewState } = useProjectActions();
   const executeCommand = useExecuteCommand();
@@ -38,6 +39,7 @@ export function EditorChart({ canvasRef, isTyping }: EditorChartProps): ReactNod
         <GanttCanvas
           ref={canvasRef}
           rows={rows}
+          hasControls={hasControls}
           bottomInset={hasFloatingCard ? SELECTION_CARD_HEIGHT : 0}
           onOpenTask={(taskId) => navigation.navigate('TaskEditor', { taskId })}
           onOpenAnnotation={(annotationId) => {

@@ -5,13 +5,13 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { createLongPressGesture, createTapGesture } from '@/hooks/canvas/pressGestures';
 import { createPanGesture, createPinchGesture } from '@/hooks/canvas/scrollGestures';
 import type { DragTracker } from '@/hooks/canvas/useDragTracker';
-import { useIsFirstFrame } from '@/hooks/canvas/useIsFirstFrame';
 import type { PressHandlers } from '@/hooks/canvas/usePressHandlers';
 import type { TouchState } from '@/hooks/canvas/useTouchState';
 import type { Viewport } from '@/hooks/canvas/useViewport';
 import type { CanvasTouch } from '@/types/canvas.types';
 
 interface ChartGestureDetectorProps {
+  readonly isEnabled: boolean;
   readonly viewport: Viewport;
   readonly touchState: TouchState;
   readonly dragTracker: DragTracker;
@@ -20,8 +20,9 @@ interface ChartGestureDetectorProps {
   readonly children: ReactNode;
 }
 
-/** Attaches the gestures after the first frame, because that copies their worklets to the UI thread. */
+/** Creates the gestures only once `isEnabled`, because that copies their worklets to the UI thread. */
 export function ChartGestureDetector({
+  isEnabled,
   viewport,
   touchState,
   dragTracker,
@@ -30,16 +31,16 @@ export function ChartGestureDetector({
   children,
 }: ChartGestureDetectorProps): ReactNode {
   // With no gesture at all, the detector would use another wrapper and later remount its children.
-  const gesture = useIsFirstFrame()
-    ? Gesture.Manual().enabled(false)
-    : Gesture.Race(
+  const gesture = isEnabled
+    ? Gesture.Race(
         createTapGesture(viewport, touchState, onTap),
         Gesture.Simultaneous(
           createPanGesture(viewport, touchState, dragTracker),
           createPinchGesture(viewport, touchState),
           createLongPressGesture(viewport, touchState, onLongPress),
         ),
-      );
+      )
+    : Gesture.Manual().enabled(false);
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.panes}>

@@ -26,6 +26,7 @@ interface ChartPanesProps {
   readonly viewport: Viewport;
   readonly metrics: ViewportMetrics;
   readonly outlineLayout: OutlineLayout;
+  readonly hasControls: boolean;
   readonly selection: Selection;
   readonly preview: DragPreview | null;
   readonly dragMotion: SharedValue<DragMotion | null>;
@@ -37,6 +38,7 @@ export function ChartPanes({
   viewport,
   metrics,
   outlineLayout,
+  hasControls,
   selection,
   preview,
   dragMotion,
@@ -66,8 +68,10 @@ export function ChartPanes({
           />
         </View>
       )}
-      <AfterFirstFrame>
+      {hasControls && (
         <HitMapUpdater viewport={viewport} outlineLayout={outlineLayout} selection={selection} />
+      )}
+      <AfterFirstFrame>
         <SceneBoundary isUrgent={false}>
           <ChartAccessibility
             viewport={viewport}

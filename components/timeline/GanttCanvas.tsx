@@ -33,6 +33,8 @@ import { WheelScroller } from './WheelScroller';
 interface GanttCanvasProps {
   readonly ref?: Ref<GanttCanvasHandle>;
   readonly rows: VisibleRows;
+  /** While false, the gestures and the buttons are absent, so that they do not delay the bars. */
+  readonly hasControls: boolean;
   /** The height at the bottom of the canvas that other views cover. */
   readonly bottomInset: number;
   readonly onOpenTask: (taskId: string) => void;
@@ -44,6 +46,7 @@ interface GanttCanvasProps {
 export function GanttCanvas({
   ref,
   rows,
+  hasControls,
   bottomInset,
   onOpenTask,
   onOpenAnnotation,
@@ -87,6 +90,7 @@ export function GanttCanvas({
       <View testID="gantt-canvas" style={styles.canvas} onLayout={handleLayout}>
         <WheelScroller viewport={viewport} />
         <ChartGestureDetector
+          isEnabled={hasControls}
           viewport={viewport}
           touchState={touchState}
           dragTracker={dragTracker}
@@ -97,6 +101,7 @@ export function GanttCanvas({
             viewport={viewport}
             metrics={metrics}
             outlineLayout={outlineLayout}
+            hasControls={hasControls}
             selection={selection}
             preview={preview}
             dragMotion={dragTracker.motion}
@@ -106,15 +111,15 @@ export function GanttCanvas({
         </ChartGestureDetector>
         <AfterFirstFrame>
           <ScrollIndicators viewport={viewport} metrics={metrics} outlineLayout={outlineLayout} />
-          <ColumnsButton layout={outlineLayout} onPress={onOpenColumns} />
-          {rows.items.length > 0 && (
-            <OutlineDivider
-              outlineWidth={outlineWidth}
-              canvasWidth={size.width}
-              onResize={resizeOutline}
-            />
-          )}
         </AfterFirstFrame>
+        {hasControls && <ColumnsButton layout={outlineLayout} onPress={onOpenColumns} />}
+        {hasControls && rows.items.length > 0 && (
+          <OutlineDivider
+            outlineWidth={outlineWidth}
+            canvasWidth={size.width}
+            onResize={resizeOutline}
+          />
+        )}
         {preview?.type === 'reorder' && (
           <ReorderOverlay
             viewport={viewport}

@@ -64,17 +64,12 @@ export async function openPreview(page: Page, options: PreviewOptions = {}) {
   await page.getByRole('tablist').waitFor();
 }
 
-/** The controls and the gestures follow the chart's first frame. */
-export async function waitForEditor(page: Page) {
-  await page.getByRole('toolbar').waitFor();
-  await page.getByTestId('scroll-indicator').first().waitFor({ state: 'attached' });
-}
-
 /** Launches the preview and opens `project` from the Library. */
 export async function openEditor(page: Page, project: Project, options: PreviewOptions = {}) {
   await openPreview(page, { ...options, projects: [project, ...(options.projects ?? [])] });
   await page.getByText(project.title, { exact: true }).tap();
-  await waitForEditor(page);
+  // The chart's gestures are attached with the toolbar.
+  await page.getByRole('toolbar').waitFor();
 }
 
 /** Taps the visible control with `role` and exactly `name`; with several, the topmost one. */
