@@ -1,6 +1,6 @@
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { Appearance } from 'react-native';
+import { AccessibilityInfo, Appearance } from 'react-native';
 
 import type { SystemUiService } from '@/types/services.types';
 
@@ -15,4 +15,5 @@ export const systemUiService: SystemUiService = {
     Appearance.setColorScheme(colorScheme ?? 'unspecified');
     void setBackgroundColorAsync(backgroundColor);
   },
+  isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
 };

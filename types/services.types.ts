@@ -94,6 +94,7 @@ export interface SystemUiService {
   readonly hideSplashScreen: () => void;
   /** Applies the theme to the root view and to system dialogs. Null follows the system. */
   readonly applyTheme: (colorScheme: 'light' | 'dark' | null, backgroundColor: string) => void;
+  readonly isScreenReaderEnabled: () => Promise<boolean>;
 }
 
 export interface Clock {

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { Text } from '@/components/ui/Text';
@@ -6,13 +6,30 @@ import { Touchable } from '@/components/ui/Touchable';
 import { ANIMATION_DURATION_MS, FONTS, SHADOWS, SIZES, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useOverlayStore } from '@/hooks/useOverlayStore';
+import { useServices } from '@/hooks/useServices';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import type { ToastEntry } from '@/types/overlay.types';
 
 const DISPLAY_DURATION_MS = 4000;
 const DISPLAY_DURATION_WITH_ACTION_MS = 8000;
+/** A screen reader has to move its focus through the screen to reach the action. */
+const SCREEN_READER_DURATION_WITH_ACTION_MS = 60_000;
 const SLIDE_DISTANCE = 12;
 const TIMING = { duration: ANIMATION_DURATION_MS };
+
+function useDisplayDuration(hasAction: boolean): number {
+  const { systemUi } = useServices();
+  const [isScreenReaderEnabled, setIsScreenReaderEnabled] = useState(false);
+
+  useEffect(() => {
+    void systemUi.isScreenReaderEnabled().then(setIsScreenReaderEnabled);
+  }, [systemUi]);
+
+  if (!hasAction) return DISPLAY_DURATION_MS;
+  return isScreenReaderEnabled
+    ? SCREEN_READER_DURATION_WITH_ACTION_MS
+    : DISPLAY_DURATION_WITH_ACTION_MS;
+}
 
 export function Toast({ toast }: { readonly toast: ToastEntry }): ReactNode {
   const { id, message, action } = toast;
@@ -23,7 +40,7 @@ export function Toast({ toast }: { readonly toast: ToastEntry }): ReactNode {
     opacity: visibility.get(),
     transform: [{ translateY: (1 - visibility.get()) * SLIDE_DISTANCE }],
   }));
-  const duration = action ? DISPLAY_DURATION_WITH_ACTION_MS : DISPLAY_DURATION_MS;
+  const duration = useDisplayDuration(action !== undefined);
 
   useAnnouncement(message);
 

@@ -47,7 +47,11 @@ export function createFakeServices(): FakeServices {
     filePicker: createFakeFilePicker(),
     haptics: { playSelection: jest.fn(), playImpact: jest.fn(), playWarning: jest.fn() },
     localization: createFakeLocalization(),
-    systemUi: { hideSplashScreen: jest.fn(), applyTheme: jest.fn() },
+    systemUi: {
+      hideSplashScreen: jest.fn(),
+      applyTheme: jest.fn(),
+      isScreenReaderEnabled: jest.fn(async () => false),
+    },
     HtmlPreview: FakeHtmlPreview,
     ShortcutListener: keyboard.ShortcutListener,
     WheelListener: FakeWheelListener,

@@ -17,9 +17,7 @@ const Stack = createNativeStackNavigator();
 const INITIAL_STATE = { routes: [{ name: 'Previous' }, { name: 'Subject' }] };
 
 /** Renders `element` as the second screen of a stack, and returns the overlay's actions. */
-export async function renderComponent(element: ReactNode = null) {
-  const services = createFakeServices();
-
+export async function renderComponent(element: ReactNode = null, services = createFakeServices()) {
   function Wrapper({ children }: PropsWithChildren) {
     return (
       <AppProviders services={services}>

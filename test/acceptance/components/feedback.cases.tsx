@@ -3,10 +3,12 @@ import { AccessibilityInfo, Platform } from 'react-native';
 
 import { Sheet } from '@/components/overlay/Sheet';
 import { Button } from '@/components/ui/Button';
+import { createFakeServices } from '@/test/fakes/createFakeServices';
 import { renderComponent } from '@/test/support/renderComponent';
 import { advanceTime, pressButton, runAction } from '@/test/support/screenActions';
 
 const onResult = jest.fn();
+const UNDO_TOAST = { message: 'Deleted', action: { label: 'Undo', onPress: onResult } };
 const announceMessage = jest.mocked(
   Platform.OS === 'ios'
     ? AccessibilityInfo.announceForAccessibilityWithOptions
@@ -41,6 +43,26 @@ describe('questions, toasts and progress', () => {
 
     await advanceTime(5000);
     expect(screen.queryByText('Copied')).toBeNull();
+  });
+
+  test('a toast with an action disappears within 10 seconds', async () => {
+    const { showToast } = await renderComponent();
+    await runAction(() => showToast(UNDO_TOAST));
+
+    await advanceTime(10_000);
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
+  test('a toast with an action stays longer for a screen reader', async () => {
+    const services = createFakeServices();
+    services.systemUi.isScreenReaderEnabled.mockResolvedValue(true);
+    const { showToast } = await renderComponent(null, services);
+    await runAction(() => showToast(UNDO_TOAST));
+
+    await advanceTime(30_000);
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
   });
 
   test('a toast is announced after a closing sheet has returned the focus', async () => {
