@@ -1,5 +1,7 @@
 import { getI18n } from './i18n';
 
+afterEach(() => jest.restoreAllMocks());
+
 test.each([
   ['en', 'Row 1,234 of 10,000'],
   ['de', 'Zeile 1.234 von 10.000'],

@@ -27,6 +27,7 @@ export const getI18n = memoize((language: LanguageCode): i18n => {
     interpolation: { escapeValue: false },
   });
   // The built-in format creates and retains an `Intl.NumberFormat` for each distinct value.
+  // This one takes no options.
   const numberFormat = new Intl.NumberFormat(language);
   instance.services.formatter?.add('number', (value: number) => numberFormat.format(value));
   return instance;

@@ -15,7 +15,7 @@ import { EditorChart } from '@/components/editor/EditorChart';
 import { EditorHeader } from '@/components/editor/header/EditorHeader';
 import { OverdueBanner } from '@/components/editor/header/OverdueBanner';
 import { useEditorExit } from '@/components/editor/useEditorExit';
-import { useOpeningStage } from '@/components/editor/useOpeningStage';
+import { useStagedOpening } from '@/components/editor/useStagedOpening';
 import { useRevealTasks } from '@/components/editor/useRevealTasks';
 import { KeyboardAvoider } from '@/components/layout/KeyboardAvoider';
 import { createSelection } from '@/core/view/selection';
@@ -37,7 +37,7 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>): Reac
     openQuickEntry: quickEntry.openEntry,
   });
   const { projectId, focusTaskId } = route.params;
-  const stage = useOpeningStage(projectId);
+  const stage = useStagedOpening(projectId);
   const hasControls = stage === 'controls';
   const isTyping = quickEntry.isOpen;
   const sideInsets = { paddingLeft: left, paddingRight: right };
@@ -59,7 +59,7 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>): Reac
       <KeyboardAvoider style={styles.screen}>
         <View style={[styles.header, sideInsets, { paddingTop: top }]}>
           <EditorHeader
-            hasControls={hasControls}
+            stage={stage}
             isTyping={isTyping}
             onZoom={(dayWidth) => canvasRef.current?.zoomTo(dayWidth)}
           />
@@ -70,7 +70,7 @@ export function EditorScreen({ navigation, route }: ScreenProps<'Editor'>): Reac
           ) : (
             <>
               <OverdueBanner isHidden={isTyping} />
-              <EditorChart canvasRef={canvasRef} hasControls={hasControls} isTyping={isTyping} />
+              <EditorChart canvasRef={canvasRef} isInteractive={hasControls} isTyping={isTyping} />
               <GestureHint isHidden={isTyping} />
             </>
           )}

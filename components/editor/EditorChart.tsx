@@ -18,11 +18,11 @@ import { FilterBar } from './header/FilterBar';
 
 interface EditorChartProps {
   readonly canvasRef: Ref<GanttCanvasHandle>;
-  readonly hasControls: boolean;
+  readonly isInteractive: boolean;
   readonly isTyping: boolean;
 }
 
-export function EditorChart({ canvasRef, hasControls, isTyping }: EditorChartProps): ReactNode {
+export function EditorChart({ canvasRef, isInteractive, isTyping }: EditorChartProps): ReactNode {
   const navigation = useRootNavigation();
   const { updateViewState } = useProjectActions();
   const executeCommand = useExecuteCommand();
@@ -39,7 +39,7 @@ export function EditorChart({ canvasRef, hasControls, isTyping }: EditorChartPro
         <GanttCanvas
           ref={canvasRef}
           rows={rows}
-          hasControls={hasControls}
+          isInteractive={isInteractive}
           bottomInset={hasFloatingCard ? SELECTION_CARD_HEIGHT : 0}
           onOpenTask={(taskId) => navigation.navigate('TaskEditor', { taskId })}
           onOpenAnnotation={(annotationId) => {

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useLibraryActions } from '@/hooks/useLibraryActions';
 import { useOpenEditor } from '@/hooks/useOpenEditor';
 import { useOverlay } from '@/hooks/useOverlay';
+import { useProjectActions } from '@/hooks/useProjectActions';
 import { useShareProjectFile } from '@/hooks/useShareProjectFile';
 import { defineStyles, useThemedStyles } from '@/hooks/useThemedStyles';
 import type { ReadErrorCause, UnreadableEntry } from '@/types/library.types';
@@ -70,9 +71,15 @@ export function UnreadableCard({ entry, width }: UnreadableCardProps): ReactNode
 function useUnreadableActions({ id, cause, recoverableTitle }: UnreadableEntry): SheetAction[] {
   const { t } = useTranslation();
   const { recoverProject } = useLibraryActions();
+  const { openProject } = useProjectActions();
   const openEditor = useOpenEditor();
   const shareProjectFile = useShareProjectFile();
   const confirmPurge = useConfirmPurge();
+
+  /** Reads the file first, so that another failure does not enter the editor and leave it again. */
+  function retryOpening(): void {
+    if (openProject(id)) openEditor(id);
+  }
 
   function openPreviousRevision(): void {
     const copyId = recoverProject(id);
@@ -84,7 +91,7 @@ function useUnreadableActions({ id, cause, recoverableTitle }: UnreadableEntry):
     recoveryActions.push({
       icon: 'refresh',
       label: t('common.retry'),
-      onPress: () => openEditor(id),
+      onPress: retryOpening,
     });
   }
   if (recoverableTitle !== null) {

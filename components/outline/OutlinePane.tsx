@@ -69,7 +69,8 @@ export function OutlinePane({
             <PressHighlight pressedRow={pressedRow} />
           </AfterFirstFrame>
           <BandList
-            showsDates={leadingColumns.length > 0}
+            // Without pinned columns, new dates change only a status icon and a screen reader's label.
+            isUrgent={leadingColumns.length > 0}
             renderBand={(y) => (
               <RowBand y={y} layout={layout} selection={selection} accessibility={accessibility} />
             )}

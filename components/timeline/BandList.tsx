@@ -9,7 +9,7 @@ type BandRenderer = (y: number) => ReactNode;
 
 interface BandListProps {
   /** If false, a date edit updates even the visible bands in the background. */
-  readonly showsDates?: boolean;
+  readonly isUrgent?: boolean;
   readonly renderBand: BandRenderer;
 }
 
@@ -26,9 +26,9 @@ const Band = memo(function Band({ y, isUrgent, renderBand }: BandProps): ReactNo
 });
 
 /** Renders each band of `window`. An entering band recycles the views of the one that leaves. */
-export function BandList({ showsDates = true, renderBand }: BandListProps): ReactNode {
+export function BandList({ isUrgent = true, renderBand }: BandListProps): ReactNode {
   const { window, visibleWindow } = useChartWindow();
-  const urgentTops = showsDates ? listBandTops(visibleWindow) : [];
+  const urgentTops = isUrgent ? listBandTops(visibleWindow) : [];
   return listBandTops(window).map((y, slotIndex) => (
     <Band key={slotIndex} y={y} isUrgent={urgentTops.includes(y)} renderBand={renderBand} />
   ));

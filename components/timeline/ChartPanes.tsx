@@ -26,7 +26,7 @@ interface ChartPanesProps {
   readonly viewport: Viewport;
   readonly metrics: ViewportMetrics;
   readonly outlineLayout: OutlineLayout;
-  readonly hasControls: boolean;
+  readonly isInteractive: boolean;
   readonly selection: Selection;
   readonly preview: DragPreview | null;
   readonly dragMotion: SharedValue<DragMotion | null>;
@@ -38,7 +38,7 @@ export function ChartPanes({
   viewport,
   metrics,
   outlineLayout,
-  hasControls,
+  isInteractive,
   selection,
   preview,
   dragMotion,
@@ -68,7 +68,7 @@ export function ChartPanes({
           />
         </View>
       )}
-      {hasControls && (
+      {isInteractive && (
         <HitMapUpdater viewport={viewport} outlineLayout={outlineLayout} selection={selection} />
       )}
       <AfterFirstFrame>

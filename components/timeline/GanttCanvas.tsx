@@ -34,7 +34,7 @@ interface GanttCanvasProps {
   readonly ref?: Ref<GanttCanvasHandle>;
   readonly rows: VisibleRows;
   /** While false, the gestures and the buttons are absent, so that they do not delay the bars. */
-  readonly hasControls: boolean;
+  readonly isInteractive: boolean;
   /** The height at the bottom of the canvas that other views cover. */
   readonly bottomInset: number;
   readonly onOpenTask: (taskId: string) => void;
@@ -46,7 +46,7 @@ interface GanttCanvasProps {
 export function GanttCanvas({
   ref,
   rows,
-  hasControls,
+  isInteractive,
   bottomInset,
   onOpenTask,
   onOpenAnnotation,
@@ -90,7 +90,7 @@ export function GanttCanvas({
       <View testID="gantt-canvas" style={styles.canvas} onLayout={handleLayout}>
         <WheelScroller viewport={viewport} />
         <ChartGestureDetector
-          isEnabled={hasControls}
+          isEnabled={isInteractive}
           viewport={viewport}
           touchState={touchState}
           dragTracker={dragTracker}
@@ -101,7 +101,7 @@ export function GanttCanvas({
             viewport={viewport}
             metrics={metrics}
             outlineLayout={outlineLayout}
-            hasControls={hasControls}
+            isInteractive={isInteractive}
             selection={selection}
             preview={preview}
             dragMotion={dragTracker.motion}
@@ -112,8 +112,8 @@ export function GanttCanvas({
         <AfterFirstFrame>
           <ScrollIndicators viewport={viewport} metrics={metrics} outlineLayout={outlineLayout} />
         </AfterFirstFrame>
-        {hasControls && <ColumnsButton layout={outlineLayout} onPress={onOpenColumns} />}
-        {hasControls && rows.items.length > 0 && (
+        {isInteractive && <ColumnsButton layout={outlineLayout} onPress={onOpenColumns} />}
+        {isInteractive && rows.items.length > 0 && (
           <OutlineDivider
             outlineWidth={outlineWidth}
             canvasWidth={size.width}

@@ -5,7 +5,7 @@ import { useChartScenes } from '@/hooks/canvas/useChartScenes';
 import type { ChartScene } from '@/types/chart.types';
 
 interface SceneBoundaryProps {
-  /** False for children that are off screen, or whose appearance does not depend on task dates. */
+  /** False for children that are off screen, or that may follow the bars by a few frames. */
   readonly isUrgent: boolean;
   readonly children: ReactNode;
 }

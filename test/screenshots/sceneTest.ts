@@ -62,6 +62,8 @@ function createAppDriver(page: Page, language: LanguageCode, outputDirectory: st
     },
 
     async tapRow(taskName: string) {
+      // The chart's gestures are attached with the toolbar.
+      await page.getByRole('toolbar').waitFor();
       await page.getByTestId('outline-row').first().tap({ trial: true });
       const { x, y } = await getCenterPoint(page.getByTestId('outline-row').getByText(taskName));
       await page.touchscreen.tap(x, y);

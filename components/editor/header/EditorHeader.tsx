@@ -6,16 +6,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useExecuteCommand } from '@/components/editor/commands/CommandContext';
 import { CommandIconButton } from '@/components/editor/commands/CommandIconButton';
 import { MenuSheet } from '@/components/editor/sheets/MenuSheet';
+import type { OpeningStage } from '@/components/editor/useStagedOpening';
 import { IconButton } from '@/components/ui/IconButton';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
-import { RADIUS, SIZES, SPACING } from '@/constants/theme';
+import { SIZES, SPACING } from '@/constants/theme';
 import { clamp } from '@/core/math';
 import { useOverlay } from '@/hooks/useOverlay';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useWindowClass } from '@/hooks/useWindowClass';
 
 import { ProjectTitle } from './ProjectTitle';
-import { ViewControls } from './ViewControls';
+import { ViewControls, ViewControlsSkeleton } from './ViewControls';
 
 // The widths of the single-row header, in points.
 const TITLE_AND_BUTTONS_WIDTH = 370;
@@ -23,33 +24,18 @@ const MIN_CONTROLS_WIDTH = 290;
 const MAX_CONTROLS_WIDTH = 396;
 
 interface EditorHeaderProps {
-  /** While false, the header has its final height but shows only Back and reads no project. */
-  readonly hasControls: boolean;
+  readonly stage: OpeningStage;
   /** Drops the second row, to leave space for the chart above the keyboard. */
   readonly isTyping: boolean;
   readonly onZoom: (dayWidth: number) => void;
 }
 
-function useRowWidth(): number {
-  const { left, right } = useSafeAreaInsets();
-  return useWindowDimensions().width - left - right - 2 * SPACING.xs;
-}
-
-function TitleControls({ onZoom }: Pick<EditorHeaderProps, 'onZoom'>): ReactNode {
+function HistoryAndMenuButtons(): ReactNode {
   const { t } = useTranslation();
   const { showSheet } = useOverlay();
   const executeCommand = useExecuteCommand();
-  const { isSingleRow } = useWindowClass();
-  const availableWidth = useRowWidth() - TITLE_AND_BUTTONS_WIDTH;
   return (
     <>
-      <ProjectTitle />
-      {isSingleRow && (
-        <ViewControls
-          onZoom={onZoom}
-          width={clamp(availableWidth, MIN_CONTROLS_WIDTH, MAX_CONTROLS_WIDTH)}
-        />
-      )}
       <CommandIconButton commandId="undo" />
       <CommandIconButton commandId="redo" />
       <IconButton
@@ -61,11 +47,22 @@ function TitleControls({ onZoom }: Pick<EditorHeaderProps, 'onZoom'>): ReactNode
   );
 }
 
-export function EditorHeader({ hasControls, isTyping, onZoom }: EditorHeaderProps): ReactNode {
+/** The title sets the height, so it mounts with the chart, beside the space of the controls. */
+export function EditorHeader({ stage, isTyping, onZoom }: EditorHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { isShort, isSingleRow } = useWindowClass();
-  const rowWidth = useRowWidth();
+  const { left, right } = useSafeAreaInsets();
+  const rowWidth = useWindowDimensions().width - left - right - 2 * SPACING.xs;
+  const controlsWidth = isSingleRow
+    ? clamp(rowWidth - TITLE_AND_BUTTONS_WIDTH, MIN_CONTROLS_WIDTH, MAX_CONTROLS_WIDTH)
+    : rowWidth - SPACING.md;
+  const viewControls =
+    stage === 'controls' ? (
+      <ViewControls onZoom={onZoom} width={controlsWidth} />
+    ) : (
+      <ViewControlsSkeleton width={controlsWidth} />
+    );
   return (
     <View style={[styles.header, isShort && styles.shortHeader]}>
       <View style={styles.row}>
@@ -75,19 +72,11 @@ export function EditorHeader({ hasControls, isTyping, onZoom }: EditorHeaderProp
           label={t('common.back')}
           onPress={() => navigation.goBack()}
         />
-        {hasControls ? (
-          <TitleControls onZoom={onZoom} />
-        ) : (
-          <SkeletonBlock style={styles.titleSkeleton} />
-        )}
+        {stage === 'skeleton' ? <SkeletonBlock style={styles.titleSkeleton} /> : <ProjectTitle />}
+        {isSingleRow && viewControls}
+        {stage === 'controls' ? <HistoryAndMenuButtons /> : <View style={styles.buttonSpace} />}
       </View>
-      {!isSingleRow &&
-        !isTyping &&
-        (hasControls ? (
-          <ViewControls onZoom={onZoom} width={rowWidth - SPACING.md} />
-        ) : (
-          <SkeletonBlock style={styles.controlsSkeleton} />
-        ))}
+      {!isSingleRow && !isTyping && viewControls}
     </View>
   );
 }
@@ -96,11 +85,6 @@ const styles = StyleSheet.create({
   header: { gap: SPACING.xs, paddingHorizontal: SPACING.xs, paddingVertical: 6 },
   shortHeader: { paddingVertical: 3 },
   row: { flexDirection: 'row', alignItems: 'center' },
-  titleSkeleton: { width: 160, height: 18 },
-  controlsSkeleton: {
-    width: 190,
-    height: SIZES.touchTarget,
-    marginLeft: SPACING.md,
-    borderRadius: RADIUS.field,
-  },
+  titleSkeleton: { width: 140, height: 18 },
+  buttonSpace: { width: 3 * SIZES.touchTarget },
 });

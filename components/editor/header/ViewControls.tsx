@@ -5,7 +5,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CommandIconButton } from '@/components/editor/commands/CommandIconButton';
 import { estimateLabelWidth } from '@/components/ui/estimateLabelWidth';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { SIZES, SPACING } from '@/constants/theme';
+import { SkeletonBlock } from '@/components/ui/Skeleton';
+import { RADIUS, SIZES, SPACING } from '@/constants/theme';
 import { getZoomLevel, ZOOM_PRESETS } from '@/core/chart/timeScale';
 import { useProjectSelector } from '@/hooks/useProjectSelector';
 import { ZOOM_LEVELS } from '@/types/view.types';
@@ -46,7 +47,16 @@ export function ViewControls({ width, onZoom }: ViewControlsProps): ReactNode {
   );
 }
 
+export function ViewControlsSkeleton({ width }: Pick<ViewControlsProps, 'width'>): ReactNode {
+  return (
+    <View style={[styles.row, { width }]}>
+      <SkeletonBlock style={styles.zoomSkeleton} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
   zoom: { flex: 1, marginRight: SPACING.xs },
+  zoomSkeleton: { width: '50%', height: SIZES.touchTarget, borderRadius: RADIUS.field },
 });

@@ -4,13 +4,13 @@ import { useProjectActions } from '@/hooks/useProjectActions';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 
 /** What the editor has mounted so far: its skeleton, then the chart, then also the controls. */
-type OpeningStage = 'skeleton' | 'chart' | 'controls';
+export type OpeningStage = 'skeleton' | 'chart' | 'controls';
 
 /**
  * Opens `projectId` during the screen's transition, and leaves the screen if that fails. Without
- * `projectId`, a project must be open already.
+ * `projectId`, a project must be open already. Another project needs a new screen.
  */
-export function useOpeningStage(projectId: string | undefined): OpeningStage {
+export function useStagedOpening(projectId: string | undefined): OpeningStage {
   const navigation = useRootNavigation();
   const { openProject } = useProjectActions();
   const [stage, setStage] = useState<OpeningStage>(projectId === undefined ? 'chart' : 'skeleton');
