@@ -63,18 +63,19 @@ export interface DependencyGraph {
   readonly toIndices: Int32Array;
   readonly lags: Int32Array;
   readonly outgoing: LinkLists;
-  /** The nodes in topological order. Incomplete if `hasLoop` is true. */
-  readonly nodeOrder: readonly number[];
+  readonly incoming: LinkLists;
+  /** The nodes in topological order, unless `hasLoop` is true. */
+  readonly nodeOrder: Int32Array;
   readonly hasLoop: boolean;
 }
 
 /** A `WorkdayIndex` per task, indexed like `Project.tasks`. Parents hold rolled-up values. */
 export interface TaskTimes {
-  readonly starts: Float64Array;
+  readonly starts: Int32Array;
   /** Exclusive, and equal to the start for a milestone. Links and slack use this value. */
-  readonly finishes: Float64Array;
+  readonly finishes: Int32Array;
   /** Inclusive, and equal to the start for a milestone. This is the displayed end. */
-  readonly ends: Float64Array;
+  readonly ends: Int32Array;
 }
 
 /** Everything that is computed from one project snapshot. Read tasks with `getScheduledTask`. */
@@ -84,7 +85,7 @@ export interface Schedule {
   readonly outline: Outline;
   readonly graph: DependencyGraph;
   readonly times: TaskTimes;
-  readonly slackByTask: Float64Array;
+  readonly slackByTask: Int32Array;
   readonly percentDoneByTask: Uint8Array;
   /** From the earliest start to the latest end. Both are `project.startDate` without tasks. */
   readonly range: DateRange;

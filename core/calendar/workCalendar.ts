@@ -5,6 +5,9 @@ import { DAYS_PER_WEEK, getWeekday, MAX_EPOCH_DAY, MIN_EPOCH_DAY } from './epoch
 
 const SUPPORTED_DAY_COUNT = MAX_EPOCH_DAY - MIN_EPOCH_DAY + 1;
 
+/** Bounds the index of a day outside the supported years, so that it fits an `Int32Array`. */
+export const MAX_WORKDAY_INDEX = 2 ** 29;
+
 let latestCalendar: { key: string; calendar: WorkCalendar } | undefined;
 
 /** Returns 1 for each working day and 0 for each day off, indexed from `MIN_EPOCH_DAY`. */
@@ -56,8 +59,10 @@ export function createWorkCalendar({
  */
 export function toWorkdayIndex(calendar: WorkCalendar, day: EpochDay): WorkdayIndex {
   const offset = day - MIN_EPOCH_DAY;
-  if (offset < 0) return offset;
-  if (offset >= SUPPORTED_DAY_COUNT) return calendar.workdayCount + offset - SUPPORTED_DAY_COUNT;
+  if (offset < 0) return Math.max(offset, -MAX_WORKDAY_INDEX);
+  if (offset >= SUPPORTED_DAY_COUNT) {
+    return Math.min(calendar.workdayCount + offset - SUPPORTED_DAY_COUNT, MAX_WORKDAY_INDEX);
+  }
   return calendar.workdayIndexByOffset[offset];
 }
 

@@ -206,4 +206,14 @@ describe('shiftTasks', () => {
       error: 'dateLimit',
     });
   });
+
+  test.each([2 ** 32, -(2 ** 32)])(
+    'refuses a shift by %d days, which overflows 32 bits',
+    (dayCount) => {
+      expect(shiftTasks(linkedPair, { taskIds: ['A'], dayCount })).toEqual({
+        ok: false,
+        error: 'dateLimit',
+      });
+    },
+  );
 });

@@ -1,6 +1,8 @@
+import { removeItems } from '@/core/arrays';
 import { getRootIndices, getSubtreeIndices } from '@/core/outline/selection';
 import { getChildIndices, NO_INDEX } from '@/core/outline/tree';
 import { computeSchedule } from '@/core/schedule/computeSchedule';
+import { listAttachedLinkIndices } from '@/core/schedule/dependencyGraph';
 import type { EditResult, TaskIds } from '@/types/edit.types';
 import type { Project } from '@/types/project.types';
 
@@ -19,20 +21,17 @@ export function deleteTasks(project: Project, { taskIds }: { taskIds: TaskIds })
   const { outline, graph } = schedule;
   const deletedIndices = getSubtreeIndices(outline, taskIds);
   const deletedIds = new Set(deletedIndices.map((taskIndex) => project.tasks[taskIndex].id));
-  const isKept = new Array<boolean>(outline.taskCount).fill(true);
-  for (const taskIndex of deletedIndices) isKept[taskIndex] = false;
 
   const parentIndices = getRootIndices(outline, taskIds).map((root) => outline.parentIndices[root]);
   const emptiedIndices = [...new Set(parentIndices)].filter(
     (parent) =>
-      parent !== NO_INDEX && !getChildIndices(outline, parent).some((child) => isKept[child]),
+      parent !== NO_INDEX &&
+      getChildIndices(outline, parent).every((child) => deletedIds.has(project.tasks[child].id)),
   );
   const tasks = updateTasks(project.tasks, emptiedIndices, (_task, taskIndex) =>
     convertParentToLeaf(schedule, taskIndex),
-  ).filter((_task, taskIndex) => isKept[taskIndex]);
-  const links = project.links.filter(
-    (_link, index) => isKept[graph.fromIndices[index]] && isKept[graph.toIndices[index]],
   );
+  const linkIndices = deletedIndices.flatMap((index) => listAttachedLinkIndices(graph, index));
 
   function removeAttachedItems<Item extends { taskId: string | null }>(
     items: readonly Item[],
@@ -42,8 +41,8 @@ export function deleteTasks(project: Project, { taskIds }: { taskIds: TaskIds })
   }
 
   return applyChangesAndCascade(project, {
-    tasks,
-    links: reuseIfEqual(project.links, links),
+    tasks: removeItems(tasks, deletedIndices),
+    links: removeItems(project.links, linkIndices),
     assignments: removeAttachedItems(project.assignments),
     annotations: removeAttachedItems(project.annotations),
   });

@@ -1,3 +1,4 @@
+import { copyArray } from '@/core/arrays';
 import { fromWorkdayIndex } from '@/core/calendar/workCalendar';
 import { setTaskStart } from '@/core/copyTask';
 import type { CascadeOptions } from '@/core/schedule/cascade';
@@ -36,15 +37,20 @@ export function applyChanges(
 }
 
 /** Returns the tasks with the scheduled start stored in each leaf. */
-function storeScheduledStarts({ project, calendar, outline, times }: Schedule): readonly Task[] {
+function storeScheduledStarts({
+  project,
+  calendar,
+  outline,
+  times: { starts },
+}: Schedule): readonly Task[] {
   const { tasks } = project;
   const { taskCount, subtreeEnds } = outline;
   let movedTasks: Task[] | undefined;
   for (let taskIndex = 0; taskIndex < taskCount; taskIndex++) {
     const task = tasks[taskIndex];
-    const start = fromWorkdayIndex(calendar, times.starts[taskIndex]);
+    const start = fromWorkdayIndex(calendar, starts[taskIndex]);
     if (task.start === start || subtreeEnds[taskIndex] > taskIndex + 1) continue;
-    movedTasks ??= tasks.slice();
+    movedTasks ??= copyArray(tasks);
     movedTasks[taskIndex] = setTaskStart(task, start);
   }
   return movedTasks ?? tasks;

@@ -1,6 +1,7 @@
 import { getTaskIndices } from '@/core/outline/selection';
 import { areNested, isAncestor, NO_INDEX } from '@/core/outline/tree';
 import { computeSchedule } from '@/core/schedule/computeSchedule';
+import { listLinkIndices } from '@/core/schedule/dependencyGraph';
 import { wouldCreateLoop } from '@/core/schedule/loops';
 import type { EditError, EditResult, TaskIds } from '@/types/edit.types';
 import type { IdGenerator, Link, Project } from '@/types/project.types';
@@ -11,11 +12,8 @@ import { applyChanges, applyChangesAndCascade, rejectEdit } from './editResult';
 type LinkEnds = Pick<Link, 'fromTaskId' | 'toTaskId'>;
 
 function hasLink(graph: DependencyGraph, fromIndex: number, toIndex: number): boolean {
-  const { first, next } = graph.outgoing;
-  for (let linkIndex = first[fromIndex]; linkIndex !== NO_INDEX; linkIndex = next[linkIndex]) {
-    if (graph.toIndices[linkIndex] === toIndex) return true;
-  }
-  return false;
+  const linkIndices = listLinkIndices(graph.outgoing, fromIndex);
+  return linkIndices.some((linkIndex) => graph.toIndices[linkIndex] === toIndex);
 }
 
 /**

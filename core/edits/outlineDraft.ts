@@ -1,10 +1,17 @@
-import { areNested, getChildIndices, hasChildren, NO_INDEX } from '@/core/outline/tree';
-import { computeSchedule, getDependencyGraph } from '@/core/schedule/computeSchedule';
-import { buildDependencyGraph } from '@/core/schedule/dependencyGraph';
+import { copyArray, removeItems } from '@/core/arrays';
+import {
+  areNested,
+  buildOutline,
+  getChildIndices,
+  hasChildren,
+  NO_INDEX,
+} from '@/core/outline/tree';
+import { buildDependencyGraph, listAttachedLinkIndices } from '@/core/schedule/dependencyGraph';
+import { getPreviousLinks, type PreviousLinks } from '@/core/schedule/resolveLinks';
 import { getTaskRange } from '@/core/schedule/scheduledTask';
 import type { EditResult } from '@/types/edit.types';
 import type { Link, Task } from '@/types/project.types';
-import type { DependencyGraph, Outline, Schedule } from '@/types/schedule.types';
+import type { Outline, Schedule } from '@/types/schedule.types';
 
 import { applyChangesAndCascade } from './editResult';
 import { getDelayWithinParent } from './startConstraints';
@@ -29,21 +36,41 @@ export function getDraftChildren(draft: OutlineDraft, parentIndex: number): numb
   return children;
 }
 
-function flattenDraft({ schedule, changedChildren }: OutlineDraft, newTask?: Task): Task[] {
+/** Returns the tasks whose descendants change. */
+function findChangedSubtrees({ schedule, changedChildren }: OutlineDraft): Set<number> {
+  const { parentIndices } = schedule.outline;
+  const rootIndices = new Set(changedChildren.keys());
+  // The iteration also visits the added ancestors. The index of a new task has no parent.
+  for (const rootIndex of rootIndices) rootIndices.add(parentIndices[rootIndex] ?? NO_INDEX);
+  return rootIndices;
+}
+
+function flattenDraft(draft: OutlineDraft, newTask?: Task): Task[] {
+  const { schedule, changedChildren } = draft;
   const { project, outline } = schedule;
+  const changedSubtrees = findChangedSubtrees(draft);
   const sourceTasks = newTask ? project.tasks.concat(newTask) : project.tasks;
-  const tasks: Task[] = [];
+  const tasks = copyArray(sourceTasks);
+  let taskCount = 0;
+
+  function appendUnchangedDescendants(parentIndex: number): void {
+    const subtreeEnd = outline.subtreeEnds[parentIndex];
+    for (let index = parentIndex + 1; index < subtreeEnd; index++) {
+      tasks[taskCount++] = sourceTasks[index];
+    }
+  }
 
   // The recursion depth is at most twice `LIMITS.maxOutlineLevels`.
   function appendChildren(parentIndex: number, parentId: string | null): void {
     const children = changedChildren.get(parentIndex) ?? getChildIndices(outline, parentIndex);
     for (const child of children) {
-      const grandchildren = changedChildren.get(child);
-      const isEmptied = grandchildren?.length === 0 && hasChildren(outline, child);
+      const isChanged = changedSubtrees.has(child);
+      const isEmptied =
+        isChanged && changedChildren.get(child)?.length === 0 && hasChildren(outline, child);
       const task = isEmptied ? convertParentToLeaf(schedule, child) : sourceTasks[child];
-      tasks.push(task.parentId === parentId ? task : { ...task, parentId });
-      if (grandchildren !== undefined || hasChildren(outline, child))
-        appendChildren(child, task.id);
+      tasks[taskCount++] = task.parentId === parentId ? task : { ...task, parentId };
+      if (isChanged) appendChildren(child, task.id);
+      else appendUnchangedDescendants(child);
     }
   }
 
@@ -51,13 +78,31 @@ function flattenDraft({ schedule, changedChildren }: OutlineDraft, newTask?: Tas
   return tasks;
 }
 
-function removeNestedLinks(links: readonly Link[], graph: DependencyGraph): readonly Link[] {
+/** Returns the indices of the links that join a task and its ancestor in `newOutline`. */
+function findNestedLinkIndices(
+  { graph, newTaskIndices }: PreviousLinks,
+  newOutline: Outline,
+): number[] {
   const { outline, fromIndices, toIndices } = graph;
-  return links.filter((_link, index) => !areNested(outline, fromIndices[index], toIndices[index]));
+  const nestedIndices: number[] = [];
+  for (let taskIndex = 0; taskIndex < outline.taskCount; taskIndex++) {
+    if (!hasChildren(newOutline, newTaskIndices[taskIndex])) continue;
+    for (const linkIndex of listAttachedLinkIndices(graph, taskIndex)) {
+      const fromIndex = newTaskIndices[fromIndices[linkIndex]];
+      const toIndex = newTaskIndices[toIndices[linkIndex]];
+      if (areNested(newOutline, fromIndex, toIndex)) nestedIndices.push(linkIndex);
+    }
+  }
+  return nestedIndices;
 }
 
 /** Moves each subtree that joins a linked group to the first date that the group may start. */
-function delayNewChildren(draft: OutlineDraft, tasks: Task[], newOutline: Outline): void {
+function delayNewChildren(
+  draft: OutlineDraft,
+  tasks: Task[],
+  newOutline: Outline,
+  removedLinks: ReadonlySet<Link>,
+): void {
   const { schedule, changedChildren } = draft;
   const { project, outline, calendar } = schedule;
   const newGroupIndex = outline.taskCount;
@@ -80,7 +125,7 @@ function delayNewChildren(draft: OutlineDraft, tasks: Task[], newOutline: Outlin
       const { start } = getTaskRange(schedule, child);
       delaySubtree(
         project.tasks[child].id,
-        getDelayWithinParent(schedule, linkedParentIndex, start),
+        getDelayWithinParent(schedule, linkedParentIndex, start, removedLinks),
       );
     }
   }
@@ -92,19 +137,22 @@ function delayNewChildren(draft: OutlineDraft, tasks: Task[], newOutline: Outlin
  */
 export function applyOutlineDraft(draft: OutlineDraft, newTask?: Task): EditResult {
   const { project } = draft.schedule;
-  const createdTaskIds = newTask ? [newTask.id] : [];
   const tasks = flattenDraft(draft, newTask);
-  const graph = getDependencyGraph({ tasks, links: project.links });
-  const links = graph.hasLoop ? removeNestedLinks(project.links, graph) : project.links;
-  const linkCount = project.links.length - links.length;
-  if (linkCount === 0) {
-    delayNewChildren(draft, tasks, graph.outline);
-    return applyChangesAndCascade(project, { tasks }, { graph, createdTaskIds });
-  }
+  const outline = buildOutline(tasks);
+  const previous = getPreviousLinks(draft.schedule, tasks, outline);
+  const nestedIndices = findNestedLinkIndices(previous, outline);
+  const removedLinks = new Set(nestedIndices.map((linkIndex) => project.links[linkIndex]));
+  const links = removeItems(project.links, nestedIndices);
+  delayNewChildren(draft, tasks, outline, removedLinks);
 
-  const schedule = computeSchedule({ ...project, links });
-  delayNewChildren({ ...draft, schedule }, tasks, graph.outline);
-  const warnings = [{ kind: 'linksRemoved', linkCount } as const];
-  const details = { graph: buildDependencyGraph(graph.outline, links), warnings, createdTaskIds };
-  return applyChangesAndCascade(project, { tasks, links }, details);
+  const linkCount = removedLinks.size;
+  return applyChangesAndCascade(
+    project,
+    { tasks, links },
+    {
+      graph: buildDependencyGraph(outline, links, previous),
+      warnings: linkCount > 0 ? [{ kind: 'linksRemoved', linkCount }] : [],
+      createdTaskIds: newTask ? [newTask.id] : [],
+    },
+  );
 }

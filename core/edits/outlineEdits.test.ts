@@ -62,6 +62,12 @@ describe('indentTasks', () => {
     expect(result).toMatchObject({ warnings: [{ kind: 'linksRemoved', linkCount: 1 }] });
   });
 
+  test('is not delayed by its own link to the new parent', () => {
+    const project = buildProject({ tasks: [{ id: 'A' }, { id: 'B' }], links: [['B', 'A']] });
+
+    expect(getStart(unwrapEdit(indentTasks(project, { taskIds: ['B'] })), 'B')).toBe('2027-03-01');
+  });
+
   test('refuses a milestone as the parent', () => {
     const project = buildProject({ tasks: [{ id: 'M', durationDays: 0 }, { id: 'A' }] });
 

@@ -114,13 +114,14 @@ export function moveTaskRows(
     const siblings = getDraftChildren(draft, parentIndex);
     if (direction === 'down') siblings.reverse();
     let insertionIndex = NO_INDEX;
-    for (const [index, taskIndex] of siblings.entries()) {
-      if (isRoot(taskIndex) && insertionIndex !== NO_INDEX) {
+    for (let index = 0; index < siblings.length; index++) {
+      const taskIndex = siblings[index];
+      if (!isRoot(taskIndex)) {
+        if (isVisible(taskIndex)) insertionIndex = index;
+      } else if (insertionIndex !== NO_INDEX) {
         siblings.copyWithin(insertionIndex + 1, insertionIndex, index);
         siblings[insertionIndex] = taskIndex;
         insertionIndex++;
-      } else if (!isRoot(taskIndex) && isVisible(taskIndex)) {
-        insertionIndex = index;
       }
     }
     if (direction === 'down') siblings.reverse();

@@ -1,5 +1,7 @@
+import { copyArray, removeItems } from '@/core/arrays';
 import { areNested, hasChildren } from '@/core/outline/tree';
 import { computeSchedule } from '@/core/schedule/computeSchedule';
+import { listLinkIndices } from '@/core/schedule/dependencyGraph';
 import type {
   EditableTaskFields,
   EditError,
@@ -86,25 +88,24 @@ function findSaveError(outline: Outline, target: SaveTarget, draft: TaskDraft): 
 
 /** A link that remains keeps its id and its position. */
 function replaceIncomingLinks(
-  links: readonly Link[],
-  toTaskId: string,
+  { project, graph }: Schedule,
+  { task, current, taskIndex }: SaveTarget,
   { draft, createId }: SaveTaskArguments,
 ): readonly Link[] {
   const pendingLags = new Map(draft.predecessors.map(({ taskId, lagDays }) => [taskId, lagDays]));
-  const nextLinks: Link[] = [];
-  for (const link of links) {
-    if (link.toTaskId !== toTaskId) {
-      nextLinks.push(link);
-      continue;
-    }
+  const links = copyArray(project.links);
+  const removedIndices: number[] = [];
+  for (const linkIndex of current ? listLinkIndices(graph.incoming, taskIndex) : []) {
+    const link = links[linkIndex];
     const lagDays = pendingLags.get(link.fromTaskId);
-    if (lagDays !== undefined) nextLinks.push({ ...link, lagDays });
+    if (lagDays === undefined) removedIndices.push(linkIndex);
+    else links[linkIndex] = { ...link, lagDays };
     pendingLags.delete(link.fromTaskId);
   }
   for (const [fromTaskId, lagDays] of pendingLags) {
-    nextLinks.push({ id: createId(), fromTaskId, toTaskId, lagDays });
+    links.push({ id: createId(), fromTaskId, toTaskId: task.id, lagDays });
   }
-  return reuseIfEqual(links, nextLinks);
+  return reuseIfEqual(project.links, removeItems(links, removedIndices));
 }
 
 function storeTask(schedule: Schedule, target: SaveTarget): Task[] {
@@ -128,7 +129,7 @@ export function saveTask(project: Project, args: SaveTaskArguments): EditResult 
   const { task, current, taskIndex } = target;
   const changes = {
     tasks: storeTask(schedule, target),
-    links: replaceIncomingLinks(project.links, task.id, args),
+    links: replaceIncomingLinks(schedule, target, args),
     ...changeAssignments(project, [task.id], {
       addedResourceIds: args.draft.resourceIds,
       removedResourceIds: current ? project.resources.map((resource) => resource.id) : [],

@@ -1,6 +1,7 @@
 import { fromWorkdayIndex, toWorkdayIndex } from '@/core/calendar/workCalendar';
 import { memoizeLatest } from '@/core/memoize';
 import { hasChildren, NO_INDEX } from '@/core/outline/tree';
+import { listLinkIndices } from '@/core/schedule/dependencyGraph';
 import { findStartConstraint } from '@/core/schedule/predecessors';
 import type { EditWarning } from '@/types/edit.types';
 import type { EpochDay, Link, Task } from '@/types/project.types';
@@ -45,8 +46,9 @@ export function getDelayWithinParent(
   schedule: Schedule,
   parentIndex: number,
   start: EpochDay,
+  ignoredLinks?: ReadonlySet<Link>,
 ): number {
-  const constraint = findParentConstraint(schedule, parentIndex);
+  const constraint = findParentConstraint(schedule, parentIndex, ignoredLinks);
   if (!constraint) return 0;
   return Math.max(constraint.earliestStart - toWorkdayIndex(schedule.calendar, start), 0);
 }
@@ -82,19 +84,20 @@ export function constrainShift(
 ): { dayCount: number; warnings: EditWarning[] } {
   if (requestedDayCount >= 0) return { dayCount: requestedDayCount, warnings: [] };
   const { tasks, links } = schedule.project;
-  const { fromIndices, toIndices, lags } = schedule.graph;
+  const { incoming, fromIndices, lags } = schedule.graph;
   const { movingStarts, fixedFinishes } = splitTimes(schedule, leafIndices);
 
   let dayCount = requestedDayCount;
   let warnings: EditWarning[] = [];
-  for (let linkIndex = 0; linkIndex < links.length; linkIndex++) {
-    const toIndex = toIndices[linkIndex];
+  for (let toIndex = 0; toIndex < tasks.length; toIndex++) {
     if (movingStarts[toIndex] === Infinity) continue;
-    const fromIndex = fromIndices[linkIndex];
-    const limit = fixedFinishes[fromIndex] + lags[linkIndex] - movingStarts[toIndex];
-    if (limit > dayCount) {
-      dayCount = limit;
-      warnings = [createConstraintWarning(tasks[toIndex], tasks[fromIndex], links[linkIndex])];
+    for (const linkIndex of listLinkIndices(incoming, toIndex)) {
+      const fromIndex = fromIndices[linkIndex];
+      const limit = fixedFinishes[fromIndex] + lags[linkIndex] - movingStarts[toIndex];
+      if (limit > dayCount) {
+        dayCount = limit;
+        warnings = [createConstraintWarning(tasks[toIndex], tasks[fromIndex], links[linkIndex])];
+      }
     }
   }
   return { dayCount, warnings };

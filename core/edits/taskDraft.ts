@@ -1,6 +1,5 @@
 import { fromWorkdayIndex, snapForward } from '@/core/calendar/workCalendar';
 import { DEFAULT_TASK_FIELDS } from '@/core/defaults';
-import { getChildIndices, NO_INDEX } from '@/core/outline/tree';
 import { getTaskResources } from '@/core/schedule/assignments';
 import { computeSchedule } from '@/core/schedule/computeSchedule';
 import { getPredecessors } from '@/core/schedule/predecessors';
@@ -34,8 +33,7 @@ export function createTaskDraft(
   }
 
   const belowIndex = belowTaskId === null ? undefined : outline.taskIndexById.get(belowTaskId);
-  const [lastTopLevelIndex] = getChildIndices(outline, NO_INDEX).slice(-1);
-  const { color } = project.tasks[belowIndex ?? lastTopLevelIndex];
+  const { color } = project.tasks[belowIndex ?? outline.depths.lastIndexOf(0)];
   const aboveIndex = belowIndex ?? outline.taskCount - 1;
   const startIndex = linkToPrevious ? times.finishes[aboveIndex] : times.starts[aboveIndex];
   return {

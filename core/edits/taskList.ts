@@ -1,3 +1,4 @@
+import { copyArray } from '@/core/arrays';
 import { addWorkingDays } from '@/core/calendar/workCalendar';
 import { setTaskStart } from '@/core/copyTask';
 import { LIMITS } from '@/core/limits';
@@ -18,7 +19,7 @@ export function updateTasks(
   taskIndices: readonly number[],
   update: (task: Task, taskIndex: number) => Task,
 ): Task[] {
-  const updatedTasks = tasks.slice();
+  const updatedTasks = copyArray(tasks);
   for (const taskIndex of taskIndices)
     updatedTasks[taskIndex] = update(tasks[taskIndex], taskIndex);
   return updatedTasks;

@@ -42,6 +42,24 @@ export function hasSameOutline(first: readonly Task[], second: readonly Task[]):
   return true;
 }
 
+/** Returns the index in `tasks` of each of `previousTasks`, or `NO_INDEX` if it is absent. */
+export function mapTaskIndices(
+  previousTasks: readonly Task[],
+  tasks: readonly Task[],
+  { taskIndexById }: Outline,
+): Int32Array {
+  const taskIndices = new Int32Array(previousTasks.length);
+  let taskIndex = NO_INDEX;
+  for (let index = 0; index < previousTasks.length; index++) {
+    const { id } = previousTasks[index];
+    // Most tasks still follow the same task, and testing that is cheaper than hashing an id.
+    taskIndex =
+      tasks[taskIndex + 1]?.id === id ? taskIndex + 1 : (taskIndexById.get(id) ?? NO_INDEX);
+    taskIndices[index] = taskIndex;
+  }
+  return taskIndices;
+}
+
 export function hasChildren(outline: Outline, taskIndex: number): boolean {
   return outline.subtreeEnds[taskIndex] > taskIndex + 1;
 }

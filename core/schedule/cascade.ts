@@ -1,4 +1,4 @@
-import { toWorkdayIndex } from '@/core/calendar/workCalendar';
+import { MAX_WORKDAY_INDEX, toWorkdayIndex } from '@/core/calendar/workCalendar';
 import { NO_INDEX } from '@/core/outline/tree';
 import type { Task } from '@/types/project.types';
 import type {
@@ -17,13 +17,9 @@ export interface CascadeOptions {
 }
 
 /** Returns the snapped start of each leaf and the earliest descendant start of each parent. */
-function readStarts(
-  tasks: readonly Task[],
-  calendar: WorkCalendar,
-  outline: Outline,
-): Float64Array {
+function readStarts(tasks: readonly Task[], calendar: WorkCalendar, outline: Outline): Int32Array {
   const { taskCount, parentIndices, subtreeEnds } = outline;
-  const starts = new Float64Array(taskCount).fill(Infinity);
+  const starts = new Int32Array(taskCount).fill(MAX_WORKDAY_INDEX);
   for (let taskIndex = taskCount - 1; taskIndex >= 0; taskIndex--) {
     const isLeaf = subtreeEnds[taskIndex] === taskIndex + 1;
     const start = isLeaf ? toWorkdayIndex(calendar, tasks[taskIndex].start) : starts[taskIndex];
@@ -37,10 +33,10 @@ function readStarts(
 /** Returns the latest of the `earliestStarts` of a task and its ancestors. */
 function getInheritedEarliestStart(
   { parentIndices }: Outline,
-  earliestStarts: Float64Array,
+  earliestStarts: Int32Array,
   taskIndex: number,
 ): WorkdayIndex {
-  let earliestStart = -Infinity;
+  let earliestStart = -MAX_WORKDAY_INDEX;
   for (let index = taskIndex; index !== NO_INDEX; index = parentIndices[index]) {
     earliestStart = Math.max(earliestStart, earliestStarts[index]);
   }
@@ -54,9 +50,9 @@ export function rollUpTimes(
   parentIndex: number,
 ): { start: WorkdayIndex; finish: WorkdayIndex; end: WorkdayIndex } {
   const subtreeEnd = parentIndex === NO_INDEX ? taskCount : subtreeEnds[parentIndex];
-  let start = Infinity;
-  let finish = -Infinity;
-  let end = -Infinity;
+  let start = MAX_WORKDAY_INDEX;
+  let finish = -MAX_WORKDAY_INDEX;
+  let end = -MAX_WORKDAY_INDEX;
   for (let child = parentIndex + 1; child < subtreeEnd; child = subtreeEnds[child]) {
     if (starts[child] < start) start = starts[child];
     if (finishes[child] > finish) finish = finishes[child];
@@ -75,54 +71,56 @@ export function cascadeTimes(
   graph: DependencyGraph,
   { pulledIndices, shiftedIndices }: CascadeOptions = {},
 ): TaskTimes {
-  const { outline, nodeOrder, outgoing, toIndices, lags } = graph;
+  const { outline, nodeOrder, incoming, fromIndices, lags } = graph;
   const { taskCount, parentIndices, subtreeEnds } = outline;
-  const { first, next } = outgoing;
+  const { first, next } = incoming;
   const starts = readStarts(tasks, calendar, outline);
-  const finishes = new Float64Array(taskCount);
-  const ends = new Float64Array(taskCount);
+  const finishes = new Int32Array(taskCount);
+  const ends = new Int32Array(taskCount);
   const times = { starts, finishes, ends };
-  const earliestStarts = new Float64Array(taskCount).fill(-Infinity);
-  const blockOffsets = new Float64Array(taskCount);
-
-  function finishTask(taskIndex: number, start: number, finish: number, end: number): void {
-    starts[taskIndex] = start;
-    finishes[taskIndex] = finish;
-    ends[taskIndex] = end;
-    for (let link = first[taskIndex]; link !== NO_INDEX; link = next[link]) {
-      const successor = toIndices[link];
-      const earliestStart = finish + lags[link];
-      if (earliestStart > earliestStarts[successor]) earliestStarts[successor] = earliestStart;
-    }
-  }
+  const earliestStarts = new Int32Array(taskCount);
+  const blockOffsets = new Int32Array(taskCount);
 
   function startTask(taskIndex: number): void {
+    let earliestStart = -MAX_WORKDAY_INDEX;
+    for (let link = first[taskIndex]; link !== NO_INDEX; link = next[link]) {
+      const limit = finishes[fromIndices[link]] + lags[link];
+      if (limit > earliestStart) earliestStart = limit;
+    }
+    earliestStarts[taskIndex] = earliestStart;
+
     const parentIndex = parentIndices[taskIndex];
     const storedStart = starts[taskIndex];
     const isInBlock = parentIndex !== NO_INDEX && !shiftedIndices?.has(taskIndex);
     let start = isInBlock ? storedStart + blockOffsets[parentIndex] : storedStart;
     if (pulledIndices?.has(taskIndex)) {
       start = getInheritedEarliestStart(outline, earliestStarts, taskIndex);
-    } else if (earliestStarts[taskIndex] > start) {
-      start = earliestStarts[taskIndex];
+    } else if (earliestStart > start) {
+      start = earliestStart;
     }
 
     if (subtreeEnds[taskIndex] > taskIndex + 1) {
       blockOffsets[taskIndex] = start - storedStart;
-    } else {
-      const finish = start + tasks[taskIndex].durationDays;
-      finishTask(taskIndex, start, finish, finish > start ? finish - 1 : start);
+      return;
     }
+    const finish = start + tasks[taskIndex].durationDays;
+    starts[taskIndex] = start;
+    finishes[taskIndex] = finish;
+    ends[taskIndex] = finish > start ? finish - 1 : start;
   }
 
-  for (let position = 0; position < nodeOrder.length; position++) {
+  function finishParent(parentIndex: number): void {
+    const { start, finish, end } = rollUpTimes(outline, times, parentIndex);
+    starts[parentIndex] = start;
+    finishes[parentIndex] = finish;
+    ends[parentIndex] = end;
+  }
+
+  const nodeCount = nodeOrder.length;
+  for (let position = 0; position < nodeCount; position++) {
     const node = nodeOrder[position];
-    if (node < taskCount) {
-      startTask(node);
-    } else {
-      const { start, finish, end } = rollUpTimes(outline, times, node - taskCount);
-      finishTask(node - taskCount, start, finish, end);
-    }
+    if (node < taskCount) startTask(node);
+    else finishParent(node - taskCount);
   }
   return times;
 }

@@ -1,11 +1,12 @@
 import { createWorkCalendar, fromWorkdayIndex } from '@/core/calendar/workCalendar';
 import { buildOutline, hasSameOutline, NO_INDEX } from '@/core/outline/tree';
 import type { Project } from '@/types/project.types';
-import type { DependencyGraph, Schedule, WorkCalendar } from '@/types/schedule.types';
+import type { DependencyGraph, Outline, Schedule, WorkCalendar } from '@/types/schedule.types';
 
 import { cascadeTimes, rollUpTimes, type CascadeOptions } from './cascade';
 import { buildDependencyGraph } from './dependencyGraph';
-import { computeProgress } from './progress';
+import { computeProgress, hasSameProgress, type Progress } from './progress';
+import { getPreviousLinks } from './resolveLinks';
 import { computeSlack } from './slack';
 
 /** The cache is bounded because the undo history retains every snapshot. */
@@ -30,17 +31,23 @@ function getWorkCalendar(project: Project): WorkCalendar {
   return reusable?.calendar ?? createWorkCalendar(project);
 }
 
+function getProgress({ tasks }: Project, outline: Outline): Progress {
+  const latest = cachedSchedules.at(0);
+  const isReusable = latest?.outline === outline && hasSameProgress(latest.project.tasks, tasks);
+  return isReusable ? latest : computeProgress(tasks, outline);
+}
+
 /** Reuses the outline and the graph of the latest schedule where they still apply. */
 export function getDependencyGraph({
   tasks,
   links,
 }: Pick<Project, 'tasks' | 'links'>): DependencyGraph {
   const latest = cachedSchedules.at(0);
-  if (!latest || !hasSameOutline(latest.project.tasks, tasks)) {
-    return buildDependencyGraph(buildOutline(tasks), links);
-  }
-  if (latest.project.links === links) return latest.graph;
-  return buildDependencyGraph(latest.outline, links, latest);
+  if (!latest) return buildDependencyGraph(buildOutline(tasks), links);
+  const isSameOutline = hasSameOutline(latest.project.tasks, tasks);
+  if (isSameOutline && latest.project.links === links) return latest.graph;
+  const outline = isSameOutline ? latest.outline : buildOutline(tasks);
+  return buildDependencyGraph(outline, links, getPreviousLinks(latest, tasks, outline));
 }
 
 /** The uncached form of `computeSchedule`. `graph` must be the graph of `project`. */
@@ -59,8 +66,18 @@ export function buildSchedule(
       ? { start: project.startDate, end: project.startDate }
       : { start: fromWorkdayIndex(calendar, start), end: fromWorkdayIndex(calendar, end) };
   const slackByTask = computeSlack(graph, times, finish);
-  const progress = computeProgress(project.tasks, outline);
-  return { project, calendar, outline, graph, times, range, slackByTask, ...progress };
+  const { percentDone, percentDoneByTask } = getProgress(project, outline);
+  return {
+    project,
+    calendar,
+    outline,
+    graph,
+    times,
+    range,
+    slackByTask,
+    percentDone,
+    percentDoneByTask,
+  };
 }
 
 /**

@@ -6,9 +6,16 @@
  */
 import { hasChildren, NO_INDEX } from '@/core/outline/tree';
 import type { Link } from '@/types/project.types';
-import type { DependencyGraph, LinkLists, Outline, Schedule } from '@/types/schedule.types';
+import type { DependencyGraph, LinkLists, Outline } from '@/types/schedule.types';
+
+import { resolveLinks, type PreviousLinks } from './resolveLinks';
 
 type UnsortedGraph = Omit<DependencyGraph, 'nodeOrder' | 'hasLoop'>;
+
+/** The states of a node in a depth-first search. */
+export const UNVISITED = 0;
+export const ON_PATH = 1;
+export const FINISHED = 2;
 
 export function getFinishNode(outline: Outline, taskIndex: number): number {
   return hasChildren(outline, taskIndex) ? outline.taskCount + taskIndex : taskIndex;
@@ -16,7 +23,7 @@ export function getFinishNode(outline: Outline, taskIndex: number): number {
 
 /** Calls `visit` for each edge that leaves `node`. A hierarchy edge has no link: `NO_INDEX`. */
 export function forEachEdge(
-  { outline, outgoing, toIndices }: UnsortedGraph,
+  { outline, outgoing: { first, next }, toIndices }: UnsortedGraph,
   node: number,
   visit: (targetNode: number, linkIndex: number) => void,
 ): void {
@@ -29,7 +36,7 @@ export function forEachEdge(
     return;
   }
   const taskIndex = node < taskCount ? node : node - taskCount;
-  for (let link = outgoing.first[taskIndex]; link !== NO_INDEX; link = outgoing.next[link]) {
+  for (let link = first[taskIndex]; link !== NO_INDEX; link = next[link]) {
     visit(toIndices[link], link);
   }
   const parentIndex = parentIndices[taskIndex];
@@ -37,7 +44,7 @@ export function forEachEdge(
 }
 
 /** Groups the links by `taskIndexByLink`, keeping their order within each task. */
-export function buildLinkLists(taskIndexByLink: Int32Array, taskCount: number): LinkLists {
+function buildLinkLists(taskIndexByLink: Int32Array, taskCount: number): LinkLists {
   const first = new Int32Array(taskCount).fill(NO_INDEX);
   const next = new Int32Array(taskIndexByLink.length);
   for (let linkIndex = taskIndexByLink.length - 1; linkIndex >= 0; linkIndex--) {
@@ -48,70 +55,62 @@ export function buildLinkLists(taskIndexByLink: Int32Array, taskCount: number): 
   return { first, next };
 }
 
-function countIncomingEdges({ outline, toIndices }: UnsortedGraph): Int32Array {
-  const { taskCount, parentIndices } = outline;
-  const inDegrees = new Int32Array(2 * taskCount);
-  for (let link = toIndices.length - 1; link >= 0; link--) inDegrees[toIndices[link]]++;
-  for (let taskIndex = 0; taskIndex < taskCount; taskIndex++) {
-    const parentIndex = parentIndices[taskIndex];
-    if (parentIndex === NO_INDEX) continue;
-    inDegrees[taskIndex]++;
-    inDegrees[taskCount + parentIndex]++;
-  }
-  return inDegrees;
+/** Returns the indices of the links in the list of `taskIndex`, in ascending order. */
+export function listLinkIndices({ first, next }: LinkLists, taskIndex: number): number[] {
+  const linkIndices: number[] = [];
+  for (let link = first[taskIndex]; link !== NO_INDEX; link = next[link]) linkIndices.push(link);
+  return linkIndices;
 }
 
-/** Kahn's algorithm. */
+/** Returns the indices of the links into and out of `taskIndex`. */
+export function listAttachedLinkIndices(graph: DependencyGraph, taskIndex: number): number[] {
+  const { incoming, outgoing } = graph;
+  return listLinkIndices(incoming, taskIndex).concat(listLinkIndices(outgoing, taskIndex));
+}
+
+/** An iterative depth-first search, which sorts each node before all nodes that it has reached. */
 function sortNodes(graph: UnsortedGraph): Pick<DependencyGraph, 'nodeOrder' | 'hasLoop'> {
   const { taskCount, subtreeEnds } = graph.outline;
-  const inDegrees = countIncomingEdges(graph);
-  const nodeOrder: number[] = [];
-  for (let topIndex = 0; topIndex < taskCount; topIndex = subtreeEnds[topIndex]) {
-    if (inDegrees[topIndex] === 0) nodeOrder.push(topIndex);
+  const states = new Uint8Array(2 * taskCount);
+  const nodeOrder = new Int32Array(2 * taskCount);
+  // Each root and each edge pushes at most one node.
+  const stack = new Int32Array(2 * taskCount + graph.toIndices.length);
+  let stackSize = 0;
+  let firstPosition = nodeOrder.length;
+  let hasLoop = false;
+
+  function pushNode(node: number): void {
+    const state = states[node];
+    if (state === FINISHED) return;
+    if (state === ON_PATH) hasLoop = true;
+    else stack[stackSize++] = node;
   }
 
-  function removeEdge(targetNode: number): void {
-    if (--inDegrees[targetNode] === 0) nodeOrder.push(targetNode);
+  for (let topIndex = 0; topIndex < taskCount; topIndex = subtreeEnds[topIndex]) pushNode(topIndex);
+  while (stackSize > 0) {
+    const node = stack[stackSize - 1];
+    const state = states[node];
+    if (state === UNVISITED) {
+      states[node] = ON_PATH;
+      forEachEdge(graph, node, pushNode);
+    } else {
+      states[node] = FINISHED;
+      stackSize--;
+      if (state === ON_PATH) nodeOrder[--firstPosition] = node;
+    }
   }
-
-  let sortedTaskCount = 0;
-  for (let position = 0; position < nodeOrder.length; position++) {
-    const node = nodeOrder[position];
-    if (node < taskCount) sortedTaskCount++;
-    forEachEdge(graph, node, removeEdge);
-  }
-  return { nodeOrder, hasLoop: sortedTaskCount < taskCount };
+  return { nodeOrder: nodeOrder.subarray(firstPosition), hasLoop };
 }
 
-/**
- * Throws if a link refers to a task that is not in `outline`. `previous` must have the same outline:
- * its unchanged links keep their task indices, which saves hashing two ids for each.
- */
+/** Throws if a link refers to a task that is not in `outline`. */
 export function buildDependencyGraph(
   outline: Outline,
   links: readonly Link[],
-  previous?: Schedule,
+  previous?: PreviousLinks,
 ): DependencyGraph {
-  const { taskIndexById, taskCount } = outline;
-  const fromIndices = new Int32Array(links.length);
-  const toIndices = new Int32Array(links.length);
-  const lags = new Int32Array(links.length);
-  for (let linkIndex = 0; linkIndex < links.length; linkIndex++) {
-    const link = links[linkIndex];
-    const { fromTaskId, toTaskId, lagDays } = link;
-    const isUnchanged = link === previous?.project.links[linkIndex];
-    const fromIndex = isUnchanged
-      ? previous.graph.fromIndices[linkIndex]
-      : taskIndexById.get(fromTaskId);
-    const toIndex = isUnchanged ? previous.graph.toIndices[linkIndex] : taskIndexById.get(toTaskId);
-    if (fromIndex === undefined || toIndex === undefined) {
-      throw new Error(`links[${linkIndex}] has an unknown task: "${fromTaskId}" to "${toTaskId}"`);
-    }
-    fromIndices[linkIndex] = fromIndex;
-    toIndices[linkIndex] = toIndex;
-    lags[linkIndex] = lagDays;
-  }
-  const outgoing = buildLinkLists(fromIndices, taskCount);
-  const graph = { outline, fromIndices, toIndices, lags, outgoing };
+  const { fromIndices, toIndices, lags } = resolveLinks(outline, links, previous);
+  const outgoing = buildLinkLists(fromIndices, outline.taskCount);
+  const incoming = buildLinkLists(toIndices, outline.taskCount);
+  const graph = { outline, fromIndices, toIndices, lags, outgoing, incoming };
   return { ...graph, ...sortNodes(graph) };
 }

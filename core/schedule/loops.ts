@@ -4,16 +4,12 @@ import type { Link, Task } from '@/types/project.types';
 import type { DependencyGraph } from '@/types/schedule.types';
 
 import { getDependencyGraph } from './computeSchedule';
-import { forEachEdge, getFinishNode } from './dependencyGraph';
+import { FINISHED, forEachEdge, getFinishNode, ON_PATH, UNVISITED } from './dependencyGraph';
 
 interface Edge {
   readonly targetNode: number;
   readonly linkIndex: number;
 }
-
-const UNVISITED = 0;
-const ON_PATH = 1;
-const FINISHED = 2;
 
 const markReachableNodes = memoizeLatest((graph: DependencyGraph, startNode: number) => {
   const isReachable = new Uint8Array(2 * graph.outline.taskCount);

@@ -1,8 +1,8 @@
-import { memoizeLatest } from '@/core/memoize';
 import { NO_INDEX } from '@/core/outline/tree';
-import type { DependencyGraph, Predecessor, Schedule, WorkdayIndex } from '@/types/schedule.types';
+import type { Link } from '@/types/project.types';
+import type { Predecessor, Schedule, WorkdayIndex } from '@/types/schedule.types';
 
-import { buildLinkLists } from './dependencyGraph';
+import { listLinkIndices } from './dependencyGraph';
 import { isTaskCritical } from './scheduledTask';
 
 interface StartConstraint {
@@ -10,28 +10,25 @@ interface StartConstraint {
   readonly earliestStart: WorkdayIndex;
 }
 
-const getIncomingLinks = memoizeLatest((graph: DependencyGraph) =>
-  buildLinkLists(graph.toIndices, graph.outline.taskCount),
-);
-
 /** Returns the direct predecessors of a task, in the order of `Project.links`. */
 export function getPredecessors({ project, graph }: Schedule, taskIndex: number): Predecessor[] {
-  const { first, next } = getIncomingLinks(graph);
-  const predecessors: Predecessor[] = [];
-  for (let linkIndex = first[taskIndex]; linkIndex !== NO_INDEX; linkIndex = next[linkIndex]) {
+  return listLinkIndices(graph.incoming, taskIndex).map((linkIndex) => {
     const fromIndex = graph.fromIndices[linkIndex];
-    const link = project.links[linkIndex];
-    predecessors.push({ link, task: project.tasks[fromIndex], taskIndex: fromIndex });
-  }
-  return predecessors;
+    return { link: project.links[linkIndex], task: project.tasks[fromIndex], taskIndex: fromIndex };
+  });
 }
 
 /** Returns the most restrictive link into a task or its ancestors, or null if there is none. */
-export function findStartConstraint(schedule: Schedule, taskIndex: number): StartConstraint | null {
+export function findStartConstraint(
+  schedule: Schedule,
+  taskIndex: number,
+  ignoredLinks?: ReadonlySet<Link>,
+): StartConstraint | null {
   const { outline, times } = schedule;
   let constraint: StartConstraint | null = null;
   for (let index = taskIndex; index !== NO_INDEX; index = outline.parentIndices[index]) {
     for (const predecessor of getPredecessors(schedule, index)) {
+      if (ignoredLinks?.has(predecessor.link)) continue;
       const earliestStart = times.finishes[predecessor.taskIndex] + predecessor.link.lagDays;
       if (!constraint || earliestStart > constraint.earliestStart) {
         constraint = { predecessor, earliestStart };

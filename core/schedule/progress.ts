@@ -1,6 +1,8 @@
-import { hasChildren, NO_INDEX } from '@/core/outline/tree';
+import { NO_INDEX } from '@/core/outline/tree';
 import type { Task } from '@/types/project.types';
 import type { Outline, Schedule } from '@/types/schedule.types';
+
+export type Progress = Pick<Schedule, 'percentDone' | 'percentDoneByTask'>;
 
 /** Sums over the leaves of a subtree. */
 interface LeafTotals {
@@ -22,11 +24,21 @@ function getAveragePercent(totals: LeafTotals): number {
   return totals.leafCount > 0 ? roundPercent(totals.percentSum / totals.leafCount) : 0;
 }
 
+/** Returns whether two lists with the same outline have the same input to `computeProgress`. */
+export function hasSameProgress(first: readonly Task[], second: readonly Task[]): boolean {
+  for (let index = first.length - 1; index >= 0; index--) {
+    const task = first[index];
+    const other = second[index];
+    if (task === other) continue;
+    if (task.durationDays !== other.durationDays || task.percentDone !== other.percentDone) {
+      return false;
+    }
+  }
+  return true;
+}
+
 /** Averages the leaves by duration; a group of only milestones takes their plain mean. */
-export function computeProgress(
-  tasks: readonly Task[],
-  outline: Outline,
-): Pick<Schedule, 'percentDone' | 'percentDoneByTask'> {
+export function computeProgress(tasks: readonly Task[], outline: Outline): Progress {
   const { taskCount, subtreeEnds } = outline;
   const percentDoneByTask = new Uint8Array(taskCount);
 
@@ -37,7 +49,7 @@ export function computeProgress(
     let durationSum = 0;
     let weightedPercentSum = 0;
     for (let child = parentIndex + 1; child < subtreeEnd; child = subtreeEnds[child]) {
-      if (hasChildren(outline, child)) {
+      if (subtreeEnds[child] > child + 1) {
         const subtotals = sumLeaves(child, subtreeEnds[child]);
         percentDoneByTask[child] = getAveragePercent(subtotals);
         leafCount += subtotals.leafCount;

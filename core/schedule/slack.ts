@@ -1,3 +1,4 @@
+import { MAX_WORKDAY_INDEX } from '@/core/calendar/workCalendar';
 import { NO_INDEX } from '@/core/outline/tree';
 import type { DependencyGraph, TaskTimes, WorkdayIndex } from '@/types/schedule.types';
 
@@ -9,17 +10,18 @@ export function computeSlack(
   { outline, nodeOrder, outgoing, toIndices, lags }: DependencyGraph,
   { starts, finishes }: TaskTimes,
   projectFinish: WorkdayIndex,
-): Float64Array {
+): Int32Array {
   const { taskCount, parentIndices, subtreeEnds } = outline;
   const { first, next } = outgoing;
-  const slacks = new Float64Array(taskCount).fill(Infinity);
-  const latestParentFinishes = new Float64Array(taskCount);
+  const slacks = new Int32Array(taskCount).fill(MAX_WORKDAY_INDEX);
+  const latestStarts = new Int32Array(taskCount);
+  const latestParentFinishes = new Int32Array(taskCount);
 
   function getLatestFinish(taskIndex: number, parentIndex: number): WorkdayIndex {
     let latestFinish = parentIndex === NO_INDEX ? projectFinish : latestParentFinishes[parentIndex];
     for (let link = first[taskIndex]; link !== NO_INDEX; link = next[link]) {
       const successor = toIndices[link];
-      const limit = starts[successor] + slacks[successor] - lags[link];
+      const limit = latestStarts[successor] - lags[link];
       if (limit < latestFinish) latestFinish = limit;
     }
     return latestFinish;
@@ -38,6 +40,7 @@ export function computeSlack(
       ? getLatestFinish(taskIndex, parentIndex) - finishes[taskIndex]
       : slacks[taskIndex];
     slacks[taskIndex] = slack;
+    latestStarts[taskIndex] = starts[taskIndex] + slack;
     if (parentIndex !== NO_INDEX && slack < slacks[parentIndex]) slacks[parentIndex] = slack;
   }
   return slacks;
