@@ -4,7 +4,7 @@ import { clamp } from '@/core/math';
 import { computeSchedule } from '@/core/schedule/computeSchedule';
 import { dropLoopingLinks } from '@/core/schedule/loops';
 import type { ImportWarning } from '@/types/import.types';
-import type { Link, Project } from '@/types/project.types';
+import type { Link, Project, Task } from '@/types/project.types';
 import type { TaskTimes } from '@/types/schedule.types';
 
 import { createRowWarning, type ImportLink, type ImportPlan } from '../importPlan';
@@ -21,34 +21,39 @@ function clampLag(lagDays: number): number {
 function resolveLinks(
   plan: ImportPlan,
   entries: readonly OutlineEntry[],
+  tasks: readonly Task[],
   warnings: ImportWarning[],
 ): OutlineLink[] {
   const entryIndexByRow = plan.rows.map((): number | null => null);
   entries.forEach(({ rowIndex }, entryIndex) => (entryIndexByRow[rowIndex] = entryIndex));
-  const linkByPair = new Map<number, OutlineLink>();
-  plan.links.forEach((link) => {
+  const links: OutlineLink[] = [];
+  const linkIndexByPair = new Map<number, number>();
+  for (const link of plan.links) {
     const fromIndex = entryIndexByRow[link.fromIndex];
     const toIndex = entryIndexByRow[link.toIndex];
-    if (toIndex === null) return;
+    if (toIndex === null) continue;
     if (fromIndex === null) {
       const { name, rowNumber } = plan.rows[link.fromIndex];
       const predecessor = name || String(rowNumber);
       warnings.push(
         createRowWarning(entries[toIndex].row, { kind: 'unknownPredecessor', predecessor }),
       );
-      return;
+      continue;
     }
-    linkByPair.set(fromIndex * entries.length + toIndex, {
+    const pair = fromIndex * entries.length + toIndex;
+    const linkIndex = linkIndexByPair.get(pair) ?? links.length;
+    linkIndexByPair.set(pair, linkIndex);
+    links[linkIndex] = {
       id: '',
-      fromTaskId: String(fromIndex),
-      toTaskId: String(toIndex),
+      fromTaskId: tasks[fromIndex].id,
+      toTaskId: tasks[toIndex].id,
       fromIndex,
       toIndex,
       type: link.type,
       lagDays: clampLag(link.lagDays),
-    });
-  });
-  return Array.from(linkByPair.values());
+    };
+  }
+  return links;
 }
 
 /** Returns the finish-to-start lag that puts the same constraint on the successor as `link`. */
@@ -101,7 +106,7 @@ export function* buildLinks(
   warnings: ImportWarning[],
 ): Job<readonly Link[]> {
   if (plan.links.length === 0) return [];
-  const resolvedLinks = resolveLinks(plan, entries, warnings);
+  const resolvedLinks = resolveLinks(plan, entries, draft.tasks, warnings);
   yield 0.3;
   const { links, droppedLinks } = dropLoopingLinks(draft.tasks, resolvedLinks);
   for (const { fromIndex, toIndex } of droppedLinks) {

@@ -49,7 +49,8 @@ export function buildTasks(
   warnings: ImportWarning[],
 ): Job<Task[]> {
   const { project, calendar } = target;
-  const successorRowIndices = new Set(links.map(({ toIndex }) => toIndex));
+  const successorRowIndices = new Set<number>();
+  for (const { toIndex } of links) successorRowIndices.add(toIndex);
   const lastTaskIndex = project.tasks.length - 1;
   let previousStart =
     lastTaskIndex < 0 ? project.startDate : getTaskRange(target, lastTaskIndex).start;
@@ -68,8 +69,8 @@ export function buildTasks(
       type: durationDays === 0 ? 'milestone' : 'task',
       start: previousStart,
       durationDays,
-      ...row.fields,
     });
+    Object.assign(task, row.fields);
     if (row.name.length <= LIMITS.maxTaskNameLength) return task;
     const shortenedTask = moveNameOverflowToNotes(task);
     warnings.push(createRowWarning({ ...row, name: shortenedTask.name }, { kind: 'longName' }));

@@ -98,7 +98,8 @@ export function* readDelimitedText(text: string, delimiter: string): Job<Table> 
     for (const { data: cells, errors } of results) {
       // A stray quote merges the rows after it into one cell.
       if (errors.length > 0) throw new ImportError({ reason: 'unbalancedQuote', rowNumber });
-      appendRow(rows, { rowNumber, cells: cells.slice(0, MAX_COLUMN_COUNT) });
+      if (cells.length > MAX_COLUMN_COUNT) cells.length = MAX_COLUMN_COUNT;
+      appendRow(rows, { rowNumber, cells });
       rowNumber += 1;
     }
     offset += isLastChunk ? chunk.length : results[results.length - 1].meta.cursor;

@@ -1,8 +1,9 @@
 import { CSV_HEADERS, unescapeFormula } from '@/core/formats/csvConventions';
-import { memoize } from '@/core/memoize';
+import { memoize, memoizeLatest } from '@/core/memoize';
 import type { ImportColumn, ImportField } from '@/types/import.types';
 
 import { cleanValue, toKeyword } from '../values/text';
+import { createKeyResolver, type ResolverFactory } from './rowResolvers';
 import { getCell, type TableRow } from './table';
 
 /** One cell for each data row. */
@@ -21,6 +22,8 @@ export interface MappedTable {
   readonly getValues: (field: ImportField) => ColumnCells;
   /** `getValues` for each of the columns that are mapped to `field`, or unmapped if null. */
   readonly getValueColumns: (field: ImportField | null, maxCount?: number) => ColumnCells[];
+  /** `createKeyResolver` with a cache, as the hierarchy and the links often use the same keys. */
+  readonly getKeyResolver: (keys: ColumnCells) => ResolverFactory;
   readonly getDistinctValues: (field: ImportField) => string[];
 }
 
@@ -69,6 +72,7 @@ export function createMappedTable(
     hasField: (field) => findColumnIndices(field).length > 0,
     getTexts: (field) => findColumnIndices(field, 1).map(readTexts).at(0) ?? emptyCells,
     getValues,
+    getKeyResolver: memoizeLatest(createKeyResolver),
     getValueColumns: (field, maxCount) => findColumnIndices(field, maxCount).map(readValues),
     getDistinctValues: (field) => listDistinctValues(getValues(field)),
   };

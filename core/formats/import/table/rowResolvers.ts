@@ -67,7 +67,7 @@ export function createPositionResolver(rowCount: number, firstNumber: number): R
 /** Yields a resolver for each column that can identify a row, building each index on demand. */
 export function* iterateKeyResolvers(table: MappedTable): Generator<ResolverFactory, void, void> {
   for (const field of ['id', 'wbs', 'name'] as const) {
-    for (const keys of table.getValueColumns(field)) yield createKeyResolver(keys);
+    for (const keys of table.getValueColumns(field)) yield table.getKeyResolver(keys);
   }
   // A leading column under an unknown header is usually the ID.
   if (table.columns.at(0)?.field === null)
@@ -101,7 +101,11 @@ export interface ReferenceCell {
 
 /** Returns the non-empty cells of `columns`. */
 export function listReferenceCells(columns: readonly ColumnCells[]): ReferenceCell[] {
-  return columns
-    .flatMap((cells) => cells.map((text, rowIndex) => ({ rowIndex, text })))
-    .filter(({ text }) => text !== '');
+  const referenceCells: ReferenceCell[] = [];
+  for (const cells of columns) {
+    cells.forEach((text, rowIndex) => {
+      if (text !== '') referenceCells.push({ rowIndex, text });
+    });
+  }
+  return referenceCells;
 }

@@ -21,6 +21,7 @@ import {
   normalizeKey,
   REFERENCE_SAMPLE_SIZE,
   type ReferenceCell,
+  type ResolverFactory,
 } from './rowResolvers';
 
 const NUMERIC_CODE_PATTERN = /^\d+(?:\.\d{1,3})*$/;
@@ -44,18 +45,19 @@ function readLevels(table: MappedTable): Hierarchy | null {
 }
 
 function findClosestAncestor(code: string, resolveRow: RowResolver): number | null {
-  const parts = code.split('.', LIMITS.maxOutlineLevels + 1);
-  for (let partCount = parts.length - 1; partCount > 0; partCount -= 1) {
-    const ancestorIndex = resolveRow(parts.slice(0, partCount).join('.'));
+  let prefixLength = code.lastIndexOf('.');
+  for (let level = 1; level <= LIMITS.maxOutlineLevels && prefixLength > 0; level += 1) {
+    const ancestorIndex = resolveRow(code.slice(0, prefixLength));
     if (ancestorIndex !== null) return ancestorIndex;
+    prefixLength = code.lastIndexOf('.', prefixLength - 1);
   }
   return null;
 }
 
-function findParentsByCode(values: ColumnCells): ParentIndices {
-  const codes = values.map(normalizeKey);
-  const createResolver = createKeyResolver(codes);
-  return codes.map((code, rowIndex) => findClosestAncestor(code, createResolver(rowIndex)));
+function findParentsByCode(codes: ColumnCells, createResolver: ResolverFactory): ParentIndices {
+  return codes.map((code, rowIndex) =>
+    findClosestAncestor(normalizeKey(code), createResolver(rowIndex)),
+  );
 }
 
 function isNumericCode(text: string): boolean {
@@ -79,14 +81,17 @@ function listConvertedCodes(table: MappedTable, parentIndices: ParentIndices): R
 
 function readWbsCodes(table: MappedTable): Hierarchy | null {
   if (!table.hasField('wbs')) return null;
-  const parentIndices = findParentsByCode(table.getValues('wbs'));
+  const parentIndices = findParentsByCode(
+    table.getValues('wbs'),
+    table.getKeyResolver(table.getValues('wbs')),
+  );
   return { field: 'wbs', parentIndices, invalidCells: listConvertedCodes(table, parentIndices) };
 }
 
 function readDottedIds(table: MappedTable): Hierarchy | null {
   if (!table.hasField('id')) return null;
   const codes = table.getValues('id').map((id) => (isOutlineCode(id) ? id : ''));
-  return { field: 'id', parentIndices: findParentsByCode(codes) };
+  return { field: 'id', parentIndices: findParentsByCode(codes, createKeyResolver(codes)) };
 }
 
 function readParentKeys(table: MappedTable): Hierarchy | null {

@@ -19,6 +19,7 @@ export type RowResolver = (reference: string) => number | null;
 /** Tried in order, and only on text that is not itself a reference: a name can contain commas. */
 const LIST_SEPARATORS = [/[;；\n|]/, /[,，、]/];
 const CODE_LIST_PATTERN = /^[\d. ]+$/;
+const EXPORTED_LIST_PATTERN = /^[\d.;]+$/;
 const MAX_ITEM_LENGTH = 256;
 /** `3FS+2d`, `3EA+1,5 Tage`, or GanttProject's `3-FS=P2D`. */
 const LAG_PATTERNS = [/^(.+)[=>]P(-?)(\d+D)$/, /^(.+)([+-])\s*(\d[^,;+-]*(?:,\d+ [^\d,;+-]+)?)$/];
@@ -49,6 +50,18 @@ function parseItem(text: string, resolveRow: RowResolver): PredecessorReference 
 /** Parses a list such as `4,2`, `1.2+3d;1.4` or `5EA+3t`. */
 export function parsePredecessors(text: string, resolveRow: RowResolver): PredecessorReference[] {
   if (text === '') return [];
+  // The spelling of the CSV export takes the cheapest path: its codes have no type and no lag.
+  if (EXPORTED_LIST_PATTERN.test(text)) {
+    return text
+      .split(';')
+      .filter((code) => code !== '')
+      .map((code) => ({
+        text: code,
+        rowIndex: resolveRow(code),
+        type: 'finishToStart',
+        lagDays: 0,
+      }));
+  }
   const predecessor = parseItem(text, resolveRow);
   if (predecessor.rowIndex !== null) return [predecessor];
 
