@@ -1,4 +1,6 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
+
+import { runJob, type Job } from '@/core/job';
 
 /** The encodings that spreadsheets save in the supported languages, by WHATWG label. */
 const ENCODINGS = [
@@ -17,6 +19,7 @@ const ENCODINGS = [
 
 type EncodingPreview = (typeof ENCODINGS)[number] & { readonly excerpt: string };
 
+const CHUNK_BYTE_COUNT = 512 * 1024;
 const MAX_ASCII_BYTE = 0x7f;
 const PREVIEW_BYTES_BEFORE = 16;
 const PREVIEW_BYTES_AFTER = 256;
@@ -25,8 +28,19 @@ const PREVIEW_LENGTH = 48;
 const UNDECODED_BYTE_PATTERN = /[\u0080-\u009f\ufffd]/;
 
 /** A byte order mark takes precedence over `encoding`. */
-export function decodeText(bytes: Uint8Array, encoding: string = 'utf-8'): string {
-  return legacyHookDecode(bytes, encoding);
+export function* decodeTextInChunks(bytes: Uint8Array, encoding: string = 'utf-8'): Job<string> {
+  const decoder = new TextDecoder(getBOMEncoding(bytes) ?? encoding);
+  const texts: string[] = [];
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
+    yield offset / bytes.length;
+    texts.push(decoder.decode(bytes.subarray(offset, offset + CHUNK_BYTE_COUNT), { stream: true }));
+  }
+  texts.push(decoder.decode());
+  return texts.join('');
+}
+
+export function decodeText(bytes: Uint8Array, encoding?: string): string {
+  return runJob(decodeTextInChunks(bytes, encoding));
 }
 
 export function hasDecodingErrors(text: string): boolean {
@@ -39,9 +53,16 @@ function decodeExcerpt(bytes: Uint8Array, encoding: string): string {
   return nonAsciiLine.trim().slice(0, PREVIEW_LENGTH);
 }
 
+/** `findIndex` takes twice as long on Hermes, which is over a second near the size limit. */
+function findNonAsciiIndex(bytes: Uint8Array): number {
+  const byteCount = bytes.length;
+  for (let index = 0; index < byteCount; index++) if (bytes[index] > MAX_ASCII_BYTE) return index;
+  return -1;
+}
+
 /** Returns the encodings that can decode the text around the first non-ASCII byte, with that text. */
 export function listEncodingPreviews(bytes: Uint8Array): EncodingPreview[] {
-  const byteIndex = bytes.findIndex((byte) => byte > MAX_ASCII_BYTE);
+  const byteIndex = findNonAsciiIndex(bytes);
   const startIndex = Math.max(0, byteIndex - PREVIEW_BYTES_BEFORE);
   const excerptBytes = bytes.subarray(startIndex, byteIndex + PREVIEW_BYTES_AFTER);
   return ENCODINGS.map((encoding) => ({

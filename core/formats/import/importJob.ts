@@ -10,28 +10,31 @@ import { classifySource, type SourceContent } from './sourceFormat';
 import { readDelimitedText } from './table/delimitedReader';
 import { createHeaderMatcher } from './table/headerMatcher';
 import { readTable, type TableOptions } from './table/tableReader';
+import type * as xmlReaderModule from './xmlReaders';
 
-/** The fraction of the progress that reading takes; the conversion takes the rest. */
-const READING_FRACTION = 0.7;
+/** The fractions of the progress at which decoding and reading end. The conversion follows. */
+const DECODING_END = 0.1;
+const READING_END = 0.7;
 
 type PlanContent = Exclude<SourceContent, { format: 'json' | 'invalidEncoding' }>;
+type XmlReaders = typeof xmlReaderModule;
 
-/** The XML and workbook parsers are evaluated only when a source needs them. */
-async function loadReader(content: PlanContent, options: TableOptions): Promise<Job<ImportPlan>> {
+function createReader(
+  content: PlanContent,
+  options: TableOptions,
+  xmlReaders: XmlReaders,
+): Job<ImportPlan> {
   switch (content.format) {
     case 'outline':
       return readOutline(content.text);
     case 'delimited':
       return readTable(readDelimitedText(content.text, content.delimiter), options);
     case 'workbook':
-      return readTable(
-        (await import('./workbook/workbookReader')).readWorkbook(content.bytes),
-        options,
-      );
+      return readTable(xmlReaders.readWorkbook(content.bytes), options);
     case 'mspdi':
-      return (await import('./xml/mspdiReader')).readMspdi(content.text);
+      return xmlReaders.readMspdi(content.text);
     case 'ganttProject':
-      return (await import('./xml/ganttProjectReader')).readGanttProject(content.text);
+      return xmlReaders.readGanttProject(content.text);
   }
 }
 
@@ -44,30 +47,36 @@ function recognizeProjectArchive(text: string): ImportResult {
   });
 }
 
-function toRefusedResult(error: unknown): ImportResult {
-  if (error instanceof ImportError) return { kind: 'refused', refusal: error.refusal };
-  throw error;
-}
-
-function* createCompletedJob(result: ImportResult): Job<ImportResult> {
-  yield 1;
-  return result;
-}
-
-function* readAndConvertPlan(
-  reader: Job<ImportPlan>,
+function* importSource(
   source: ImportSource,
   options: ImportOptions,
+  xmlReaders: XmlReaders,
 ): Job<ImportResult> {
+  const matcher = createHeaderMatcher(options.columnTitles);
+  const content = yield* scaleProgress(
+    classifySource(source, options.encoding, matcher),
+    0,
+    DECODING_END,
+  );
+  if (content.format === 'invalidEncoding') return { kind: 'invalidEncoding' };
+  if (content.format === 'json') return recognizeProjectArchive(content.text);
+
+  const tableOptions = { ...options, matcher, isHeaderRequired: source.kind === 'file' };
+  const reader = createReader(content, tableOptions, xmlReaders);
+  const plan = yield* scaleProgress(reader, DECODING_END, READING_END);
+  if (plan.rows.length === 0) throw new ImportError({ reason: 'nothingToImport' });
+  const fileTitle = source.kind === 'file' ? source.name.replace(/\.\w+$/, '') : '';
+  const conversion = convertPlan({ ...plan, title: plan.title || fileTitle }, options);
+  const result = yield* scaleProgress(conversion, READING_END, 1);
+  return { ...result, columns: plan.columns ?? [], dateOrder: plan.dateOrder ?? null };
+}
+
+function* catchRefusal(job: Job<ImportResult>): Job<ImportResult> {
   try {
-    const plan = yield* scaleProgress(reader, 0, READING_FRACTION);
-    if (plan.rows.length === 0) throw new ImportError({ reason: 'nothingToImport' });
-    const fileTitle = source.kind === 'file' ? source.name.replace(/\.\w+$/, '') : '';
-    const conversion = convertPlan({ ...plan, title: plan.title || fileTitle }, options);
-    const result = yield* scaleProgress(conversion, READING_FRACTION, 1);
-    return { ...result, columns: plan.columns ?? [], dateOrder: plan.dateOrder ?? null };
+    return yield* job;
   } catch (error) {
-    return toRefusedResult(error);
+    if (error instanceof ImportError) return { kind: 'refused', refusal: error.refusal };
+    throw error;
   }
 }
 
@@ -76,19 +85,5 @@ export async function createImportJob(
   source: ImportSource,
   options: ImportOptions,
 ): Promise<Job<ImportResult>> {
-  try {
-    const matcher = createHeaderMatcher(options.columnTitles);
-    const content = classifySource(source, options.encoding, matcher);
-    if (content.format === 'invalidEncoding')
-      return createCompletedJob({ kind: 'invalidEncoding' });
-    if (content.format === 'json') return createCompletedJob(recognizeProjectArchive(content.text));
-    const reader = await loadReader(content, {
-      ...options,
-      matcher,
-      isHeaderRequired: source.kind === 'file',
-    });
-    return readAndConvertPlan(reader, source, options);
-  } catch (error) {
-    return createCompletedJob(toRefusedResult(error));
-  }
+  return catchRefusal(importSource(source, options, await import('./xmlReaders')));
 }

@@ -1,7 +1,8 @@
+import type { Job } from '@/core/job';
 import { normalizeNewlines } from '@/core/text';
 import type { ImportSource } from '@/types/import.types';
 
-import { decodeText, hasDecodingErrors } from './encodings';
+import { decodeTextInChunks, hasDecodingErrors } from './encodings';
 import { assertWithinLimit, ImportError } from './importError';
 import { iterateLines, removeBullet } from './outlineReader';
 import { chooseDelimiter } from './table/delimitedReader';
@@ -56,18 +57,19 @@ function classifyText(text: string, fileName: string, matcher: HeaderMatcher): S
 }
 
 /** Recognizes the format by content. The file extension only separates tables from outlines. */
-export function classifySource(
+export function* classifySource(
   source: ImportSource,
   encoding: string | undefined,
   matcher: HeaderMatcher,
-): SourceContent {
+): Job<SourceContent> {
   assertWithinLimit('fileSize', source.kind === 'file' ? source.bytes.length : source.text.length);
   if (source.kind === 'clipboard') return classifyText(source.text, '', matcher);
 
   const { name, bytes } = source;
   if (ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte))
     return { format: 'workbook', bytes };
-  const text = decodeText(bytes, encoding);
+  const text = yield* decodeTextInChunks(bytes, encoding);
+  yield 1;
   if (BINARY_CONTENT_PATTERN.test(text.slice(0, SAMPLE_LENGTH)))
     throw new ImportError({ reason: 'unsupportedFile' });
   return hasDecodingErrors(text)

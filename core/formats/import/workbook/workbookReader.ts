@@ -11,10 +11,12 @@ import {
 } from '../xml/xmlParser';
 import { readCellStyles } from './cellStyles';
 import { readSharedStrings, readWorksheet } from './worksheet';
-import { unpackArchive, type EntryReader } from './zipArchive';
+import { unpackArchive } from './zipArchive';
 
 const PART_PATH_PATTERN = /^xl\/(?:_rels\/|worksheets\/)?[^/]+\.(?:xml|rels)$/;
 const ELEMENT_NAMES = listElementNames('workbookPr sheets sheet Relationship');
+/** The fraction of the progress of a part that decoding its text takes. */
+const DECODING_FRACTION = 0.1;
 
 interface WorkbookPart {
   readonly id: string;
@@ -22,8 +24,13 @@ interface WorkbookPart {
   readonly path: string;
 }
 
-function parsePart(readEntry: EntryReader, path: string): Job<XmlElement> {
-  return parseXml(readEntry(path) ?? '', { elementNames: ELEMENT_NAMES });
+function parsePart(text: string | null): Job<XmlElement> {
+  return parseXml(text ?? '', { elementNames: ELEMENT_NAMES });
+}
+
+function parseWorkbookPart(text: string | null): Job<XmlElement> {
+  if (text === null) throw new ImportError({ reason: 'unsupportedFile' });
+  return parsePart(text);
 }
 
 function readPart(relationship: XmlElement): WorkbookPart {
@@ -46,10 +53,16 @@ function listWorksheets(workbook: XmlElement, parts: readonly WorkbookPart[]): W
 /** Reads the first visible sheet of an `.xlsx` file. */
 export function* readWorkbook(bytes: Uint8Array): Job<Table> {
   const readEntry = yield* scaleProgress(unpackArchive(bytes, PART_PATH_PATTERN), 0, 0.2);
-  if (readEntry('xl/workbook.xml') === null) throw new ImportError({ reason: 'unsupportedFile' });
-  const workbook = yield* scaleProgress(parsePart(readEntry, 'xl/workbook.xml'), 0.2, 0.21);
+
+  /** `read` receives null if there is no entry at `path`. */
+  function* readXml<Result>(path: string, read: (xml: string | null) => Job<Result>): Job<Result> {
+    const xml = yield* scaleProgress(readEntry(path), 0, DECODING_FRACTION);
+    return yield* scaleProgress(read(xml), DECODING_FRACTION, 1);
+  }
+
+  const workbook = yield* scaleProgress(readXml('xl/workbook.xml', parseWorkbookPart), 0.2, 0.21);
   const relationships = yield* scaleProgress(
-    parsePart(readEntry, 'xl/_rels/workbook.xml.rels'),
+    readXml('xl/_rels/workbook.xml.rels', parsePart),
     0.21,
     0.22,
   );
@@ -57,14 +70,10 @@ export function* readWorkbook(bytes: Uint8Array): Job<Table> {
   const worksheets = listWorksheets(workbook, parts);
   if (worksheets.length === 0) throw new ImportError({ reason: 'nothingToImport' });
 
-  function readPartOfType(type: string): string | null {
-    const part = parts.find((candidate) => candidate.type === type);
-    return part ? readEntry(part.path) : null;
-  }
-
-  const styles = yield* scaleProgress(readCellStyles(readPartOfType('styles')), 0.22, 0.25);
+  const getPath = (type: string): string => parts.find((part) => part.type === type)?.path ?? '';
+  const styles = yield* scaleProgress(readXml(getPath('styles'), readCellStyles), 0.22, 0.25);
   const sharedStrings = yield* scaleProgress(
-    readSharedStrings(readPartOfType('sharedStrings')),
+    readXml(getPath('sharedStrings'), readSharedStrings),
     0.25,
     0.4,
   );
@@ -73,7 +82,7 @@ export function* readWorkbook(bytes: Uint8Array): Job<Table> {
   );
   const context = { sharedStrings, styles, dateSystem: is1904 ? 1904 : 1900 } as const;
   const rows = yield* scaleProgress(
-    readWorksheet(readEntry(worksheets[0].path) ?? '', context),
+    readXml(worksheets[0].path, (xml) => readWorksheet(xml ?? '', context)),
     0.4,
     1,
   );

@@ -2,14 +2,14 @@ import { Unzip, UnzipInflate, type UnzipFile } from 'fflate';
 
 import type { Job } from '@/core/job';
 
-import { decodeText } from '../encodings';
+import { decodeTextInChunks } from '../encodings';
 import { assertWithinLimit, ImportError } from '../importError';
 
 /** Deflate expands at most about 1,000 times, so one step unpacks at most about 2 MB. */
 const CHUNK_BYTE_COUNT = 2048;
 
 /** Returns the text of the entry at `path`, or null if the archive has none. */
-export type EntryReader = (path: string) => string | null;
+type EntryReader = (path: string) => Job<string | null>;
 
 function joinChunks(chunks: readonly Uint8Array[]): Uint8Array {
   const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
@@ -54,8 +54,8 @@ export function* unpackArchive(bytes: Uint8Array, pathPattern: RegExp): Job<Entr
     }
     yield offset / bytes.length;
   }
-  return (path) => {
+  return function* readEntry(path) {
     const chunks = chunksByPath.get(path);
-    return chunks ? decodeText(joinChunks(chunks)) : null;
+    return chunks ? yield* decodeTextInChunks(joinChunks(chunks)) : null;
   };
 }
