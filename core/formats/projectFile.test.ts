@@ -77,6 +77,18 @@ describe('project file', () => {
     expect(unwrapRead(parseProjectFile(text)).viewState.dayWidth).toBe(12);
   });
 
+  test('writes the id of a copy into the links that it shares with the original', () => {
+    const document = unwrapRead(decodeProjectFile(FIXTURE));
+    serializeProjectFile(document);
+
+    const text = serializeProjectFile({
+      ...document,
+      project: { ...document.project, id: 'copy' },
+    });
+
+    expect(JSON.parse(text).links[0].projectId).toBe('copy');
+  });
+
   test('reads the header without validating the tasks', () => {
     expect(decodeProjectHeader({ ...FIXTURE, tasks: [null] }).ok).toBe(true);
   });

@@ -5,7 +5,6 @@ import { findProjectViolation } from '@/core/schedule/invariants';
 import type { ProjectHeader, ReadResult } from '@/types/library.types';
 import type { ProjectDocument } from '@/types/project.types';
 
-import { encodeProjectFile } from './projectFileEncoder';
 import {
   PROJECT_SIGNATURE,
   type ProjectFile,
@@ -13,6 +12,8 @@ import {
   projectHeaderSchema,
 } from './projectFileSchema';
 import { parseJson, validateVersionedJson } from './versionedJson';
+
+export { serializeProjectFile } from './projectFileEncoder';
 
 function convertToDocument(file: ProjectFile): ProjectDocument {
   return {
@@ -46,10 +47,6 @@ function convertToDocument(file: ProjectFile): ProjectDocument {
     updatedAt: file.updatedAt,
     deletedAt: file.deletedAt,
   };
-}
-
-export function serializeProjectFile(document: ProjectDocument): string {
-  return JSON.stringify(encodeProjectFile(document));
 }
 
 export function decodeProjectHeader(json: unknown): ReadResult<ProjectHeader> {

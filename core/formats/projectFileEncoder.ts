@@ -1,10 +1,11 @@
 import { formatIsoDate } from '@/core/calendar/epochDay';
 import { getZoomLevel } from '@/core/chart/timeScale';
 import { DEFAULT_STORED_VIEW_STATE } from '@/core/defaults';
+import { memoizeLatest } from '@/core/memoize';
 import { computeSchedule } from '@/core/schedule/computeSchedule';
 import { summarizeSchedule } from '@/core/storage/projectSummary';
 import type { ProjectSummary } from '@/types/library.types';
-import type { EpochDay, Project, ProjectDocument, Timestamp } from '@/types/project.types';
+import type { EpochDay, Link, ProjectDocument, Timestamp } from '@/types/project.types';
 
 import { PROJECT_SIGNATURE, type ProjectFileJson } from './projectFileSchema';
 
@@ -61,18 +62,20 @@ function encodeTasks({ project, viewState }: ProjectDocument): ProjectFileJson['
   }));
 }
 
-function encodeLinks(project: Project): ProjectFileJson['links'] {
-  return project.links.map((link) => ({
+/** Most saves follow an edit that keeps the links, which can be most of the file. */
+const serializeLinks = memoizeLatest((links: readonly Link[], projectId: string): string => {
+  const encodedLinks: ProjectFileJson['links'] = links.map((link) => ({
     id: link.id,
-    projectId: project.id,
+    projectId,
     fromTaskId: link.fromTaskId,
     toTaskId: link.toTaskId,
     type: 'finishToStart',
     lagDays: link.lagDays,
   }));
-}
+  return JSON.stringify(encodedLinks);
+});
 
-export function encodeProjectFile(document: ProjectDocument): ProjectFileJson {
+function encodeOtherFields(document: ProjectDocument): Omit<ProjectFileJson, 'links'> {
   const { project, viewState } = document;
   const projectId = project.id;
   return {
@@ -97,15 +100,21 @@ export function encodeProjectFile(document: ProjectDocument): ProjectFileJson {
     deletedAt: document.deletedAt === null ? null : encodeTimestamp(document.deletedAt),
     summary: encodeSummary(summarizeSchedule(computeSchedule(project))),
     holidays: project.holidays.map((holiday) => ({
-      ...holiday,
+      id: holiday.id,
+      label: holiday.label,
       projectId,
       startDate: formatIsoDate(holiday.startDate),
       endDate: formatIsoDate(holiday.endDate),
     })),
     tasks: encodeTasks(document),
-    links: encodeLinks(project),
     resources: project.resources.map((resource) => ({ ...resource, projectId })),
     assignments: [...project.assignments],
     annotations: project.annotations.map((annotation) => ({ ...annotation, projectId })),
   };
+}
+
+export function serializeProjectFile(document: ProjectDocument): string {
+  const { links, id } = document.project;
+  const unclosedObject = JSON.stringify(encodeOtherFields(document)).slice(0, -1);
+  return [unclosedObject, ',"links":', serializeLinks(links, id), '}'].join('');
 }

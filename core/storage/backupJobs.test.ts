@@ -1,5 +1,5 @@
 import { parseProjectArchive } from '@/core/formats/backupFile';
-import { encodeProjectFile } from '@/core/formats/projectFileEncoder';
+import { serializeProjectFile } from '@/core/formats/projectFile';
 import { runJob } from '@/core/job';
 import { LIMITS } from '@/core/limits';
 import {
@@ -23,7 +23,9 @@ type Stores = ReturnType<typeof launchStores>;
 
 const KITCHEN = buildProject({ id: 'kitchen', title: 'Kitchen', tasks: [{ id: 'a' }] });
 const GARDEN = buildProject({ id: 'garden', title: 'Garden' });
-const ARCHIVE = [KITCHEN, GARDEN].map((project) => encodeProjectFile(buildDocument(project)));
+const ARCHIVE = [KITCHEN, GARDEN].map((project): unknown =>
+  JSON.parse(serializeProjectFile(buildDocument(project))),
+);
 
 function runBackup({ library }: Stores) {
   return runJob(createBackupJob(library.listIds(), library.readDocument));
