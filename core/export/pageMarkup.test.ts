@@ -35,6 +35,17 @@ test.each([0, 1, 2])('page index %d has the title, the headers and its number', 
   );
 });
 
+test('gives each tile the time header of its own dates', () => {
+  const source = buildExportSource(buildProject({ tasks: [{ id: 'A', durationDays: 200 }] }));
+  const layout = runJob(layOutPdf(source, { ...PAGE_SETUP, scaling: 'tile' }));
+
+  const hasSecondWeek = [0, 1].map((pageIndex) =>
+    listPageTexts(layout, pageIndex).includes('8 Mar'),
+  );
+
+  expect(hasSecondWeek).toEqual([true, false]);
+});
+
 test('states the span, the progress and the date', () => {
   const project = buildProject({ tasks: [{ id: 'A', durationDays: 5, percentDone: 40 }] });
 

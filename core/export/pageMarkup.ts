@@ -6,6 +6,7 @@ import { drawRowLines, drawTimeGrid, drawTodayLine } from '@/core/chart/grid';
 import { HEADER_HEIGHT } from '@/core/chart/metrics';
 import { traceLine, traceRect } from '@/core/chart/paths';
 import { scaleProgress, type Job } from '@/core/job';
+import { memoizeLatest } from '@/core/memoize';
 import type { ChartPath, ChartScene, Rect } from '@/types/chart.types';
 import type { ExportLayout, ExportPage } from '@/types/export.types';
 
@@ -37,6 +38,15 @@ const HTML_HEAD =
   'body > svg + svg { break-before: page }' +
   '</style>';
 
+// Pages that are fitted to the width share their dates, which can span centuries.
+const renderTimeHeader = memoizeLatest((scene: ChartScene, x: number, width: number) =>
+  renderDrawing(drawTimeHeader(scene, { x, width })),
+);
+const renderTimeGrid = memoizeLatest(
+  (scene: ChartScene, x: number, width: number, height: number) =>
+    renderDrawing({ paths: drawTimeGrid(scene, { x, y: 0, width, height }) }),
+);
+
 /** Returns the table rows and the timeline of `band`, each relative to the top of the page body. */
 function renderBand(
   scene: ChartScene,
@@ -65,7 +75,7 @@ function* renderBody(scene: ChartScene, page: ExportPage): Job<string> {
   const { window } = page;
   const bandHeight = ROWS_PER_BAND * getRowHeight(scene);
   const tableParts: string[] = [];
-  const timelineParts = [renderDrawing({ paths: drawTimeGrid(scene, window) })];
+  const timelineParts: string[] = [];
   for (let offset = 0; offset < window.height; offset += bandHeight) {
     const height = Math.min(bandHeight, window.height - offset);
     const band = renderBand(scene, page, { ...window, y: window.y + offset, height });
@@ -77,16 +87,17 @@ function* renderBody(scene: ChartScene, page: ExportPage): Job<string> {
     timelineParts.push(renderDrawing(drawAnnotation(toRelativeLayout(layout, window))));
   }
   const table = translateMarkup({ x: 0, y: HEADER_HEIGHT }, tableParts.join(''));
+  if (window.width === 0) return table;
+  const grid = renderTimeGrid(scene, window.x, window.width, window.height);
   const timelineRect = { ...window, x: getTableWidth(page.columns), y: HEADER_HEIGHT };
-  return window.width > 0 ? table + clipMarkup(timelineRect, timelineParts.join('')) : table;
+  return table + clipMarkup(timelineRect, grid + timelineParts.join(''));
 }
 
 function renderHeader(scene: ChartScene, { columns, window }: ExportPage): string {
+  const titles = renderDrawing(drawColumnTitles(scene, columns));
+  if (window.width === 0) return titles;
   const rect = { x: getTableWidth(columns), y: 0, width: window.width, height: HEADER_HEIGHT };
-  return (
-    renderDrawing(drawColumnTitles(scene, columns)) +
-    clipMarkup(rect, renderDrawing(drawTimeHeader(scene, window)))
-  );
+  return titles + clipMarkup(rect, renderTimeHeader(scene, window.x, window.width));
 }
 
 function drawFrame({ colors }: ChartScene, { columns, window }: ExportPage): ChartPath {
