@@ -52,6 +52,7 @@ export function* createRestoreJob(
   for (const [index, json] of archivedProjects.entries()) {
     yield index / archivedProjects.length;
     const document = decodeProjectFile(json);
+    yield (index + 0.5) / archivedProjects.length;
     if (document.ok) importedProjects.push(importDocument(document.value));
   }
   return { importedProjects, unreadableCount: archivedProjects.length - importedProjects.length };
