@@ -1,5 +1,4 @@
 import { copyArray } from '@/core/arrays';
-import { fromWorkdayIndex } from '@/core/calendar/workCalendar';
 import { setTaskStart } from '@/core/copyTask';
 import type { CascadeOptions } from '@/core/schedule/cascade';
 import {
@@ -36,19 +35,16 @@ export function applyChanges(
   return { ok: true, project: changedProject, warnings, createdTaskIds };
 }
 
-/** Returns the tasks with the scheduled start stored in each leaf. */
-function storeScheduledStarts({
-  project,
-  calendar,
-  outline,
-  times: { starts },
-}: Schedule): readonly Task[] {
+/** Returns the tasks with the scheduled start in each leaf. All dates must be supported. */
+function storeScheduledStarts({ project, calendar, outline, times }: Schedule): readonly Task[] {
   const { tasks } = project;
   const { taskCount, subtreeEnds } = outline;
+  const { workdays } = calendar;
+  const { starts } = times;
   let movedTasks: Task[] | undefined;
   for (let taskIndex = 0; taskIndex < taskCount; taskIndex++) {
     const task = tasks[taskIndex];
-    const start = fromWorkdayIndex(calendar, starts[taskIndex]);
+    const start = workdays[starts[taskIndex]];
     if (task.start === start || subtreeEnds[taskIndex] > taskIndex + 1) continue;
     movedTasks ??= copyArray(tasks);
     movedTasks[taskIndex] = setTaskStart(task, start);
