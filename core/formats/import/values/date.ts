@@ -19,6 +19,8 @@ export const SERIAL_EPOCH = toEpochDay(1899, 12, 30);
 /** 1982 to 2091, which no day count or year is mistaken for. */
 const SERIAL_PATTERN = /^([3-6]\d{4})(?:[.,]\d+)?$/;
 
+/** Every spelling has two numbers or eight digits, which most names and amounts lack. */
+const DATE_DIGITS_PATTERN = /\d\D+\d|\d{8}/;
 const TIME_PATTERN = /(?:T|\s)\d{1,2}(?::\d{2}.*|[.h]\d{2})$/;
 const ORDINAL_SUFFIX_PATTERN = /(\d)(?:st|nd|rd|th|er)\b/;
 const FILLER_WORD_PATTERN = /\s(?:de|del|of)\s/g;
@@ -70,8 +72,9 @@ export function parseDate(text: string, order: DateOrder = 'dayFirst'): EpochDay
   const isoDate = tryParseIsoDate(text.split('T', 1)[0]);
   if (isoDate !== null) return isoDate;
 
-  const dateText = text
-    .normalize('NFKC')
+  const normalizedText = text.normalize('NFKC');
+  if (!DATE_DIGITS_PATTERN.test(normalizedText)) return null;
+  const dateText = normalizedText
     .replace(TIME_PATTERN, '')
     .replace(REIWA_YEAR_PATTERN, (_match, year) => String(REIWA_ERA_OFFSET + Number(year)))
     .replace(ORDINAL_SUFFIX_PATTERN, '$1')
