@@ -1,16 +1,21 @@
-import { filterLeafIndices, getTaskRange } from '@/core/schedule/scheduledTask';
+import { fromWorkdayIndex } from '@/core/calendar/workCalendar';
+import { hasChildren } from '@/core/outline/tree';
 import type { DueCount, ProjectSummary } from '@/types/library.types';
 import type { EpochDay } from '@/types/project.types';
-import type { Schedule } from '@/types/schedule.types';
+import type { Schedule, WorkdayIndex } from '@/types/schedule.types';
 
-function computeDueCounts(schedule: Schedule): DueCount[] {
-  const isUnfinished = (taskIndex: number): boolean => schedule.percentDoneByTask[taskIndex] < 100;
-  const taskCountByDate = new Map<EpochDay, number>();
-  for (const taskIndex of filterLeafIndices(schedule, isUnfinished)) {
-    const { end } = getTaskRange(schedule, taskIndex);
-    taskCountByDate.set(end, (taskCountByDate.get(end) ?? 0) + 1);
+function computeDueCounts({ calendar, outline, times, percentDoneByTask }: Schedule): DueCount[] {
+  const taskCountByEnd = new Map<WorkdayIndex, number>();
+  for (let taskIndex = 0; taskIndex < outline.taskCount; taskIndex++) {
+    if (percentDoneByTask[taskIndex] === 100 || hasChildren(outline, taskIndex)) continue;
+    const end = times.ends[taskIndex];
+    taskCountByEnd.set(end, (taskCountByEnd.get(end) ?? 0) + 1);
   }
-  return Array.from(taskCountByDate, ([date, taskCount]) => ({ date, taskCount }));
+  const dueCounts: DueCount[] = [];
+  taskCountByEnd.forEach((taskCount, end) => {
+    dueCounts.push({ date: fromWorkdayIndex(calendar, end), taskCount });
+  });
+  return dueCounts;
 }
 
 export function summarizeSchedule(schedule: Schedule): ProjectSummary {
