@@ -36,12 +36,17 @@ export function getDraftChildren(draft: OutlineDraft, parentIndex: number): numb
   return children;
 }
 
-/** Returns the tasks whose descendants change. */
+/** Returns the indices of the parents whose children change, and of their ancestors. */
 function findChangedSubtrees({ schedule, changedChildren }: OutlineDraft): Set<number> {
-  const { parentIndices } = schedule.outline;
-  const rootIndices = new Set(changedChildren.keys());
-  // The iteration also visits the added ancestors. The index of a new task has no parent.
-  for (const rootIndex of rootIndices) rootIndices.add(parentIndices[rootIndex] ?? NO_INDEX);
+  const { taskCount, parentIndices } = schedule.outline;
+  const rootIndices = new Set<number>();
+  for (let index of changedChildren.keys()) {
+    while (index !== NO_INDEX && !rootIndices.has(index)) {
+      rootIndices.add(index);
+      // The parent of a new task is itself among the changed parents.
+      index = index < taskCount ? parentIndices[index] : NO_INDEX;
+    }
+  }
   return rootIndices;
 }
 
@@ -76,6 +81,12 @@ function flattenDraft(draft: OutlineDraft, newTask?: Task): Task[] {
 
   appendChildren(NO_INDEX, null);
   return tasks;
+}
+
+/** Indenting keeps the order of the tasks, and so the index of their ids. */
+function rebuildOutline({ project, outline }: Schedule, tasks: readonly Task[]): Outline {
+  const isSameOrder = tasks.every((task, index) => task.id === project.tasks[index]?.id);
+  return isSameOrder ? buildOutline(tasks, outline.taskIndexById) : buildOutline(tasks);
 }
 
 /** Returns the indices of the links that join a task and its ancestor in `newOutline`. */
@@ -138,7 +149,7 @@ function delayNewChildren(
 export function applyOutlineDraft(draft: OutlineDraft, newTask?: Task): EditResult {
   const { project } = draft.schedule;
   const tasks = flattenDraft(draft, newTask);
-  const outline = buildOutline(tasks);
+  const outline = rebuildOutline(draft.schedule, tasks);
   const previous = getPreviousLinks(draft.schedule, tasks, outline);
   const nestedIndices = findNestedLinkIndices(previous, outline);
   const removedLinks = new Set(nestedIndices.map((linkIndex) => project.links[linkIndex]));

@@ -3,17 +3,22 @@ import type { Outline } from '@/types/schedule.types';
 
 export const NO_INDEX = -1;
 
-/** `tasks` must be in outline order; `findProjectViolation` checks that for untrusted input. */
-export function buildOutline(tasks: readonly Task[]): Outline {
-  const taskCount = tasks.length;
+function indexTaskIds(tasks: readonly Task[]): ReadonlyMap<string, number> {
   const taskIndexById = new Map<string, number>();
+  for (let index = 0; index < tasks.length; index++) taskIndexById.set(tasks[index].id, index);
+  return taskIndexById;
+}
+
+/** `tasks` must be in outline order; `findProjectViolation` checks that for untrusted input. */
+export function buildOutline(tasks: readonly Task[], taskIndexById = indexTaskIds(tasks)): Outline {
+  const taskCount = tasks.length;
   const parentIndices = new Int32Array(taskCount);
   const subtreeEnds = new Int32Array(taskCount).fill(taskCount);
   const depths = new Int32Array(taskCount);
   const siblingNumbers = new Int32Array(taskCount);
 
   for (let taskIndex = 0; taskIndex < taskCount; taskIndex++) {
-    const { id, parentId } = tasks[taskIndex];
+    const { parentId } = tasks[taskIndex];
     // The parent is the previous task or one of its ancestors. Each subtree below it ends here.
     let parentIndex = taskIndex - 1;
     let previousSiblingNumber = 0;
@@ -22,7 +27,6 @@ export function buildOutline(tasks: readonly Task[]): Outline {
       previousSiblingNumber = siblingNumbers[parentIndex];
       parentIndex = parentIndices[parentIndex];
     }
-    taskIndexById.set(id, taskIndex);
     parentIndices[taskIndex] = parentIndex;
     depths[taskIndex] = parentIndex === NO_INDEX ? 0 : depths[parentIndex] + 1;
     siblingNumbers[taskIndex] = previousSiblingNumber + 1;
