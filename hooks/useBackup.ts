@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import { parseProjectArchive } from '@/core/formats/backupFile';
-import { decodeText } from '@/core/formats/import/encodings';
+import { decodeTextInChunks } from '@/core/formats/import/encodings';
 import { JSON_FILE_TYPE } from '@/core/formats/versionedJson';
 import { MAX_IMPORT_MEGABYTES } from '@/core/limits';
 import { createBackupJob, createRestoreJob, type RestoreResult } from '@/core/storage/backupJobs';
@@ -77,7 +77,9 @@ export function useBackup(): BackupActions {
 
   async function restoreBackup(): Promise<void> {
     const file = await readPickedFile();
-    if (file) await restoreText(decodeText(file.bytes));
+    if (!file) return;
+    const text = await runJobWithProgress(decodeTextInChunks(file.bytes), t('storage.restoring'));
+    if (text !== null) await restoreText(text);
   }
 
   return {

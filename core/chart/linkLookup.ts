@@ -1,5 +1,6 @@
 import { memoizeLatest } from '@/core/memoize';
 import { NO_INDEX } from '@/core/outline/tree';
+import { listLinkIndices } from '@/core/schedule/dependencyGraph';
 import type { ChartScene } from '@/types/chart.types';
 import type { DependencyGraph, LinkLists } from '@/types/schedule.types';
 import type { RowRange, VisibleRows } from '@/types/view.types';
@@ -28,13 +29,6 @@ function createLinkLists(rowCount: number, linkCount: number): LinkLists {
 function prependLink({ first, next }: LinkLists, rowIndex: number, linkIndex: number): void {
   next[linkIndex] = first[rowIndex];
   first[rowIndex] = linkIndex;
-}
-
-function listLinks({ first, next }: LinkLists, rowIndex: number): number[] {
-  const linkIndices: number[] = [];
-  for (let index = first[rowIndex]; index !== NO_INDEX; index = next[index])
-    linkIndices.push(index);
-  return linkIndices;
 }
 
 function createEmptySpans(entryCount: number, rowCount: number): RowSpans {
@@ -77,11 +71,11 @@ const buildLinkLookup = memoizeLatest((graph: DependencyGraph, rows: VisibleRows
 });
 
 export function listOutgoingLinks({ schedule, rows }: ChartScene, rowIndex: number): number[] {
-  return listLinks(buildLinkLookup(schedule.graph, rows).outgoing, rowIndex);
+  return listLinkIndices(buildLinkLookup(schedule.graph, rows).outgoing, rowIndex);
 }
 
 export function listIncomingLinks({ schedule, rows }: ChartScene, rowIndex: number): number[] {
-  return listLinks(buildLinkLookup(schedule.graph, rows).incoming, rowIndex);
+  return listLinkIndices(buildLinkLookup(schedule.graph, rows).incoming, rowIndex);
 }
 
 /** Returns the rows with an incoming arrow that starts in, ends in or passes through `range`. */

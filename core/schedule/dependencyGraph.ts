@@ -55,7 +55,7 @@ function buildLinkLists(taskIndexByLink: Int32Array, taskCount: number): LinkLis
   return { first, next };
 }
 
-/** Returns the indices of the links in the list of `taskIndex`, in ascending order. */
+/** Returns the indices of the links in the list of `taskIndex`. */
 export function listLinkIndices({ first, next }: LinkLists, taskIndex: number): number[] {
   const linkIndices: number[] = [];
   for (let link = first[taskIndex]; link !== NO_INDEX; link = next[link]) linkIndices.push(link);
