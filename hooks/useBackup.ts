@@ -1,11 +1,13 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { parseProjectArchive } from '@/core/formats/backupFile';
-import { decodeTextInChunks } from '@/core/formats/import/encodings';
 import { JSON_FILE_TYPE } from '@/core/formats/versionedJson';
 import { MAX_IMPORT_MEGABYTES } from '@/core/limits';
-import { createBackupJob, createRestoreJob, type RestoreResult } from '@/core/storage/backupJobs';
+import {
+  createBackupJob,
+  createFileRestoreJob,
+  type RestoreResult,
+} from '@/core/storage/backupJobs';
 import { joinDetails } from '@/utils/joinDetails';
 
 import { useLibraryActions } from './useLibraryActions';
@@ -61,31 +63,28 @@ export function useBackup(): BackupActions {
     }
   }
 
-  async function restoreText(text: string): Promise<void> {
-    const archive = parseProjectArchive(text);
-    if (!archive.ok) {
-      const isNewer = archive.cause === 'newerVersion';
+  async function restoreContent(content: Uint8Array | string): Promise<void> {
+    const job = createFileRestoreJob(content, importDocument);
+    const result = await runJobWithProgress(job, t('storage.restoring'));
+    if (result === null) return;
+    if (!result.ok) {
+      const isNewer = result.cause === 'newerVersion';
       showToast({ message: isNewer ? t('storage.newerVersion') : t('storage.invalidFile') });
       return;
     }
-    const job = createRestoreJob(archive.value, importDocument);
-    const result = await runJobWithProgress(job, t('storage.restoring'));
-    if (result === null) return;
     // The toast of a failed save must not be replaced by a report of success.
-    if (library.retrySaves()) showToast({ message: describeRestore(result, t) });
+    if (library.retrySaves()) showToast({ message: describeRestore(result.value, t) });
   }
 
   async function restoreBackup(): Promise<void> {
     const file = await readPickedFile();
-    if (!file) return;
-    const text = await runJobWithProgress(decodeTextInChunks(file.bytes), t('storage.restoring'));
-    if (text !== null) await restoreText(text);
+    if (file) await restoreContent(file.bytes);
   }
 
   return {
     shareBackup: () =>
       shareBackup().catch(() => showToast({ message: t('storage.libraryUnreadable') })),
     restoreBackup,
-    restoreText,
+    restoreText: restoreContent,
   };
 }

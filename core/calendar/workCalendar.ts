@@ -5,7 +5,10 @@ import { DAYS_PER_WEEK, getWeekday, MAX_EPOCH_DAY, MIN_EPOCH_DAY } from './epoch
 
 const SUPPORTED_DAY_COUNT = MAX_EPOCH_DAY - MIN_EPOCH_DAY + 1;
 
-/** Bounds the index of a day outside the supported years, so that it fits an `Int32Array`. */
+/**
+ * Bounds the index of a day outside the supported years, so that it fits an `Int32Array`. In such an
+ * array it also replaces `Infinity`.
+ */
 export const MAX_WORKDAY_INDEX = 2 ** 29;
 
 let latestCalendar: { key: string; calendar: WorkCalendar } | undefined;

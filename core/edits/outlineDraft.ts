@@ -7,7 +7,7 @@ import {
   NO_INDEX,
 } from '@/core/outline/tree';
 import { buildDependencyGraph, listAttachedLinkIndices } from '@/core/schedule/dependencyGraph';
-import { getPreviousLinks, type PreviousLinks } from '@/core/schedule/resolveLinks';
+import { getPreviousLinks, type PreviousLinks } from '@/core/schedule/linkIndices';
 import { getTaskRange } from '@/core/schedule/scheduledTask';
 import type { EditResult } from '@/types/edit.types';
 import type { Link, Task } from '@/types/project.types';
@@ -37,23 +37,23 @@ export function getDraftChildren(draft: OutlineDraft, parentIndex: number): numb
 }
 
 /** Returns the indices of the parents whose children change, and of their ancestors. */
-function findChangedSubtrees({ schedule, changedChildren }: OutlineDraft): Set<number> {
+function findChangedParentIndices({ schedule, changedChildren }: OutlineDraft): Set<number> {
   const { taskCount, parentIndices } = schedule.outline;
-  const rootIndices = new Set<number>();
+  const changedParentIndices = new Set<number>();
   for (let index of changedChildren.keys()) {
-    while (index !== NO_INDEX && !rootIndices.has(index)) {
-      rootIndices.add(index);
+    while (index !== NO_INDEX && !changedParentIndices.has(index)) {
+      changedParentIndices.add(index);
       // The parent of a new task is itself among the changed parents.
       index = index < taskCount ? parentIndices[index] : NO_INDEX;
     }
   }
-  return rootIndices;
+  return changedParentIndices;
 }
 
 function flattenDraft(draft: OutlineDraft, newTask?: Task): Task[] {
   const { schedule, changedChildren } = draft;
   const { project, outline } = schedule;
-  const changedSubtrees = findChangedSubtrees(draft);
+  const changedParentIndices = findChangedParentIndices(draft);
   const sourceTasks = newTask ? project.tasks.concat(newTask) : project.tasks;
   const tasks = copyArray(sourceTasks);
   let taskCount = 0;
@@ -69,7 +69,7 @@ function flattenDraft(draft: OutlineDraft, newTask?: Task): Task[] {
   function appendChildren(parentIndex: number, parentId: string | null): void {
     const children = changedChildren.get(parentIndex) ?? getChildIndices(outline, parentIndex);
     for (const child of children) {
-      const isChanged = changedSubtrees.has(child);
+      const isChanged = changedParentIndices.has(child);
       const isEmptied =
         isChanged && changedChildren.get(child)?.length === 0 && hasChildren(outline, child);
       const task = isEmptied ? convertParentToLeaf(schedule, child) : sourceTasks[child];
@@ -89,7 +89,7 @@ function rebuildOutline({ project, outline }: Schedule, tasks: readonly Task[]):
   return isSameOrder ? buildOutline(tasks, outline.taskIndexById) : buildOutline(tasks);
 }
 
-/** Returns the indices of the links that join a task and its ancestor in `newOutline`. */
+/** Returns the indices of the links that join a task and its ancestor in `newOutline`, with repeats. */
 function findNestedLinkIndices(
   { graph, newTaskIndices }: PreviousLinks,
   newOutline: Outline,

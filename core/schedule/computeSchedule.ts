@@ -6,7 +6,7 @@ import type { DependencyGraph, Outline, Schedule, WorkCalendar } from '@/types/s
 import { cascadeTimes, rollUpTimes, type CascadeOptions } from './cascade';
 import { buildDependencyGraph } from './dependencyGraph';
 import { computeProgress, hasSameProgress, type Progress } from './progress';
-import { getPreviousLinks } from './resolveLinks';
+import { getPreviousLinks } from './linkIndices';
 import { computeSlack } from './slack';
 
 /** The cache is bounded because the undo history retains every snapshot. */

@@ -8,7 +8,7 @@ import { hasChildren, NO_INDEX } from '@/core/outline/tree';
 import type { Link } from '@/types/project.types';
 import type { DependencyGraph, LinkLists, Outline } from '@/types/schedule.types';
 
-import { resolveLinks, type PreviousLinks } from './resolveLinks';
+import { resolveLinkIndices, type PreviousLinks } from './linkIndices';
 
 type UnsortedGraph = Omit<DependencyGraph, 'nodeOrder' | 'hasLoop'>;
 
@@ -108,7 +108,7 @@ export function buildDependencyGraph(
   links: readonly Link[],
   previous?: PreviousLinks,
 ): DependencyGraph {
-  const { fromIndices, toIndices, lags } = resolveLinks(outline, links, previous);
+  const { fromIndices, toIndices, lags } = resolveLinkIndices(outline, links, previous);
   const outgoing = buildLinkLists(fromIndices, outline.taskCount);
   const incoming = buildLinkLists(toIndices, outline.taskCount);
   const graph = { outline, fromIndices, toIndices, lags, outgoing, incoming };

@@ -17,28 +17,30 @@ export function computeSlack(
   const latestStarts = new Int32Array(taskCount);
   const latestParentFinishes = new Int32Array(taskCount);
 
-  function visitNode(node: number): void {
-    const isParentFinish = node >= taskCount;
-    const taskIndex = isParentFinish ? node - taskCount : node;
-    const parentIndex = parentIndices[taskIndex];
-    const isLeaf = subtreeEnds[taskIndex] === taskIndex + 1;
+  function getLatestFinish(taskIndex: number, parentIndex: number): WorkdayIndex {
     let latestFinish = parentIndex === NO_INDEX ? projectFinish : latestParentFinishes[parentIndex];
     for (let link = first[taskIndex]; link !== NO_INDEX; link = next[link]) {
       const limit = latestStarts[toIndices[link]] - lags[link];
       if (limit < latestFinish) latestFinish = limit;
     }
-    if (isParentFinish) {
-      latestParentFinishes[taskIndex] = latestFinish;
-      return;
-    }
+    return latestFinish;
+  }
 
-    const slack = isLeaf ? latestFinish - finishes[taskIndex] : slacks[taskIndex];
+  for (let position = nodeOrder.length - 1; position >= 0; position--) {
+    const node = nodeOrder[position];
+    const taskIndex = node < taskCount ? node : node - taskCount;
+    const parentIndex = parentIndices[taskIndex];
+    if (node >= taskCount) {
+      latestParentFinishes[taskIndex] = getLatestFinish(taskIndex, parentIndex);
+      continue;
+    }
+    const isLeaf = subtreeEnds[taskIndex] === taskIndex + 1;
+    const slack = isLeaf
+      ? getLatestFinish(taskIndex, parentIndex) - finishes[taskIndex]
+      : slacks[taskIndex];
     slacks[taskIndex] = slack;
     latestStarts[taskIndex] = starts[taskIndex] + slack;
     if (parentIndex !== NO_INDEX && slack < slacks[parentIndex]) slacks[parentIndex] = slack;
   }
-
-  for (let position = nodeOrder.length - 1; position >= 0; position--)
-    visitNode(nodeOrder[position]);
   return slacks;
 }

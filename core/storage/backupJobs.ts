@@ -1,9 +1,13 @@
-import { serializeBackupFile } from '@/core/formats/backupFile';
+import { parseProjectArchive, serializeBackupFile } from '@/core/formats/backupFile';
+import { decodeTextInChunks } from '@/core/formats/import/encodings';
 import { decodeProjectFile, serializeProjectFile } from '@/core/formats/projectFile';
-import type { Job } from '@/core/job';
+import { scaleProgress, type Job } from '@/core/job';
 import { LIMITS } from '@/core/limits';
 import type { ImportedProject, ReadResult } from '@/types/library.types';
 import type { ProjectDocument } from '@/types/project.types';
+
+/** The fraction of the progress of a restore at which decoding the file ends. */
+const DECODING_END = 0.2;
 
 type BackupResult =
   | { readonly status: 'created'; readonly bytes: Uint8Array; readonly unreadableCount: number }
@@ -56,4 +60,19 @@ export function* createRestoreJob(
     if (document.ok) importedProjects.push(importDocument(document.value));
   }
   return { importedProjects, unreadableCount: archivedProjects.length - importedProjects.length };
+}
+
+/** Restores the backup or the project file in `content`, which is its bytes or its decoded text. */
+export function* createFileRestoreJob(
+  content: Uint8Array | string,
+  importDocument: (document: ProjectDocument) => ImportedProject,
+): Job<ReadResult<RestoreResult>> {
+  const text =
+    typeof content === 'string'
+      ? content
+      : yield* scaleProgress(decodeTextInChunks(content), 0, DECODING_END);
+  const archive = parseProjectArchive(text);
+  if (!archive.ok) return archive;
+  const job = createRestoreJob(archive.value, importDocument);
+  return { ok: true, value: yield* scaleProgress(job, DECODING_END, 1) };
 }

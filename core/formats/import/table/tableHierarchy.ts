@@ -81,10 +81,8 @@ function listConvertedCodes(table: MappedTable, parentIndices: ParentIndices): R
 
 function readWbsCodes(table: MappedTable): Hierarchy | null {
   if (!table.hasField('wbs')) return null;
-  const parentIndices = findParentsByCode(
-    table.getValues('wbs'),
-    table.getKeyResolver(table.getValues('wbs')),
-  );
+  const codes = table.getValues('wbs');
+  const parentIndices = findParentsByCode(codes, table.getKeyResolver(codes));
   return { field: 'wbs', parentIndices, invalidCells: listConvertedCodes(table, parentIndices) };
 }
 

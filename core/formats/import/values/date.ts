@@ -19,8 +19,8 @@ export const SERIAL_EPOCH = toEpochDay(1899, 12, 30);
 /** 1982 to 2091, which no day count or year is mistaken for. */
 const SERIAL_PATTERN = /^([3-6]\d{4})(?:[.,]\d+)?$/;
 
-/** Every spelling has two numbers or eight digits, which most names and amounts lack. */
-const DATE_DIGITS_PATTERN = /\d\D+\d|\d{8}/;
+/** Every spelling has two numbers, or six digits as in `R090302`. Most names and amounts do not. */
+const DATE_DIGITS_PATTERN = /\d\D+\d|\d{6}/;
 const TIME_PATTERN = /(?:T|\s)\d{1,2}(?::\d{2}.*|[.h]\d{2})$/;
 const ORDINAL_SUFFIX_PATTERN = /(\d)(?:st|nd|rd|th|er)\b/;
 const FILLER_WORD_PATTERN = /\s(?:de|del|of)\s/g;

@@ -70,10 +70,12 @@ export function* readWorkbook(bytes: Uint8Array): Job<Table> {
   const worksheets = listWorksheets(workbook, parts);
   if (worksheets.length === 0) throw new ImportError({ reason: 'nothingToImport' });
 
-  const getPath = (type: string): string => parts.find((part) => part.type === type)?.path ?? '';
-  const styles = yield* scaleProgress(readXml(getPath('styles'), readCellStyles), 0.22, 0.25);
+  // No entry has the empty path.
+  const findPartPath = (type: string): string =>
+    parts.find((part) => part.type === type)?.path ?? '';
+  const styles = yield* scaleProgress(readXml(findPartPath('styles'), readCellStyles), 0.22, 0.25);
   const sharedStrings = yield* scaleProgress(
-    readXml(getPath('sharedStrings'), readSharedStrings),
+    readXml(findPartPath('sharedStrings'), readSharedStrings),
     0.25,
     0.4,
   );

@@ -2,7 +2,7 @@ import { buildOutline } from '@/core/outline/tree';
 import { buildLinks, buildProject, type LinkSpec } from '@/test/support/projectBuilders';
 
 import { computeSchedule } from './computeSchedule';
-import { getPreviousLinks, resolveLinks } from './resolveLinks';
+import { getPreviousLinks, resolveLinkIndices } from './linkIndices';
 
 const A_TO_B: LinkSpec = ['A', 'B'];
 const B_TO_C: LinkSpec = ['B', 'C'];
@@ -15,7 +15,11 @@ function resolveAfterEdit(taskIds: readonly string[], linkSpecs: readonly LinkSp
   const { tasks } = buildProject({ tasks: taskIds.map((id) => ({ id })) });
   const outline = buildOutline(tasks);
   const previous = getPreviousLinks(previousSchedule, tasks, outline);
-  const { fromIndices, toIndices, lags } = resolveLinks(outline, buildLinks(linkSpecs), previous);
+  const { fromIndices, toIndices, lags } = resolveLinkIndices(
+    outline,
+    buildLinks(linkSpecs),
+    previous,
+  );
   return linkSpecs.map((_spec, index) => [fromIndices[index], toIndices[index], lags[index]]);
 }
 

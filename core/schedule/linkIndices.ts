@@ -51,7 +51,7 @@ function remapKeptLinks(
 }
 
 /** Converts the task ids of `links` to indices. Throws if a task is not in `outline`. */
-export function resolveLinks(
+export function resolveLinkIndices(
   { taskIndexById }: Outline,
   links: readonly Link[],
   previous?: PreviousLinks,
