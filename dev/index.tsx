@@ -5,7 +5,6 @@ import { registerRootComponent } from 'expo';
 import { App } from '@/app/App';
 
 import { injectFault } from './faults';
-import { compositeScrollLayers } from './layerCompositing';
 import { FULL_WIDTH_PARAMETER, PhoneFrame } from './PhoneFrame';
 import { addSampleProjects } from './samples/sampleProjects';
 import { createBrowserServices } from './standIns/createBrowserServices';
@@ -19,7 +18,6 @@ async function startPreview(): Promise<void> {
     registerRootComponent(PhoneFrame);
     return;
   }
-  if (parameters.has('composited')) compositeScrollLayers();
   discardRetargetedMouseEvents();
   const services = await createBrowserServices();
   if (parameters.has('sample')) addSampleProjects(services);

@@ -39,7 +39,7 @@ export function* decodeTextInChunks(bytes: Uint8Array, encoding: string = 'utf-8
   return texts.join('');
 }
 
-export function decodeText(bytes: Uint8Array, encoding?: string): string {
+function decodeText(bytes: Uint8Array, encoding?: string): string {
   return runJob(decodeTextInChunks(bytes, encoding));
 }
 

@@ -20,7 +20,6 @@ export interface PreviewOptions {
   fault?: Fault;
   /** Replaces the default start of the preview's clock. */
   startTimestamp?: number;
-  isComposited?: boolean;
 }
 
 async function storeFiles(page: Page, files: [string, string][]) {
@@ -58,7 +57,6 @@ export async function openPreview(page: Page, options: PreviewOptions = {}) {
   await page.routeWebSocket(/\/(hot|message)/, () => {});
   const query = new URLSearchParams();
   if (options.hasSampleProjects) query.set('sample', '');
-  if (options.isComposited) query.set('composited', '');
   if (options.fault) query.set('fault', options.fault);
   await page.goto(`/?${query}`);
   await page.getByRole('tablist').waitFor();
