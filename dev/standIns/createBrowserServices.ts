@@ -38,7 +38,7 @@ const browserSystemUi: SystemUiService = {
     document.body.style.colorScheme = colorScheme ?? 'light dark';
     document.body.style.backgroundColor = backgroundColor;
   },
-  isScreenReaderEnabled: async () => false,
+  isScreenReaderEnabled: () => Promise.resolve(false),
 };
 
 export async function createBrowserServices(): Promise<Services> {
