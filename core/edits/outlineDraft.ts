@@ -4,6 +4,7 @@ import {
   buildOutline,
   getChildIndices,
   hasChildren,
+  includeAncestors,
   NO_INDEX,
 } from '@/core/outline/tree';
 import { buildDependencyGraph, listAttachedLinkIndices } from '@/core/schedule/dependencyGraph';
@@ -38,16 +39,11 @@ export function getDraftChildren(draft: OutlineDraft, parentIndex: number): numb
 
 /** Returns the indices of the parents whose children change, and of their ancestors. */
 function findChangedParentIndices({ schedule, changedChildren }: OutlineDraft): Set<number> {
-  const { taskCount, parentIndices } = schedule.outline;
-  const changedParentIndices = new Set<number>();
-  for (let index of changedChildren.keys()) {
-    while (index !== NO_INDEX && !changedParentIndices.has(index)) {
-      changedParentIndices.add(index);
-      // The parent of a new task is itself among the changed parents.
-      index = index < taskCount ? parentIndices[index] : NO_INDEX;
-    }
-  }
-  return changedParentIndices;
+  const { outline } = schedule;
+  const newGroupIndex = outline.taskCount;
+  // A new group is not in `outline`, but its parent is itself among the changed parents.
+  const existingIndices = [...changedChildren.keys()].filter((index) => index !== newGroupIndex);
+  return includeAncestors(outline, existingIndices).add(newGroupIndex);
 }
 
 function flattenDraft(draft: OutlineDraft, newTask?: Task): Task[] {

@@ -1,6 +1,6 @@
 import { addWorkingDays } from '@/core/calendar/workCalendar';
 import { getSubtreeIndices } from '@/core/outline/selection';
-import { NO_INDEX } from '@/core/outline/tree';
+import { includeAncestors } from '@/core/outline/tree';
 import { computeSchedule } from '@/core/schedule/computeSchedule';
 import { filterLeafIndices, getTaskRange } from '@/core/schedule/scheduledTask';
 import { isTaskOverdue } from '@/core/schedule/status';
@@ -23,14 +23,8 @@ export interface ReschedulePreview {
 /** A parent is started if any leaf is. Its own percent would miss a finished milestone. */
 function findStartedIndices(schedule: Schedule): Set<number> {
   const { outline, percentDoneByTask } = schedule;
-  const startedIndices = new Set<number>();
-  for (let index of filterLeafIndices(schedule, (leafIndex) => percentDoneByTask[leafIndex] > 0)) {
-    while (index !== NO_INDEX && !startedIndices.has(index)) {
-      startedIndices.add(index);
-      index = outline.parentIndices[index];
-    }
-  }
-  return startedIndices;
+  const startedLeafIndices = filterLeafIndices(schedule, (index) => percentDoneByTask[index] > 0);
+  return includeAncestors(outline, startedLeafIndices);
 }
 
 /**

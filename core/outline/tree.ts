@@ -79,6 +79,18 @@ export function areNested(outline: Outline, firstIndex: number, secondIndex: num
   );
 }
 
+/** Returns `taskIndices` and all their ancestors. `NO_INDEX` is ignored. */
+export function includeAncestors(outline: Outline, taskIndices: readonly number[]): Set<number> {
+  const includedIndices = new Set<number>();
+  for (let index of taskIndices) {
+    while (index !== NO_INDEX && !includedIndices.has(index)) {
+      includedIndices.add(index);
+      index = outline.parentIndices[index];
+    }
+  }
+  return includedIndices;
+}
+
 /** A `parentIndex` of `NO_INDEX` gives the top-level tasks. */
 export function getChildIndices(outline: Outline, parentIndex: number): number[] {
   const { subtreeEnds, taskCount } = outline;

@@ -1,6 +1,6 @@
 import { createTaskMatcher, EMPTY_FILTER, isFilterActive } from '@/core/outline/filter';
 import { getTaskIndices } from '@/core/outline/selection';
-import { NO_INDEX } from '@/core/outline/tree';
+import { includeAncestors, NO_INDEX } from '@/core/outline/tree';
 import type { OpenProjectState } from '@/types/openProject.types';
 import type { EpochDay } from '@/types/project.types';
 import type { Schedule } from '@/types/schedule.types';
@@ -41,12 +41,11 @@ function expandAncestors(
   { schedule, viewState }: ChartState,
   taskIndices: readonly number[],
 ): ReadonlySet<string> {
-  const { parentIndices } = schedule.outline;
+  const { outline, project } = schedule;
+  const parentIndices = taskIndices.map((taskIndex) => outline.parentIndices[taskIndex]);
   const collapsedIds = new Set(viewState.collapsedTaskIds);
-  for (const taskIndex of taskIndices) {
-    for (let index = parentIndices[taskIndex]; index !== NO_INDEX; index = parentIndices[index]) {
-      collapsedIds.delete(schedule.project.tasks[index].id);
-    }
+  for (const index of includeAncestors(outline, parentIndices)) {
+    collapsedIds.delete(project.tasks[index].id);
   }
   return collapsedIds.size < viewState.collapsedTaskIds.size
     ? collapsedIds
