@@ -22,8 +22,8 @@ function useDisplayDuration(hasAction: boolean): number {
   const [isScreenReaderEnabled, setIsScreenReaderEnabled] = useState(false);
 
   useEffect(() => {
-    void systemUi.isScreenReaderEnabled().then(setIsScreenReaderEnabled);
-  }, [systemUi]);
+    if (hasAction) void systemUi.isScreenReaderEnabled().then(setIsScreenReaderEnabled);
+  }, [systemUi, hasAction]);
 
   if (!hasAction) return DISPLAY_DURATION_MS;
   return isScreenReaderEnabled
