@@ -73,12 +73,7 @@ function Indicator({ thumb, isVertical = false, left, top }: IndicatorProps): Re
       transform: [isVertical ? { translateY: start } : { translateX: start }],
     };
   });
-  return (
-    <Animated.View
-      testID="scroll-indicator"
-      style={[styles.thumb, { left, top }, sizeStyle, positionStyle]}
-    />
-  );
+  return <Animated.View style={[styles.thumb, { left, top }, sizeStyle, positionStyle]} />;
 }
 
 export function ScrollIndicators({

@@ -39,16 +39,12 @@ export function* decodeTextInChunks(bytes: Uint8Array, encoding: string = 'utf-8
   return texts.join('');
 }
 
-function decodeText(bytes: Uint8Array, encoding?: string): string {
-  return runJob(decodeTextInChunks(bytes, encoding));
-}
-
 export function hasDecodingErrors(text: string): boolean {
   return text.includes('\ufffd');
 }
 
 function decodeExcerpt(bytes: Uint8Array, encoding: string): string {
-  const lines = decodeText(bytes, encoding).split(/[\r\n]+/);
+  const lines = runJob(decodeTextInChunks(bytes, encoding)).split(/[\r\n]+/);
   const nonAsciiLine = lines.find((line) => /[^\t -~]/.test(line)) ?? lines[0];
   return nonAsciiLine.trim().slice(0, PREVIEW_LENGTH);
 }
