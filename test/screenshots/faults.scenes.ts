@@ -3,6 +3,8 @@ import { SAMPLE_TITLE, test } from './sceneTest';
 test('read fault', async ({ app }) => {
   await app.launchApp({ fault: 'read' });
   await app.captureScreen('library-loading');
+  await app.tapLabel('common.tabs.resources', 'tab');
+  await app.captureScreen('resources-loading');
 });
 
 test('slow read', async ({ app, page }) => {
